@@ -1,0 +1,6 @@
+export { DIMENSIONS, type Dimension, type DimensionId } from './dimensions'
+export { findSpecialtyProfile, findTopicLabel, findTraitLabel } from './lookup'
+export { SPECIALTY_PROFILES } from './profiles'
+export { QUESTIONS, type Question, type QuestionId } from './questions'
+export { SUBJECTS, type Subject, type SubjectId } from './subjects'
+export { TRAITS, type Trait, type TraitId } from './traits'
