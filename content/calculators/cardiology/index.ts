@@ -1,0 +1,5 @@
+import type { CalculatorLoaders } from '../loaders'
+
+export const cardiologyLoaders: CalculatorLoaders = {
+	nyha: () => require('./nyha/nyha').nyha,
+}

@@ -1,0 +1,3 @@
+import type { CalculatorLoaders } from '../loaders'
+
+export const hematologyLoaders: CalculatorLoaders = {}

@@ -1,0 +1,3 @@
+import type { CalculatorLoaders } from '../loaders'
+
+export const obstetricsLoaders: CalculatorLoaders = {}

@@ -1,0 +1,5 @@
+export * from './chemistry'
+export * from './electrolytes'
+export * from './hematology'
+export * from './hormones'
+export * from './measurements'
