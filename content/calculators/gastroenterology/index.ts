@@ -1,3 +1,5 @@
 import type { CalculatorLoaders } from '../loaders'
 
-export const gastroenterologyLoaders: CalculatorLoaders = {}
+export const gastroenterologyLoaders: CalculatorLoaders = {
+	'glasgow-blatchford': () => require('./glasgow-blatchford/glasgow-blatchford').glasgowBlatchford,
+}
