@@ -1,3 +1,5 @@
 import type { CalculatorLoaders } from '../loaders'
 
-export const oncologyLoaders: CalculatorLoaders = {}
+export const oncologyLoaders: CalculatorLoaders = {
+	'tnm-colorectal': () => require('./tnm-colorectal/tnm-colorectal').tnmColorectal,
+}
