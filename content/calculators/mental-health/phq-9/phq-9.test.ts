@@ -1,0 +1,50 @@
+import { runCalculator } from '@/test/run-calculator'
+import { phq9 } from './phq-9'
+
+// Expected values: Kroenke 2001. The index of an answer is its points.
+const ANSWERS = ['not-at-all', 'several-days', 'more-than-half-the-days', 'nearly-every-day']
+const ITEMS = [
+	'anhedonia',
+	'depressedMood',
+	'sleepProblems',
+	'fatigue',
+	'appetiteChange',
+	'lowSelfWorth',
+	'troubleConcentrating',
+	'psychomotorChange',
+	'thoughtsOfSelfHarm',
+]
+
+const calculate = (itemScores) =>
+	runCalculator(phq9, Object.fromEntries(ITEMS.map((item, index) => [item, ANSWERS[itemScores[index]]])))
+
+test('declares the range 0 to 27', () => {
+	expect(phq9.result).toMatchObject({ min: 0, max: 27 })
+})
+
+test.each([...ANSWERS.entries()])('scores %d for "%s" on each of the nine items', (points) => {
+	expect(calculate(Array(9).fill(points)).breakdown).toEqual(ITEMS.map((input) => ({ input, points })))
+})
+
+test.each([
+	[0, 'minimal', [0, 0, 0, 0, 0, 0, 0, 0, 0]],
+	[4, 'minimal', [1, 1, 1, 1, 0, 0, 0, 0, 0]],
+	[5, 'mild', [1, 1, 1, 1, 1, 0, 0, 0, 0]],
+	[9, 'mild', [2, 1, 1, 1, 1, 1, 1, 1, 0]],
+	[10, 'moderate', [2, 2, 1, 1, 1, 1, 1, 1, 0]],
+	[14, 'moderate', [2, 2, 2, 2, 2, 2, 1, 1, 0]],
+	[15, 'moderately-severe', [2, 2, 2, 2, 2, 2, 2, 1, 0]],
+	[19, 'moderately-severe', [3, 3, 3, 2, 2, 2, 2, 2, 0]],
+	[20, 'severe', [3, 3, 3, 3, 2, 2, 2, 2, 0]],
+	[27, 'severe', [3, 3, 3, 3, 3, 3, 3, 3, 3]],
+])('labels a total of %d as %s', (value, labelKey, itemScores) => {
+	expect(calculate(itemScores)).toMatchObject({ value, labelKey })
+})
+
+test.each([1, 2, 3])('raises the self-harm alert when item 9 alone scores %d', (points) => {
+	expect(calculate([0, 0, 0, 0, 0, 0, 0, 0, points]).alerts).toEqual(['selfHarm'])
+})
+
+test('raises no alert at a high total when item 9 scores 0', () => {
+	expect(calculate([3, 3, 3, 3, 3, 3, 3, 3, 0]).alerts).toEqual([])
+})
