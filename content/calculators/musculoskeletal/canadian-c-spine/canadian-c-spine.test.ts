@@ -1,0 +1,67 @@
+import { validateInputs } from '@/lib/calculation/validate'
+import { runCalculator } from '@/test/run-calculator'
+import { canadianCSpine } from './canadian-c-spine'
+
+// Expected values: Stiell 2001.
+const EXCLUSIONS = ['notAlertOrUnstable', 'ageUnder16', 'otherExclusion']
+const HIGH_RISK_FACTORS = ['age65OrOver', 'dangerousMechanism', 'limbParesthesia']
+
+const calculate = (inputs) => runCalculator(canadianCSpine, inputs)
+
+test.each(EXCLUSIONS)('gives no result with the exclusion %s', (key) => {
+	expect(calculate({ [key]: true }).reason).toBe(key)
+})
+
+test.each(HIGH_RISK_FACTORS)('is high risk with %s, whatever the later answers', (key) => {
+	expect(calculate({ [key]: true, ambulatory: true, neckRotation: 'able' }).value).toBe('high-risk')
+})
+
+test.each([...EXCLUSIONS, ...HIGH_RISK_FACTORS])('does not ask for neck rotation with %s', (key) => {
+	const { visibleKeys } = validateInputs(canadianCSpine, { [key]: true, ambulatory: true })
+	expect(visibleKeys).not.toContain('neckRotation')
+})
+
+test('ignores neck rotation without a low-risk factor', () => {
+	expect(calculate({ neckRotation: 'able' }).value).toBe('no-low-risk-factor')
+})
+
+test.each([
+	'simpleRearEndCollision',
+	'sittingPosition',
+	'ambulatory',
+	'delayedNeckPain',
+	'midlineTendernessAbsent',
+])('is low risk with %s and rotation to both sides', (key) => {
+	expect(calculate({ [key]: true, neckRotation: 'able' }).value).toBe('low-risk')
+})
+
+test('is not low risk with limited rotation', () => {
+	expect(calculate({ ambulatory: true, neckRotation: 'unable' }).value).toBe('limited-rotation')
+})
+
+test('requires neck rotation once a low-risk factor is present', () => {
+	expect(calculate({ ambulatory: true }).errors).toEqual({ neckRotation: { code: 'missing' } })
+})
+
+test('lists the criteria of the three questions in order', () => {
+	expect(calculate({ ambulatory: true, neckRotation: 'able' }).breakdown).toEqual([
+		{ input: 'age65OrOver', isMet: false },
+		{ input: 'dangerousMechanism', isMet: false },
+		{ input: 'limbParesthesia', isMet: false },
+		{ term: 'anyHighRiskFactor', isMet: false, note: 'highRiskEffect' },
+		{ input: 'simpleRearEndCollision', isMet: false },
+		{ input: 'sittingPosition', isMet: false },
+		{ input: 'ambulatory', isMet: true },
+		{ input: 'delayedNeckPain', isMet: false },
+		{ input: 'midlineTendernessAbsent', isMet: false },
+		{ term: 'anyLowRiskFactor', isMet: true, note: 'lowRiskEffect' },
+		{ input: 'neckRotation', isMet: true, note: 'rotationEffect' },
+	])
+})
+
+test('ends the breakdown at the question that decides the result', () => {
+	expect(calculate({ age65OrOver: true }).breakdown.at(-1)).toMatchObject({
+		term: 'anyHighRiskFactor',
+		isMet: true,
+	})
+})
