@@ -1,0 +1,74 @@
+import * as quantities from '@/content/quantities'
+import { defineCalculator } from '@/lib/calculation/calculator'
+import type { Inputs, Values } from '@/lib/calculation/input'
+import type { Outcome } from '@/lib/calculation/outcome'
+import { isBelow } from '@/lib/numbers/compare'
+import { formatFormula } from '@/lib/numbers/format'
+import { convertFromSi } from '@/lib/units/convert'
+import { ADULT_AGE, sexInput } from '../../common-inputs'
+import { egfrResult, gfrBands } from '../gfr-bands'
+import { text } from './ckd-epi-creatinine-cystatin.text'
+
+const BASE_VALUE = 135
+const EXPONENT_ABOVE_KAPPA = -0.544
+const CYSTATIN = { knot: 0.8, exponentBelow: -0.323, exponentAbove: -0.778 }
+const AGE_BASE = 0.9961
+const COEFFICIENTS = {
+	female: { kappa: 0.7, alpha: -0.219, sexFactor: 0.963 },
+	male: { kappa: 0.9, alpha: -0.144, sexFactor: 1 },
+}
+
+const inputs = {
+	creatinine: { kind: 'number', quantity: quantities.creatinine },
+	cystatinC: { kind: 'number', quantity: quantities.cystatinC },
+	age: { kind: 'number', quantity: quantities.age },
+	sex: sexInput,
+} as const satisfies Inputs
+
+function computeEgfr({ creatinine, cystatinC, age, sex }: Values<typeof inputs>): Outcome<typeof text> {
+	if (isBelow(age, ADULT_AGE)) return { reason: 'child' }
+
+	const { kappa, alpha, sexFactor } = COEFFICIENTS[sex]
+	const creatinineMgDl = convertFromSi(creatinine, quantities.creatinine, 'mg/dL')
+	const creatinineExponent = isBelow(creatinineMgDl, kappa) ? alpha : EXPONENT_ABOVE_KAPPA
+	const creatinineFactor = (creatinineMgDl / kappa) ** creatinineExponent
+	const cystatinExponent = isBelow(cystatinC, CYSTATIN.knot) ? CYSTATIN.exponentBelow : CYSTATIN.exponentAbove
+	const cystatinFactor = (cystatinC / CYSTATIN.knot) ** cystatinExponent
+	const ageFactor = AGE_BASE ** age
+
+	return {
+		value: BASE_VALUE * creatinineFactor * cystatinFactor * ageFactor * sexFactor,
+		breakdown: [
+			{ term: 'baseValue', amount: BASE_VALUE },
+			{
+				input: 'creatinine',
+				formula: formatFormula`(${creatinineMgDl} mg/dL ÷ ${kappa})^${creatinineExponent}`,
+				factor: creatinineFactor,
+			},
+			{
+				input: 'cystatinC',
+				formula: formatFormula`(${cystatinC} mg/L ÷ ${CYSTATIN.knot})^${cystatinExponent}`,
+				factor: cystatinFactor,
+			},
+			{ input: 'age', formula: formatFormula`${AGE_BASE}^${age}`, factor: ageFactor },
+			{ input: 'sex', factor: sexFactor },
+		],
+	}
+}
+
+export const ckdEpiCreatinineCystatin = defineCalculator({
+	id: 'ckd-epi-creatinine-cystatin',
+	inputs,
+	compute: computeEgfr,
+	result: egfrResult,
+	bands: gfrBands,
+	sources: [
+		{
+			citation:
+				'Inker LA, et al. New creatinine- and cystatin C-based equations to estimate GFR without race. N Engl J Med. 2021;385(19):1737-1749.',
+			doi: '10.1056/NEJMoa2102953',
+		},
+	],
+	relatedIds: ['ckd-epi-creatinine', 'kdigo-ckd', 'cockcroft-gault', 'bedside-schwartz'],
+	text,
+})
