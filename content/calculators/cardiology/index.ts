@@ -10,6 +10,12 @@ export const cardiologyLoaders: CalculatorLoaders = {
 	killip: () => require('./killip/killip').killip,
 	nyha: () => require('./nyha/nyha').nyha,
 	'ccs-angina': () => require('./ccs-angina/ccs-angina').ccsAngina,
+	qtc: () => require('./qtc/qtc').qtc,
+	'mean-arterial-pressure': () =>
+		require('./mean-arterial-pressure/mean-arterial-pressure').meanArterialPressure,
 	rcri: () => require('./rcri/rcri').rcri,
+	score2: () => require('./score2/score2').score2,
+	prevent: () => require('./prevent/prevent').prevent,
 	sgarbossa: () => require('./sgarbossa/sgarbossa').sgarbossa,
+	'pacemaker-code': () => require('./pacemaker-code/pacemaker-code').pacemakerCode,
 }

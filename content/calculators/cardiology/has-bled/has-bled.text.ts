@@ -85,9 +85,9 @@ export const text = {
 		abnormalLiverFunction: {
 			label: { en: 'Abnormal liver function', de: 'Leberfunktionsstörung', ar: 'خلل وظيفة الكبد' },
 			hint: {
-				en: 'Chronic liver disease, or bilirubin above 2 times the upper limit with AST, ALT or ALP above 3 times',
-				de: 'Chronische Lebererkrankung oder Bilirubin über dem 2-Fachen mit AST, ALT oder AP über dem 3-Fachen der Obergrenze',
-				ar: 'مرض كبدي مزمن، أو بيليروبين أعلى من 2 ضعف الحد الأعلى مع AST أو ALT أو ALP أعلى من 3 أضعافه',
+				en: 'Chronic liver disease, or bilirubin above twice the upper limit with AST, ALT or ALP above three times',
+				de: 'Chronische Lebererkrankung oder Bilirubin über dem Doppelten mit AST, ALT oder AP über dem Dreifachen der Obergrenze',
+				ar: 'مرض كبدي مزمن، أو بيليروبين أعلى من ضعفي الحد الأعلى مع AST أو ALT أو ALP أعلى من ثلاثة أضعافه',
 			},
 		},
 		stroke: { label: { en: 'Previous stroke', de: 'Früherer Schlaganfall', ar: 'سكتة دماغية سابقة' } },

@@ -66,6 +66,11 @@ export const text = {
 			de: 'Die Raten stammen aus einer Studie von 1996 bis 1998 und gelten nicht für ungeklärten Brustschmerz.',
 			ar: 'المعدلات مأخوذة من تجربة أُجريت بين 1996 و 1998، ولا تنطبق على ألم الصدر غير المشخَّص.',
 		},
+		{
+			en: 'The three risk groups are a later convention, and some sources count 5 points as intermediate.',
+			de: 'Die drei Risikogruppen sind eine spätere Konvention; manche Quellen werten 5 Punkte als mittleres Risiko.',
+			ar: 'فئات الخطر الثلاث اصطلاح لاحق، وتعدّ بعض المراجع 5 نقاط خطرًا متوسطًا.',
+		},
 	],
 	inputs: {
 		age65OrOver: commonInputText.age65OrOver,
