@@ -1,9 +1,12 @@
+import type { CategoryId } from '@/content/categories'
 import type { Translated } from '@/lib/language/language'
 
 /** Model-written cases that teach recognition and reasoning. They contain no doses or treatment advice. */
 export interface Quiz {
 	id: string
 	specialtyId: string
+	/** The calculator category whose icon the quiz shows. */
+	readonly iconCategoryId: CategoryId
 	title: Translated
 	questions: readonly QuizQuestion[]
 }

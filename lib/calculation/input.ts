@@ -74,3 +74,7 @@ export function getOption(input: ChoiceInput, value: InputValues[string]): Optio
 	if (!option) throw new RangeError(`Choice input has no option "${value}"`)
 	return option
 }
+
+export function hasDrawings(input: Input | undefined): boolean {
+	return input?.kind === 'choice' && input.options.some(({ drawing }) => drawing)
+}

@@ -25,7 +25,7 @@ export function createNumberEntry(text: string, unit: string): NumberEntry {
 	return { text, unit, displayUnit: unit }
 }
 
-export function getSiLimits({ quantity, min = quantity.min, max = quantity.max }: NumberInput): {
+function getSiLimits({ quantity, min = quantity.min, max = quantity.max }: NumberInput): {
 	min: number
 	max: number
 } {
@@ -77,7 +77,7 @@ export function validateNumber(input: NumberInput, { text, unit }: NumberEntry):
 }
 
 /** Reports whether more digits can still make an invalid entry valid, as with the `1` of `140`. */
-export function isIncomplete(input: NumberInput, { text, unit }: NumberEntry): boolean {
+function isIncomplete(input: NumberInput, { text, unit }: NumberEntry): boolean {
 	const { min, max } = getDisplayLimits(input, unit)
 	const hasSeparator = /[.,٫]/.test(text)
 	return (hasSeparator ? [4] : [1, 2, 3, 4, 5]).some((digitCount) => {
@@ -101,4 +101,16 @@ export function getDisplayText(input: NumberInput, entry: NumberEntry): string {
 	return 'siValue' in validation
 		? formatInUnit(validation.siValue, input.quantity, entry.displayUnit)
 		: entry.text
+}
+
+/** Returns the error to show below a field: none while it is empty, or while a valid value is being typed. */
+export function findVisibleError(
+	input: NumberInput,
+	entry: NumberEntry,
+	isTyping: boolean,
+): EntryError | undefined {
+	const validation = validateNumber(input, entry)
+	if (!('code' in validation) || validation.code === 'missing') return undefined
+	const canWait = validation.code === 'out-of-range' || validation.code === 'malformed'
+	return isTyping && canWait && isIncomplete(input, entry) ? undefined : validation
 }

@@ -1,5 +1,6 @@
 import type { Calculator, WizardStep } from './calculator'
 import type { Entries } from './entries'
+import type { InputValues } from './input'
 import type { NotComputable, StepFinding } from './outcome'
 import { isSectionSkipped, listSectionKeys, validateInputs } from './validate'
 
@@ -9,9 +10,8 @@ export type StepCalculation =
 	| { readonly status: 'skipped' }
 	| { readonly status: 'invalid' }
 
-export function listVisibleSteps(calculator: Calculator, entries: Entries): WizardStep[] {
-	const { values } = validateInputs(calculator, entries)
-	return (calculator.steps ?? []).filter((step) => step.isVisible?.(values) ?? true)
+export function listVisibleSteps({ steps = [] }: Calculator, values: InputValues): WizardStep[] {
+	return steps.filter((step) => step.isVisible?.(values) ?? true)
 }
 
 /**
@@ -29,7 +29,7 @@ export function calculateSteps(calculator: Calculator, entries: Entries): Record
 	}
 
 	const calculations: Record<string, StepCalculation> = {}
-	for (const step of listVisibleSteps(calculator, entries)) {
+	for (const step of listVisibleSteps(calculator, values)) {
 		const calculation = calculateStep(step)
 		calculations[step.section] = calculation
 		if (calculation.status === 'invalid' || calculation.status === 'not-computable') break

@@ -19,3 +19,7 @@ export function selectLanguage(languageCodes: readonly (string | null)[]): Langu
 function isLanguage(languageCode: string | null): languageCode is Language {
 	return LANGUAGES.some((language) => language === languageCode)
 }
+
+export function mapLanguages<Value>(getValue: (language: Language) => Value): Translated<Value> {
+	return { en: getValue('en'), de: getValue('de'), ar: getValue('ar') }
+}

@@ -31,3 +31,7 @@ export function formatFormula(parts: TemplateStringsArray, ...operands: number[]
 	)
 	return parts.map((part, index) => part + (formattedOperands[index] ?? '')).join('')
 }
+
+export function formatPercent(fraction: number): string {
+	return `${formatNumber(fraction * 100, 0)}%`
+}

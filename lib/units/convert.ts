@@ -22,8 +22,13 @@ export function convertFromSi<UnitId extends string>(
 }
 
 /** Formats `siValue` at the precision of the unit, or a higher one if a small value would lose its digits. */
-export function formatInUnit(siValue: number, quantity: Quantity, unitId: string): string {
+export function formatInUnit(
+	siValue: number,
+	quantity: Quantity,
+	unitId: string,
+	minDigitCount = MIN_SIGNIFICANT_DIGITS,
+): string {
 	const value = convertFromSi(siValue, quantity, unitId)
 	const { decimals } = getUnit(quantity, unitId)
-	return formatNumber(value, Math.max(decimals, countDecimalsFor(value, MIN_SIGNIFICANT_DIGITS)))
+	return formatNumber(value, Math.max(decimals, countDecimalsFor(value, minDigitCount)))
 }

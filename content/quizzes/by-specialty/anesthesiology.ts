@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const anesthesiologyQuiz: Quiz = {
 	id: 'anesthesiology',
 	specialtyId: 'anesthesiology',
+	iconCategoryId: 'critical-care',
 	title: {
 		en: 'From assessment to recovery',
 		de: 'Von der Prämedikation zum Aufwachraum',

@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const cardiologyQuiz: Quiz = {
 	id: 'cardiology',
 	specialtyId: 'cardiology',
+	iconCategoryId: 'cardiology',
 	title: { en: 'On the chest pain unit', de: 'Auf der Chest Pain Unit', ar: 'في وحدة ألم الصدر' },
 	questions: [
 		{

@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const dermatologyQuiz: Quiz = {
 	id: 'dermatology',
 	specialtyId: 'dermatology',
+	iconCategoryId: 'skin',
 	title: { en: 'Reading the skin', de: 'Die Haut lesen', ar: 'قراءة الجلد' },
 	questions: [
 		{

@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const generalPracticeQuiz: Quiz = {
 	id: 'general-practice',
 	specialtyId: 'general-practice',
+	iconCategoryId: 'infection',
 	title: {
 		en: 'A morning in the surgery',
 		de: 'Ein Vormittag in der Hausarztpraxis',

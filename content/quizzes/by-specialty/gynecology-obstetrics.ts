@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const gynecologyObstetricsQuiz: Quiz = {
 	id: 'gynecology-obstetrics',
 	specialtyId: 'gynecology-obstetrics',
+	iconCategoryId: 'obstetrics',
 	title: { en: 'Clinic and labour ward', de: 'Ambulanz und Kreißsaal', ar: 'بين العيادة وغرفة الولادة' },
 	questions: [
 		{

@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const nephrologyQuiz: Quiz = {
 	id: 'nephrology',
 	specialtyId: 'nephrology',
+	iconCategoryId: 'renal',
 	title: {
 		en: 'Salt, water and creatinine',
 		de: 'Salz, Wasser und Kreatinin',

@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const neurologyQuiz: Quiz = {
 	id: 'neurology',
 	specialtyId: 'neurology',
+	iconCategoryId: 'neurology',
 	title: { en: 'Where is the lesion?', de: 'Wo sitzt die Läsion?', ar: 'أين تقع الآفة؟' },
 	questions: [
 		{

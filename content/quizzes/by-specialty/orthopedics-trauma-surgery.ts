@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const orthopedicsTraumaSurgeryQuiz: Quiz = {
 	id: 'orthopedics-trauma-surgery',
 	specialtyId: 'orthopedics-trauma-surgery',
+	iconCategoryId: 'musculoskeletal',
 	title: {
 		en: 'Falls, twists and fractures',
 		de: 'Gestürzt, verdreht, gebrochen',

@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const pediatricsQuiz: Quiz = {
 	id: 'pediatrics',
 	specialtyId: 'pediatrics',
+	iconCategoryId: 'pediatrics',
 	title: {
 		en: 'From newborn to teenager',
 		de: 'Vom Neugeborenen zum Teenager',

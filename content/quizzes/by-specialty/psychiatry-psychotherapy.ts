@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const psychiatryPsychotherapyQuiz: Quiz = {
 	id: 'psychiatry-psychotherapy',
 	specialtyId: 'psychiatry-psychotherapy',
+	iconCategoryId: 'mental-health',
 	title: { en: 'Listening for the pattern', de: 'Zuhören und Muster erkennen', ar: 'الإصغاء وتمييز الأنماط' },
 	questions: [
 		{

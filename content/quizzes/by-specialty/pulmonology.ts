@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const pulmonologyQuiz: Quiz = {
 	id: 'pulmonology',
 	specialtyId: 'pulmonology',
+	iconCategoryId: 'respiratory',
 	title: { en: 'Short of breath', de: 'Außer Atem', ar: 'ضيق النفس' },
 	questions: [
 		{

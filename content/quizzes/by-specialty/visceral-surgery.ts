@@ -3,6 +3,7 @@ import type { Quiz } from '../quiz'
 export const visceralSurgeryQuiz: Quiz = {
 	id: 'visceral-surgery',
 	specialtyId: 'visceral-surgery',
+	iconCategoryId: 'gastroenterology',
 	title: { en: 'The acute abdomen', de: 'Das akute Abdomen', ar: 'البطن الحاد' },
 	questions: [
 		{
