@@ -1,0 +1,1 @@
+export { SpecialtyTabScreen as default } from '@/components/specialty/SpecialtyTabScreen'

@@ -1,0 +1,1 @@
+export { CompassResultScreen as default } from '@/components/compass/CompassResultScreen'

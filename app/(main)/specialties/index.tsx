@@ -1,0 +1,1 @@
+export { SpecialtyListScreen as default } from '@/components/specialty/SpecialtyListScreen'

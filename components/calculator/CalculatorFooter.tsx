@@ -1,0 +1,28 @@
+import { useLingui } from '@lingui/react/macro'
+import type { ReactNode } from 'react'
+import { FormStatus } from '@/components/form/FormStatus'
+import { LimitSheet } from '@/components/pro/LimitSheet'
+import { Button } from '@/components/ui/Button'
+import { WizardActions } from '@/components/wizard/WizardActions'
+import { useForm } from '@/hooks/use-form'
+import { useFormSubmission } from '@/hooks/use-form-submission'
+import { selectInvalidKeys } from '@/stores/form-selectors'
+
+export function CalculatorFooter({ isWizard }: { isWizard: boolean }): ReactNode {
+	const { t } = useLingui()
+	const { submit, submitWithEmergency, isLimitSheetOpen, closeLimitSheet } = useFormSubmission()
+	const isInvalid = useForm((state) => selectInvalidKeys(state).length > 0)
+	return (
+		<>
+			<FormStatus />
+			{isWizard ? (
+				<WizardActions onSubmit={submit} />
+			) : (
+				<Button label={t`Calculate`} isDisabled={isInvalid} onPress={submit} />
+			)}
+			{isLimitSheetOpen && (
+				<LimitSheet onEmergency={submitWithEmergency} onContinue={submit} onClose={closeLimitSheet} />
+			)}
+		</>
+	)
+}

@@ -1,0 +1,48 @@
+import { useLingui } from '@lingui/react/macro'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { goBack } from '@/services/navigation'
+import { spacing } from '@/styles/tokens'
+import { IconButton } from './IconButton'
+import { Row } from './Layout'
+import { Text } from './Text'
+
+interface HeaderProps {
+	title: string
+	/** Actions at the end of the bar. */
+	children?: ReactNode
+}
+
+export function Header({ title, children }: HeaderProps): ReactNode {
+	const { t } = useLingui()
+	return (
+		<View style={styles.bar}>
+			<IconButton icon={ChevronLeft} size={26} isDirectional label={t`Go back`} onPress={goBack} />
+			<Text role="heading" variant="subheading" style={styles.title}>
+				{title}
+			</Text>
+			{children}
+		</View>
+	)
+}
+
+export function TabHeader({ title, leading, children }: HeaderProps & { leading?: ReactNode }): ReactNode {
+	return (
+		<Row gap="s" isWrapping isJustified style={styles.tabBar}>
+			<Row>
+				{leading}
+				<Text role="heading" variant="title">
+					{title}
+				</Text>
+			</Row>
+			{children}
+		</Row>
+	)
+}
+
+const styles = StyleSheet.create({
+	bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.m },
+	title: { flex: 1 },
+	tabBar: { minHeight: 60, paddingTop: spacing.m },
+})

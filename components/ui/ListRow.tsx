@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { spacing } from '@/styles/tokens'
+import { Icon } from './Icon'
+import { Column } from './Layout'
+import { Text } from './Text'
+import { Touchable, type TouchableProps } from './Touchable'
+
+const chevron = <Icon icon={ChevronRight} tone="neutral" size={18} isDirectional />
+
+interface ListRowProps extends TouchableProps {
+	title: ReactNode
+	subtitle?: ReactNode
+	leading?: ReactNode
+	/** Default: a chevron. */
+	trailing?: ReactNode
+}
+
+export function ListRow({
+	title,
+	subtitle,
+	leading,
+	trailing = chevron,
+	style,
+	children,
+	...props
+}: ListRowProps): ReactNode {
+	return (
+		<Touchable style={[styles.row, style]} {...props}>
+			{leading}
+			<Column isFlexible>
+				<Text variant="label">{title}</Text>
+				{subtitle !== undefined && (
+					<Text variant="secondary" tone="neutral">
+						{subtitle}
+					</Text>
+				)}
+				{children}
+			</Column>
+			{trailing}
+		</Touchable>
+	)
+}
+
+const styles = StyleSheet.create({
+	row: {
+		minHeight: 56,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: spacing.m,
+		paddingHorizontal: spacing.l,
+		paddingVertical: spacing.m,
+	},
+})

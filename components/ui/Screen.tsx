@@ -1,0 +1,96 @@
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react'
+import { ScrollView, View, type ScrollViewProps } from 'react-native'
+import {
+	KeyboardAwareScrollView,
+	KeyboardStickyView,
+	type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { createThemedStyles } from '@/hooks/use-theme'
+import { MAX_CONTENT_WIDTH, spacing } from '@/styles/tokens'
+
+/** Space below a focused field for its error message and a suggestion. */
+const FIELD_CLEARANCE = 96
+
+interface ScreenProps {
+	/** Stays above the scrolled content. */
+	header?: ReactNode
+	/** Stays below the scrolled content, and above the keyboard. */
+	footer?: ReactNode
+	/** Set on screens with text fields in the scrolled content, to keep the focused one visible. */
+	formScrollRef?: Ref<KeyboardAwareScrollViewRef>
+	/** The content starts at the top again when this changes. */
+	contentKey?: string | number
+	children: ReactNode
+}
+
+export function Screen({ header, footer, formScrollRef, contentKey, children }: ScreenProps): ReactNode {
+	const styles = useStyles()
+	const insets = useSafeAreaInsets()
+	const [footerHeight, setFooterHeight] = useState(0)
+	const scrollRef = useRef<ScrollView>(null)
+	useEffect(() => () => scrollRef.current?.scrollTo({ y: 0, animated: false }), [contentKey])
+
+	const scrollProps: ScrollViewProps = {
+		children,
+		keyboardShouldPersistTaps: 'handled',
+		contentContainerStyle: [
+			styles.column,
+			styles.content,
+			{ paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
+		],
+	}
+
+	return (
+		<View
+			style={[
+				styles.screen,
+				{ paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) },
+			]}
+		>
+			<View style={[styles.column, styles.header]}>{header}</View>
+			{formScrollRef ? (
+				<KeyboardAwareScrollView
+					ref={formScrollRef}
+					disableScrollOnKeyboardHide
+					bottomOffset={footerHeight + FIELD_CLEARANCE}
+					{...scrollProps}
+				/>
+			) : (
+				<ScrollView
+					ref={scrollRef}
+					keyboardDismissMode="on-drag"
+					automaticallyAdjustKeyboardInsets
+					{...scrollProps}
+				/>
+			)}
+			{footer ? (
+				<KeyboardStickyView
+					offset={{ opened: insets.bottom }}
+					style={[styles.footer, { paddingBottom: insets.bottom }]}
+				>
+					<View
+						style={[styles.column, styles.footerContent]}
+						onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+					>
+						{footer}
+					</View>
+				</KeyboardStickyView>
+			) : null}
+		</View>
+	)
+}
+
+const useStyles = createThemedStyles((palette) => ({
+	screen: { flex: 1, backgroundColor: palette.background },
+	column: {
+		width: '100%',
+		maxWidth: MAX_CONTENT_WIDTH,
+		alignSelf: 'center',
+		paddingHorizontal: spacing.screen,
+	},
+	header: { gap: spacing.s, paddingBottom: spacing.xs },
+	content: { gap: spacing.m, paddingTop: spacing.s },
+	footer: { backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.border },
+	footerContent: { gap: spacing.s, paddingVertical: spacing.m },
+}))

@@ -1,0 +1,50 @@
+import { useLingui } from '@lingui/react/macro'
+import CircleX from 'lucide-react-native/icons/circle-x'
+import Search from 'lucide-react-native/icons/search'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { MAX_QUERY_LENGTH } from '@/lib/search/query'
+import { spacing } from '@/styles/tokens'
+import { Icon } from './Icon'
+import { IconButton } from './IconButton'
+import { FieldFrame, TextField } from './TextField'
+
+interface SearchFieldProps {
+	placeholder: string
+	query: string
+	onChange: (query: string) => void
+}
+
+export function SearchField({ placeholder, query, onChange }: SearchFieldProps): ReactNode {
+	const { t } = useLingui()
+	const [isFocused, setIsFocused] = useState(false)
+	return (
+		<FieldFrame isFocused={isFocused} style={styles.frame}>
+			<Icon icon={Search} tone="neutral" size={20} />
+			<TextField
+				role="searchbox"
+				aria-label={placeholder}
+				placeholder={placeholder}
+				returnKeyType="search"
+				maxLength={MAX_QUERY_LENGTH}
+				value={query}
+				onChangeText={onChange}
+				onFocus={() => setIsFocused(true)}
+				onBlur={() => setIsFocused(false)}
+			/>
+			{query !== '' && (
+				<IconButton
+					icon={CircleX}
+					tone="neutral"
+					size={20}
+					label={t`Clear search`}
+					onPress={() => onChange('')}
+				/>
+			)}
+		</FieldFrame>
+	)
+}
+
+const styles = StyleSheet.create({
+	frame: { paddingStart: spacing.m + 2 },
+})

@@ -1,0 +1,38 @@
+// Must be the first import, for Fast Refresh in the browser.
+import '@expo/metro-runtime'
+import { registerRootComponent } from 'expo'
+import { useMemo, type ReactNode } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
+import { App } from '@/App'
+import { deviceServices, type Services } from '@/services/services'
+import { browserServices } from './browser-services'
+import { useDevState } from './dev-state'
+import { DevPanel } from './DevPanel'
+import { fakeBilling } from './fake-billing'
+import { shiftedClock } from './shifted-clock'
+
+const services: Services = {
+	...deviceServices,
+	...(Platform.OS === 'web' && browserServices),
+	billing: fakeBilling,
+	clock: shiftedClock,
+}
+
+function DevRoot(): ReactNode {
+	const { direction, launchCount } = useDevState()
+	const app = useMemo(() => <App key={launchCount} services={services} />, [launchCount])
+	// react-native-web resolves start and end styles by the `dir` prop, which a phone ignores.
+	const browserProps = { dir: direction }
+	return (
+		<View style={styles.root}>
+			<View style={styles.root} {...browserProps}>
+				{app}
+			</View>
+			<DevPanel />
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } })
+
+registerRootComponent(DevRoot)

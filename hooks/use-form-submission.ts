@@ -1,0 +1,36 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics'
+import { useState } from 'react'
+import { Keyboard } from 'react-native'
+import { formatDateKey } from '@/lib/quota/quota'
+import { submitForm } from '@/stores/form-submission'
+import { activateEmergency } from '@/stores/quota'
+import { useServices, useStores } from './use-app-context'
+import { useFormStore } from './use-form'
+
+interface FormSubmission {
+	submit: () => void
+	submitWithEmergency: () => void
+	isLimitSheetOpen: boolean
+	closeLimitSheet: () => void
+}
+
+export function useFormSubmission(): FormSubmission {
+	const form = useFormStore()
+	const stores = useStores()
+	const { clock, system } = useServices()
+	const [isLimitSheetOpen, setIsLimitSheetOpen] = useState(false)
+
+	function submit(): void {
+		Keyboard.dismiss()
+		const status = submitForm({ form, stores, now: clock.getNow(), createId: system.createId })
+		setIsLimitSheetOpen(status === 'limit-reached')
+		if (status === 'result') void impactAsync(ImpactFeedbackStyle.Light)
+	}
+
+	function submitWithEmergency(): void {
+		activateEmergency(stores, formatDateKey(clock.getNow()))
+		submit()
+	}
+
+	return { submit, submitWithEmergency, isLimitSheetOpen, closeLimitSheet: () => setIsLimitSheetOpen(false) }
+}
