@@ -41,7 +41,11 @@ export const cha2ds2InputText = {
 			de: 'Schlaganfall, TIA oder Thromboembolie',
 			ar: 'سكتة دماغية أو نوبة إقفارية عابرة أو انصمام خثاري',
 		},
-		hint: { en: 'At any time in the past', de: 'Jemals in der Vorgeschichte', ar: 'في أي وقت سابق' },
+		hint: {
+			en: 'At any time in the past; usually read as arterial embolism, not venous thrombosis',
+			de: 'Jemals in der Vorgeschichte; gemeint ist üblicherweise die arterielle Embolie, nicht die Venenthrombose',
+			ar: 'في أي وقت سابق، ويُقصد عادةً الانصمام الشرياني لا الخثار الوريدي',
+		},
 	},
 }
 

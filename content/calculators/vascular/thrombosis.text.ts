@@ -6,7 +6,7 @@ export const thrombosisLabels = {
 	previousDvtOrPe: {
 		en: 'Previous DVT or pulmonary embolism',
 		de: 'Frühere TVT oder Lungenembolie',
-		ar: 'سوابق خثار وريدي عميق أو انصمام رئوي',
+		ar: 'سوابق خثار الأوردة العميقة أو انصمام رئوي',
 	},
 	hemoptysis: {
 		en: 'Haemoptysis (coughing up blood)',

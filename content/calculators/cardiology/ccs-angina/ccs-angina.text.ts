@@ -143,7 +143,7 @@ export const text = {
 			},
 			patient: {
 				en: 'You manage most of the day, but hurrying, hills or cold can bring on chest tightness. A diary of the attacks helps your doctor to see any change.',
-				de: 'Den Alltag schaffen Sie weitgehend, doch Eile, Steigungen oder Kälte können Brustenge auslösen. Ein Tagebuch der Anfälle hilft, Veränderungen ärztlich zu erkennen.',
+				de: 'Den Alltag schaffen Sie weitgehend, doch Eile, Steigungen oder Kälte können Brustenge auslösen. Ein Tagebuch der Anfälle hilft Ihrer Praxis, Veränderungen zu erkennen.',
 				ar: 'تؤدي معظم أعمال يومك، لكن الإسراع أو المرتفعات أو البرد قد تثير ضيق الصدر. تدوين النوبات يساعد طبيبك على ملاحظة أي تغيّر.',
 			},
 		},

@@ -46,7 +46,7 @@ export const text = {
 	formNote: {
 		en: 'The score does not apply with a mechanical valve, or with moderate or severe mitral stenosis.',
 		de: 'Der Score gilt nicht bei mechanischer Klappe oder mittel- bis hochgradiger Mitralstenose.',
-		ar: 'لا ينطبق المقياس عند وجود صمام ميكانيكي أو تضيق تاجي متوسط أو شديد.',
+		ar: 'لا ينطبق المقياس عند وجود صمام ميكانيكي أو تضيق متوسط أو شديد في الصمام التاجي.',
 	},
 	pitfalls: [
 		{

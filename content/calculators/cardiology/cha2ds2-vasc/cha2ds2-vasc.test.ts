@@ -2,14 +2,15 @@ import { runCalculator } from '@/test/run-calculator'
 import { cha2ds2Vasc } from './cha2ds2-vasc'
 
 // Expected values: Lip 2010.
-const calculate = (inputs) => runCalculator(cha2ds2Vasc, { ageGroup: 'under-65', sex: 'male', ...inputs })
+const calculateScore = (inputs) =>
+	runCalculator(cha2ds2Vasc, { ageGroup: 'under-65', sex: 'male', ...inputs })
 
 test('scores the minimum of 0 for a man under 65 without risk factors', () => {
-	expect(calculate({})).toMatchObject({ value: 0, labelKey: 'low' })
+	expect(calculateScore({})).toMatchObject({ value: 0, labelKey: 'low' })
 })
 
 test('scores the maximum of 9 with every item', () => {
-	const result = calculate({
+	const result = calculateScore({
 		heartFailure: true,
 		hypertension: true,
 		ageGroup: '75-or-over',
@@ -35,13 +36,13 @@ test.each([
 	[{ vascularDisease: true }, 1, 'intermediate'],
 	[{ sex: 'female' }, 1, 'intermediate'],
 ])('scores %j as %d, %s risk', (inputs, value, labelKey) => {
-	expect(calculate(inputs)).toMatchObject({ value, labelKey })
+	expect(calculateScore(inputs)).toMatchObject({ value, labelKey })
 })
 
 test('alerts when female sex is the only item that scores', () => {
-	expect(calculate({ sex: 'female' }).alerts).toEqual(['sexOnly'])
+	expect(calculateScore({ sex: 'female' }).alerts).toEqual(['sexOnly'])
 })
 
 test.each(['female', 'male'])('has no alert for a %s patient with another risk factor', (sex) => {
-	expect(calculate({ sex, diabetes: true }).alerts).toEqual([])
+	expect(calculateScore({ sex, diabetes: true }).alerts).toEqual([])
 })

@@ -53,12 +53,12 @@ export const text = {
 	population: {
 		en: 'Adults with atrial fibrillation who have neither a mechanical valve nor moderate or severe mitral stenosis.',
 		de: 'Erwachsene mit Vorhofflimmern ohne mechanische Klappe und ohne mittel- oder hochgradige Mitralstenose.',
-		ar: 'البالغون المصابون بالرجفان الأذيني دون صمام ميكانيكي أو تضيق تاجي متوسط أو شديد.',
+		ar: 'البالغون المصابون بالرجفان الأذيني دون صمام ميكانيكي أو تضيق متوسط أو شديد في الصمام التاجي.',
 	},
 	formNote: {
 		en: 'Not for a mechanical valve, or for moderate or severe mitral stenosis.',
 		de: 'Nicht bei mechanischer Klappe oder mittel- bis hochgradiger Mitralstenose.',
-		ar: 'لا يُستخدم مع صمام ميكانيكي أو تضيق تاجي متوسط أو شديد.',
+		ar: 'لا يُستخدم مع صمام ميكانيكي أو تضيق متوسط أو شديد في الصمام التاجي.',
 	},
 	pitfalls: [
 		{
@@ -134,7 +134,7 @@ export const text = {
 			},
 			patient: {
 				en: 'Your answers point to a raised stroke risk, so talk to your doctor soon about how to lower it. If your face droops, an arm goes weak or your speech changes, get medical help now.',
-				de: 'Ihre Angaben sprechen für ein erhöhtes Schlaganfallrisiko; klären Sie bald ärztlich, wie es sich senken lässt. Bei hängendem Mundwinkel, Armschwäche oder Sprachstörung holen Sie sofort ärztliche Hilfe.',
+				de: 'Ihre Angaben sprechen für ein erhöhtes Schlaganfallrisiko; besprechen Sie bald in Ihrer Arztpraxis, wie es sich senken lässt. Bei hängendem Mundwinkel, Armschwäche oder Sprachstörung holen Sie sofort ärztliche Hilfe.',
 				ar: 'تشير إجاباتك إلى زيادة خطر السكتة، فتحدث مع طبيبك قريبًا عن سبل خفضه. إذا تدلى وجهك أو ضعفت ذراعك أو تغيّر كلامك، اطلب المساعدة الطبية الآن.',
 			},
 		},

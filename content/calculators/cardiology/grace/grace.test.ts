@@ -11,8 +11,8 @@ const MINIMUM_INPUTS = {
 	creatinine: toMgDl(0.3),
 }
 
-const calculate = (inputs) => runCalculator(grace, { ...MINIMUM_INPUTS, ...inputs })
-const getPoints = (key, value) => findRow(calculate({ [key]: value }), key).points
+const calculateScore = (inputs) => runCalculator(grace, { ...MINIMUM_INPUTS, ...inputs })
+const getPoints = (key, value) => findRow(calculateScore({ [key]: value }), key).points
 
 test.each([
 	['age', 18, 29, 0],
@@ -23,14 +23,14 @@ test.each([
 	['age', 70, 79, 75],
 	['age', 80, 89, 91],
 	['age', 90, 120, 100],
-	['heartRate', 10, 49, 0],
+	['heartRate', 0, 49, 0],
 	['heartRate', 50, 69, 3],
 	['heartRate', 70, 89, 9],
 	['heartRate', 90, 109, 15],
 	['heartRate', 110, 149, 24],
 	['heartRate', 150, 199, 38],
 	['heartRate', 200, 350, 46],
-	['systolicBloodPressure', 10, 79, 58],
+	['systolicBloodPressure', 0, 79, 58],
 	['systolicBloodPressure', 80, 99, 53],
 	['systolicBloodPressure', 100, 119, 43],
 	['systolicBloodPressure', 120, 139, 34],
@@ -72,11 +72,11 @@ test.each([
 	[140, 'intermediate', { age: 90, heartRate: 100, systolicBloodPressure: 150 }],
 	[141, 'high', { age: 90, systolicBloodPressure: 130, creatinine: toMgDl(1) }],
 ])('labels a total of %d as %s', (value, labelKey, inputs) => {
-	expect(calculate(inputs)).toMatchObject({ value, labelKey })
+	expect(calculateScore(inputs)).toMatchObject({ value, labelKey })
 })
 
 test('scores the maximum of 372', () => {
-	const result = calculate({
+	const result = calculateScore({
 		age: 90,
 		heartRate: 200,
 		systolicBloodPressure: 70,
@@ -94,16 +94,27 @@ test('declares the range 1 to 372', () => {
 })
 
 test('does not apply the risk bands to a STEMI', () => {
-	expect(calculate({ stDeviation: true, stElevationInfarction: true })).toMatchObject({
+	expect(calculateScore({ stDeviation: true, stElevationInfarction: true })).toMatchObject({
 		value: 29,
 		labelKey: 'stemi',
 	})
 })
 
 test('ignores the hidden STEMI switch without ST deviation', () => {
-	expect(calculate({ stElevationInfarction: true }).labelKey).toBe('low')
+	expect(calculateScore({ stElevationInfarction: true }).labelKey).toBe('low')
 })
 
 test('gives no score at age 17', () => {
-	expect(calculate({ age: 17 }).reason).toBe('child')
+	expect(calculateScore({ age: 17 }).reason).toBe('child')
+})
+
+test.each([{ cardiacArrestAtAdmission: true }, { killipClass: 'class-iii' }, { killipClass: 'class-iv' }])(
+	'alerts to %j at a low total',
+	(inputs) => {
+		expect(calculateScore(inputs)).toMatchObject({ labelKey: 'low', alerts: ['unstable'] })
+	},
+)
+
+test.each(['class-i', 'class-ii'])('has no alert for Killip %s without cardiac arrest', (killipClass) => {
+	expect(calculateScore({ killipClass }).alerts).toEqual([])
 })

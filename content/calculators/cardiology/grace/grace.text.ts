@@ -74,6 +74,11 @@ export const text = {
 			de: 'Rechner, die innerhalb eines Bereichs interpolieren, liefern etwas andere Summen.',
 			ar: 'الحاسبات التي تستوفي القيم داخل كل مجال تعطي مجاميع مختلفة بعض الشيء.',
 		},
+		{
+			en: 'The three risk groups are a later convention, not part of the 2003 point table.',
+			de: 'Die drei Risikogruppen wurden später festgelegt und gehören nicht zur Punktetabelle von 2003.',
+			ar: 'وُضعت فئات الخطر الثلاث لاحقًا، وليست جزءًا من جدول نقاط 2003.',
+		},
 	],
 	sections: {
 		presentation: { en: 'Presentation', de: 'Aufnahmebefund', ar: 'عند الوصول' },
@@ -116,6 +121,20 @@ export const text = {
 	bandGroups: {
 		nonStElevation: { en: 'Without ST elevation', de: 'Ohne ST-Hebung', ar: 'دون ارتفاع ST' },
 		stElevation: { en: 'With ST elevation', de: 'Mit ST-Hebung', ar: 'مع ارتفاع ST' },
+	},
+	alerts: {
+		unstable: {
+			physician: {
+				en: 'Cardiac arrest, pulmonary oedema or shock marks a very high risk even when youth keeps the total low.',
+				de: 'Herzstillstand, Lungenödem oder Schock bedeuten ein sehr hohes Risiko, auch wenn die Summe wegen jungen Alters niedrig bleibt.',
+				ar: 'يدل توقف القلب أو وذمة الرئة أو الصدمة على خطر مرتفع جدًا، حتى لو بقي المجموع منخفضًا لصغر السن.',
+			},
+			patient: {
+				en: 'A heart that has stopped, fluid in the lungs or failing circulation is life-threatening at any score. Get medical help now.',
+				de: 'Ein Herzstillstand, Wasser in der Lunge oder ein Kreislaufversagen ist bei jedem Punktwert lebensbedrohlich. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'توقف القلب أو تجمع السوائل في الرئتين أو انهيار الدورة الدموية يهدد الحياة مهما كانت النتيجة. اطلب المساعدة الطبية الآن.',
+			},
+		},
 	},
 	bands: {
 		low: {

@@ -7,6 +7,7 @@ import { isBelow } from '@/lib/numbers/compare'
 import { ADULT_AGE } from '../../common-inputs'
 import { text } from './grace.text'
 
+// `heartRate` and `systolicBloodPressure` can be 0 in cardiac arrest.
 const inputs = {
 	age: {
 		kind: 'number',
@@ -29,6 +30,7 @@ const inputs = {
 		kind: 'number',
 		section: 'presentation',
 		quantity: quantities.heartRate,
+		min: 0,
 		points: {
 			ranges: [
 				{ points: 0 },
@@ -45,6 +47,7 @@ const inputs = {
 		kind: 'number',
 		section: 'presentation',
 		quantity: quantities.bloodPressure,
+		min: 0,
 		points: {
 			ranges: [
 				{ points: 58 },
@@ -96,9 +99,13 @@ const inputs = {
 
 function computeScore(values: Values<typeof inputs>): Outcome<typeof text> {
 	if (isBelow(values.age, ADULT_AGE)) return { reason: 'child' }
+
+	const isUnstable =
+		values.cardiacArrestAtAdmission || values.killipClass === 'class-iii' || values.killipClass === 'class-iv'
 	return {
 		...sumPoints(inputs, values),
 		bandGroup: values.stElevationInfarction ? 'stElevation' : 'nonStElevation',
+		alerts: isUnstable ? ['unstable'] : [],
 	}
 }
 

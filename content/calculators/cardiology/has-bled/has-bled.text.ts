@@ -56,6 +56,11 @@ export const text = {
 			de: 'Die Kohorte stammt aus der Zeit vor den direkten oralen Antikoagulanzien.',
 			ar: 'سبقت الدراسة ظهور مضادات التخثر الفموية المباشرة.',
 		},
+		{
+			en: 'High risk from 3 points is a guideline convention; bleeding risk rises gradually.',
+			de: 'Hohes Risiko ab 3 Punkten ist eine Konvention der Leitlinien; das Blutungsrisiko steigt fließend.',
+			ar: 'عدّ الخطر مرتفعًا عند 3 نقاط فأكثر اصطلاح في الإرشادات، أما خطر النزف فيزداد تدريجيًا.',
+		},
 	],
 	sections: {
 		patient: { en: 'Conditions and age', de: 'Erkrankungen und Alter', ar: 'الأمراض والعمر' },
@@ -77,17 +82,17 @@ export const text = {
 		abnormalRenalFunction: {
 			label: { en: 'Abnormal kidney function', de: 'Nierenfunktionsstörung', ar: 'خلل وظيفة الكلى' },
 			hint: {
-				en: 'Long-term dialysis, transplant, or creatinine 200 µmol/L (2.26 mg/dL) or more',
-				de: 'Dauerdialyse, Transplantation oder Kreatinin ab 200 µmol/L (2.26 mg/dL)',
+				en: 'Long-term dialysis, kidney transplant, or creatinine 200 µmol/L (2.26 mg/dL) or more',
+				de: 'Dauerdialyse, Nierentransplantation oder Kreatinin ab 200 µmol/L (2.26 mg/dL)',
 				ar: 'غسيل كلى مزمن، أو زرع كلية، أو كرياتينين 200 µmol/L (2.26 mg/dL) فأكثر',
 			},
 		},
 		abnormalLiverFunction: {
 			label: { en: 'Abnormal liver function', de: 'Leberfunktionsstörung', ar: 'خلل وظيفة الكبد' },
 			hint: {
-				en: 'Chronic liver disease, or bilirubin above twice the upper limit with AST, ALT or ALP above three times',
-				de: 'Chronische Lebererkrankung oder Bilirubin über dem Doppelten mit AST, ALT oder AP über dem Dreifachen der Obergrenze',
-				ar: 'مرض كبدي مزمن، أو بيليروبين أعلى من ضعفي الحد الأعلى مع AST أو ALT أو ALP أعلى من ثلاثة أضعافه',
+				en: 'Chronic liver disease such as cirrhosis, or bilirubin above twice the upper limit with AST, ALT or ALP above three times',
+				de: 'Chronische Lebererkrankung wie Leberzirrhose oder Bilirubin über dem Doppelten mit AST, ALT oder AP über dem Dreifachen der Obergrenze',
+				ar: 'مرض كبدي مزمن مثل تشمع الكبد، أو بيليروبين أعلى من ضعفي الحد الأعلى مع AST أو ALT أو ALP أعلى من ثلاثة أضعافه',
 			},
 		},
 		stroke: { label: { en: 'Previous stroke', de: 'Früherer Schlaganfall', ar: 'سكتة دماغية سابقة' } },
@@ -128,8 +133,8 @@ export const text = {
 			label: { en: 'Excess alcohol', de: 'Hoher Alkoholkonsum', ar: 'الإفراط في الكحول' },
 			hint: {
 				en: '8 or more drinks a week',
-				de: 'Mindestens 8 Getränke pro Woche',
-				ar: '8 مشروبات فأكثر في الأسبوع',
+				de: 'Mindestens 8 alkoholische Getränke pro Woche',
+				ar: '8 مشروبات كحولية فأكثر في الأسبوع',
 			},
 		},
 	},

@@ -15,7 +15,7 @@ const SIX_POINT_INPUTS = {
 	riskFactors: 'three-or-more-or-atherosclerosis',
 }
 
-const calculate = (inputs) => runCalculator(heartScore, { ...MINIMUM_INPUTS, ...inputs })
+const calculateScore = (inputs) => runCalculator(heartScore, { ...MINIMUM_INPUTS, ...inputs })
 
 test.each([
 	['history', 'moderately-suspicious', 1],
@@ -29,7 +29,7 @@ test.each([
 	['troponin', '1-3-times-limit', 1],
 	['troponin', 'over-3-times-limit', 2],
 ])('scores %s %s as %d', (key, option, expected) => {
-	expect(calculate({ [key]: option }).value).toBe(expected)
+	expect(calculateScore({ [key]: option }).value).toBe(expected)
 })
 
 test.each([
@@ -40,7 +40,7 @@ test.each([
 	[7, 'high', { ...SIX_POINT_INPUTS, troponin: '1-3-times-limit' }],
 	[10, 'high', { ...SIX_POINT_INPUTS, ecg: 'significant-st-deviation', troponin: 'over-3-times-limit' }],
 ])('labels a total of %d as %s', (value, labelKey, inputs) => {
-	expect(calculate(inputs)).toMatchObject({ value, labelKey })
+	expect(calculateScore(inputs)).toMatchObject({ value, labelKey })
 })
 
 test('declares the range 0 to 10', () => {
@@ -52,9 +52,9 @@ test.each([
 	{ troponin: 'over-3-times-limit' },
 	{ ecg: 'significant-st-deviation' },
 ])('alerts to %j at a low total', (inputs) => {
-	expect(calculate(inputs)).toMatchObject({ labelKey: 'low', alerts: ['abnormalTest'] })
+	expect(calculateScore(inputs)).toMatchObject({ labelKey: 'low', alerts: ['abnormalTest'] })
 })
 
 test('has no alert for a non-specific ECG with a normal troponin', () => {
-	expect(calculate({ ecg: 'nonspecific-repolarization' }).alerts).toEqual([])
+	expect(calculateScore({ ecg: 'nonspecific-repolarization' }).alerts).toEqual([])
 })

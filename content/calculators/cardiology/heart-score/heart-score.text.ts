@@ -100,9 +100,9 @@ export const text = {
 						ar: 'اضطراب غير نوعي في عود الاستقطاب',
 					},
 					hint: {
-						en: 'Includes bundle branch block, paced rhythm, hypertrophy and digoxin effect',
-						de: 'Auch Schenkelblock, Schrittmacherrhythmus, Hypertrophie und Digitaliseffekt',
-						ar: 'يشمل إحصار الحزيمة ونظم الناظمة والضخامة وأثر الديجوكسين',
+						en: 'Includes bundle branch block, paced rhythm, left ventricular hypertrophy and digoxin effect',
+						de: 'Auch Schenkelblock, Schrittmacherrhythmus, Linksherzhypertrophie und Digitaliseffekt',
+						ar: 'يشمل إحصار الحزيمة ونظم الناظمة وضخامة البطين الأيسر وأثر الديجوكسين',
 					},
 				},
 				'significant-st-deviation': {
@@ -112,9 +112,9 @@ export const text = {
 						ar: 'انحراف مهم في قطعة ST',
 					},
 					hint: {
-						en: 'Not explained by bundle branch block, hypertrophy or digoxin',
-						de: 'Nicht durch Schenkelblock, Hypertrophie oder Digitalis erklärt',
-						ar: 'لا يفسره إحصار حزيمة أو ضخامة أو ديجوكسين',
+						en: 'Not explained by bundle branch block, left ventricular hypertrophy or digoxin',
+						de: 'Nicht durch Schenkelblock, Linksherzhypertrophie oder Digitalis erklärt',
+						ar: 'لا يفسره إحصار حزيمة أو ضخامة البطين الأيسر أو ديجوكسين',
 					},
 				},
 			},
@@ -160,7 +160,7 @@ export const text = {
 			},
 			options: {
 				normal: {
-					label: { en: 'At or below the limit', de: 'Höchstens Referenzgrenze', ar: 'عند الحد أو دونه' },
+					label: { en: 'At or below the limit', de: 'Nicht über der Referenzgrenze', ar: 'عند الحد أو دونه' },
 				},
 				'1-3-times-limit': {
 					label: {

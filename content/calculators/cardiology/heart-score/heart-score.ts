@@ -71,6 +71,7 @@ export const heartScore = defineCalculator({
 		{
 			citation:
 				'Backus BE, et al. A prospective validation of the HEART score for chest pain patients at the emergency department. Int J Cardiol. 2013;168(3):2153-2158.',
+			doi: '10.1016/j.ijcard.2013.01.255',
 		},
 	],
 	relatedIds: ['timi-nstemi', 'grace', 'sgarbossa', 'wells-pe'],

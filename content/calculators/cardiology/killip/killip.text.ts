@@ -67,9 +67,9 @@ export const text = {
 				ar: 'كان للاحتشاء دون انكسار معاوضة سريري أدنى وفيات بين الفئات الأربع. قد يظهر الاحتقان لاحقًا، فكرر الفحص وفق بروتوكول الاحتشاء لديك.',
 			},
 			patient: {
-				en: 'The examination shows no sign that the heart attack has overwhelmed the heart’s pumping. A heart attack always needs hospital care; without it, get medical help now.',
-				de: 'Die Untersuchung zeigt keine Pumpschwäche durch den Herzinfarkt. Ein Infarkt gehört immer in die Klinik; sind Sie nicht dort, holen Sie sofort ärztliche Hilfe.',
-				ar: 'لا يُظهر الفحص أن النوبة القلبية أعجزت القلب عن الضخ. تحتاج النوبة القلبية دائمًا إلى رعاية في المستشفى، فإن لم تكن تتلقاها اطلب المساعدة الطبية الآن.',
+				en: 'The examination shows no sign that the heart attack has overwhelmed the heart’s pumping. A heart attack is always an emergency; if no doctor is looking after you, get medical help now.',
+				de: 'Die Untersuchung zeigt keine Pumpschwäche durch den Herzinfarkt. Ein Infarkt ist immer ein Notfall; werden Sie noch nicht versorgt, holen Sie sofort ärztliche Hilfe.',
+				ar: 'لا يُظهر الفحص أن النوبة القلبية أعجزت القلب عن الضخ. النوبة القلبية حالة طارئة دائمًا، فإن لم تكن تحت رعاية طبيب اطلب المساعدة الطبية الآن.',
 			},
 		},
 		'class-ii': {

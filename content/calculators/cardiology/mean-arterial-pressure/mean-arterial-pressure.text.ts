@@ -57,6 +57,11 @@ export const text = {
 			de: 'Arterielle Katheter und automatische Manschetten messen den Mitteldruck direkt und können abweichen.',
 			ar: 'يقيس الخط الشرياني أو الكُفّة الآلية المتوسط مباشرة، وقد يُظهران قيمة مختلفة.',
 		},
+		{
+			en: 'The bands and alert limits are common conventions, not a validated scale.',
+			de: 'Die Bereiche und Warngrenzen sind gängige Konventionen, keine validierte Skala.',
+			ar: 'المجالات وحدود التنبيه اصطلاحات شائعة، وليست مقياسًا مُتحقَّقًا منه.',
+		},
 	],
 	inputs: {
 		systolicBloodPressure: commonInputText.systolicBloodPressure,
@@ -72,6 +77,32 @@ export const text = {
 			en: 'The diastolic pressure must be lower than the systolic. Check whether the two are swapped.',
 			de: 'Der diastolische Druck muss unter dem systolischen liegen. Prüfen Sie, ob beide vertauscht sind.',
 			ar: 'يجب أن يكون الضغط الانبساطي أقل من الانقباضي. تحقق من أنك لم تعكس القيمتين.',
+		},
+	},
+	alerts: {
+		hypotension: {
+			physician: {
+				en: 'A systolic pressure below 90 mmHg counts as hypotension in adults, whatever the mean.',
+				de: 'Ein systolischer Druck unter 90 mmHg gilt bei Erwachsenen unabhängig vom Mitteldruck als Hypotonie.',
+				ar: 'يُعدّ الضغط الانقباضي الأقل من 90 mmHg هبوطًا في الضغط لدى البالغين أيًا كان المتوسط.',
+			},
+			patient: {
+				en: 'The upper number is low, whatever the average. If that is unusual for you or you feel unwell, get medical help now.',
+				de: 'Der obere Wert ist niedrig, unabhängig vom Mittelwert. Ist das für Sie ungewöhnlich oder fühlen Sie sich unwohl, holen Sie sofort ärztliche Hilfe.',
+				ar: 'الرقم العلوي منخفض مهما كان المتوسط. إن لم يكن ذلك معتادًا لديك أو شعرت بتوعك، اطلب المساعدة الطبية الآن.',
+			},
+		},
+		severeHypertension: {
+			physician: {
+				en: 'A systolic pressure of 180 mmHg or more, or a diastolic of 110 mmHg or more, is severely raised at any mean.',
+				de: 'Ein systolischer Druck ab 180 mmHg oder ein diastolischer ab 110 mmHg ist bei jedem Mitteldruck stark erhöht.',
+				ar: 'الضغط الانقباضي 180 mmHg فأكثر، أو الانبساطي 110 mmHg فأكثر، مرتفع بشدة أيًا كان المتوسط.',
+			},
+			patient: {
+				en: 'At least one of the two numbers is very high, so speak to a doctor today. If you have symptoms or are pregnant, get medical help now.',
+				de: 'Mindestens einer der beiden Werte ist sehr hoch; holen Sie noch heute ärztlichen Rat ein. Bei Beschwerden oder in der Schwangerschaft holen Sie sofort ärztliche Hilfe.',
+				ar: 'أحد الرقمين على الأقل مرتفع جدًا، فاستشر طبيبًا اليوم. عند وجود أعراض أو أثناء الحمل، اطلب المساعدة الطبية الآن.',
+			},
 		},
 	},
 	bands: {
@@ -97,7 +128,7 @@ export const text = {
 			},
 			patient: {
 				en: 'Your average pressure is a little low, which is normal for some people. Contact a doctor today if it comes with dizziness or fever.',
-				de: 'Ihr mittlerer Blutdruck ist etwas niedrig, was bei manchen Menschen normal ist. Kommen Schwindel oder Fieber hinzu, fragen Sie noch heute ärztlich nach.',
+				de: 'Ihr mittlerer Blutdruck ist etwas niedrig, was bei manchen Menschen normal ist. Kommen Schwindel oder Fieber hinzu, holen Sie noch heute ärztlichen Rat ein.',
 				ar: 'متوسط ضغطك منخفض قليلًا، وهذا طبيعي لدى بعض الناس. تواصل مع طبيب اليوم إذا رافقه دوار أو حمى.',
 			},
 		},

@@ -2,17 +2,28 @@ import * as quantities from '@/content/quantities'
 import { defineCalculator } from '@/lib/calculation/calculator'
 import type { Inputs, Values } from '@/lib/calculation/input'
 import type { Outcome } from '@/lib/calculation/outcome'
-import { isAtLeast } from '@/lib/numbers/compare'
+import { isAtLeast, isBelow } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { text } from './mean-arterial-pressure.text'
 
 const DIASTOLIC_WEIGHT = 2
 const TOTAL_WEIGHT = 3
+/** Conventional limits in mmHg. The mean can lie in the usual range beyond either systolic limit. */
+const HYPOTENSION = { systolicBelow: 90 }
+const SEVERE_HYPERTENSION = { systolicFrom: 180, diastolicFrom: 110 }
 
 const inputs = {
 	systolicBloodPressure: { kind: 'number', quantity: quantities.bloodPressure },
 	diastolicBloodPressure: { kind: 'number', quantity: quantities.bloodPressure },
 } as const satisfies Inputs
+
+function listAlerts(systolic: number, diastolic: number): (keyof typeof text.alerts)[] {
+	if (isBelow(systolic, HYPOTENSION.systolicBelow)) return ['hypotension']
+	const isSevereHypertension =
+		isAtLeast(systolic, SEVERE_HYPERTENSION.systolicFrom) ||
+		isAtLeast(diastolic, SEVERE_HYPERTENSION.diastolicFrom)
+	return isSevereHypertension ? ['severeHypertension'] : []
+}
 
 function computeMeanPressure({
 	systolicBloodPressure: systolic,
@@ -43,6 +54,7 @@ function computeMeanPressure({
 		secondaryValues: [
 			{ term: 'pulsePressure', amount: systolic - diastolic, quantity: quantities.bloodPressure },
 		],
+		alerts: listAlerts(systolic, diastolic),
 	}
 }
 

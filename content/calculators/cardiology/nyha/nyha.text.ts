@@ -129,7 +129,7 @@ export const text = {
 			},
 			patient: {
 				en: 'Even light effort brings on symptoms, although rest is comfortable. If this is new or getting worse, contact your heart team today.',
-				de: 'Schon leichte Anstrengung löst Beschwerden aus, auch wenn es Ihnen in Ruhe gut geht. Ist das neu oder nimmt es zu, melden Sie sich noch heute bei Ihrem Herzteam.',
+				de: 'Schon leichte Anstrengung löst Beschwerden aus, auch wenn es Ihnen in Ruhe gut geht. Ist das neu oder nimmt es zu, melden Sie sich noch heute bei Ihrem Behandlungsteam.',
 				ar: 'حتى الجهد الخفيف يثير الأعراض، مع أنك مرتاح عند السكون. إذا كان ذلك جديدًا أو يزداد فتواصل مع فريق القلب اليوم.',
 			},
 		},

@@ -1,7 +1,6 @@
 import { runCalculator, runSteps } from '@/test/run-calculator'
 import { pacemakerCode } from './pacemaker-code'
 
-// Expected values: Bernstein 2002.
 const OPTION_VALUES = {
 	O: 'none',
 	A: 'atrium',
@@ -19,6 +18,26 @@ const parseCode = (code) =>
 const calculateSummary = (code) => runCalculator(pacemakerCode, parseCode(code))
 const calculateSteps = (code) => runSteps(pacemakerCode, parseCode(code))
 
+// Expected values: the decoded examples of NICE TA88, appendix D (DDD, AAI),
+// and of the AMA Manual of Style, 10th edition, section 15.3.7 (DDDR).
+test.each([
+	['DDD', ['paced-dual', 'sensed-dual', 'response-dual', 'rate-none']],
+	['AAI', ['paced-atrium', 'sensed-atrium', 'response-inhibited', 'rate-none']],
+	['DDDR', ['paced-dual', 'sensed-dual', 'response-dual', 'rate-adaptive', 'multisite-none']],
+])('decodes the published example %s as %j', (code, expected) => {
+	expect(Object.values(calculateSteps(code)).map(({ finding }) => finding)).toEqual(expected)
+})
+
+// Expected values: position V in the letter table of Bernstein 2002, as reprinted in both sources above.
+test.each([
+	['DDDRA', 'multisite-atrium'],
+	['DDDRV', 'multisite-ventricle'],
+	['DDDRD', 'multisite-dual'],
+])('reads the fifth letter of %s as %s', (code, expected) => {
+	expect(calculateSteps(code).multisite.finding).toBe(expected)
+})
+
+// Expected values from here on: derived from the letter table, which neither groups nor rejects codes.
 describe.each([
 	['off', ['OOO', 'OOOOO']],
 	['sensingOnly', ['OAO', 'OVO', 'ODO', 'OSO']],

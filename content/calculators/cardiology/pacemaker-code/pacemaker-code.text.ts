@@ -5,7 +5,7 @@ const chamberOptions = {
 	dual: { label: { en: 'Atrium and ventricle', de: 'Vorhof und Ventrikel', ar: 'الأذين والبطين' } },
 }
 const single = {
-	label: { en: 'A single chamber', de: 'Eine Kammer', ar: 'حجرة واحدة' },
+	label: { en: 'A single chamber', de: 'Eine Herzhöhle', ar: 'حجرة واحدة' },
 	hint: {
 		en: 'Manufacturers’ letter: atrium or ventricle, depending on the lead',
 		de: 'Herstellerangabe: Vorhof oder Ventrikel, je nach Sondenlage',
@@ -154,7 +154,7 @@ export const text = {
 					label: { en: 'Triggered and inhibited', de: 'Getriggert und inhibiert', ar: 'إطلاق وتثبيط' },
 					hint: {
 						en: 'A sensed beat suppresses pacing in its own chamber, and an atrial beat triggers the ventricle',
-						de: 'Eine Eigenaktion hemmt die Stimulation ihrer Kammer, und eine Vorhofaktion triggert den Ventrikel',
+						de: 'Eine Eigenaktion hemmt die Stimulation in derselben Herzhöhle, und eine Vorhofaktion triggert den Ventrikel',
 						ar: 'الضربة المستشعَرة تثبط تنبيه حجرتها، والضربة الأذينية تطلق تنبيه البطين',
 					},
 				},
@@ -188,7 +188,7 @@ export const text = {
 			},
 			hint: {
 				en: 'Where it paces at more than one site: on both sides of the heart, or twice in one chamber',
-				de: 'Wo es an mehr als einem Ort stimuliert: in beiden Herzhälften oder mehrfach in einer Kammer',
+				de: 'Wo es an mehr als einem Ort stimuliert: in beiden Herzhälften oder mehrfach in einer Herzhöhle',
 				ar: 'أين ينبّه في أكثر من موقع: في جانبي القلب، أو في عدة مواقع من حجرة واحدة',
 			},
 			options: { omitted, ...chamberOptions },
@@ -206,7 +206,7 @@ export const text = {
 		},
 		'paced-single': {
 			en: 'Paces the chamber that holds the lead',
-			de: 'Stimuliert die Kammer, in der die Sonde liegt',
+			de: 'Stimuliert die Herzhöhle, in der die Sonde liegt',
 			ar: 'ينبّه الحجرة التي فيها المسرى',
 		},
 		'sensed-none': {
@@ -231,7 +231,7 @@ export const text = {
 		},
 		'sensed-single': {
 			en: 'Senses the chamber that holds the lead',
-			de: 'Nimmt in der Kammer wahr, in der die Sonde liegt',
+			de: 'Nimmt in der Herzhöhle wahr, in der die Sonde liegt',
 			ar: 'يستشعر الحجرة التي فيها المسرى',
 		},
 		'response-none': {
@@ -288,7 +288,7 @@ export const text = {
 	reasons: {
 		singleWithNamedChamber: {
 			en: 'S stands for a single-chamber device whose chamber is not named, so it cannot be combined with A, V or D. Check the first two letters.',
-			de: 'S steht für ein Einkammergerät ohne Angabe der Kammer und passt daher nicht zu A, V oder D. Prüfen Sie die ersten beiden Buchstaben.',
+			de: 'S steht für ein Einkammergerät ohne Angabe der Herzhöhle und passt daher nicht zu A, V oder D. Prüfen Sie die ersten beiden Buchstaben.',
 			ar: 'يرمز S إلى جهاز أحادي الحجرة دون تسميتها، فلا يجتمع مع A أو V أو D. تحقق من أول حرفين.',
 		},
 		responseWithoutSensing: {
@@ -308,7 +308,7 @@ export const text = {
 		},
 		impossibleDualResponse: {
 			en: 'D as the third letter needs atrial sensing, ventricular pacing, and a chamber that is both paced and sensed, as in DDD or VDD.',
-			de: 'D als dritter Buchstabe setzt Vorhofwahrnehmung, Ventrikelstimulation und eine Kammer mit beiden Funktionen voraus, wie in DDD oder VDD.',
+			de: 'D als dritter Buchstabe setzt Vorhofwahrnehmung, Ventrikelstimulation und eine Herzhöhle mit beiden Funktionen voraus, wie in DDD oder VDD.',
 			ar: 'يتطلب الحرف الثالث D استشعار الأذين وتنبيه البطين وحجرة تُنبَّه وتُستشعَر معًا، كما في DDD أو VDD.',
 		},
 		rateModulationWithoutPacing: {
@@ -318,7 +318,7 @@ export const text = {
 		},
 		multisiteWithoutPacing: {
 			en: 'The fifth letter names a chamber that, by the first letter, is not paced.',
-			de: 'Der fünfte Buchstabe nennt eine Kammer, die laut erstem Buchstaben nicht stimuliert wird.',
+			de: 'Der fünfte Buchstabe nennt eine Herzhöhle, die laut erstem Buchstaben nicht stimuliert wird.',
 			ar: 'يذكر الحرف الخامس حجرة لا تُنبَّه بحسب الحرف الأول.',
 		},
 	},
@@ -331,7 +331,7 @@ export const text = {
 			},
 			physician: {
 				en: 'DDD paces either chamber on demand and follows each atrial event with a ventricular stimulus unless conduction comes first. It keeps AV synchrony, but can track atrial tachyarrhythmias or sustain an endless-loop tachycardia.',
-				de: 'DDD stimuliert beide Kammern bei Bedarf und lässt jeder Vorhofaktion einen Ventrikelimpuls folgen, sofern die Überleitung nicht zuvorkommt. Die AV-Synchronie bleibt erhalten; möglich sind die Überleitung atrialer Tachyarrhythmien und eine Endless-Loop-Tachykardie.',
+				de: 'DDD stimuliert Vorhof und Ventrikel bei Bedarf und lässt jeder Vorhofaktion einen Ventrikelimpuls folgen, sofern die Überleitung nicht zuvorkommt. Die AV-Synchronie bleibt erhalten; möglich sind die Überleitung atrialer Tachyarrhythmien und eine Endless-Loop-Tachykardie.',
 				ar: 'ينبّه DDD كلتا الحجرتين عند الحاجة ويُتبع كل حدث أذيني بتنبيه بطيني ما لم يسبقه التوصيل الذاتي. يحفظ التزامن الأذيني البطيني، لكنه قد يتتبع التسرعات الأذينية أو يُديم تسرع الحلقة المغلقة.',
 			},
 			patient: {
@@ -387,7 +387,7 @@ export const text = {
 			label: { en: 'Dual-chamber, no tracking', de: 'Zweikammer ohne Tracking', ar: 'ثنائي الحجرة دون تتبع' },
 			physician: {
 				en: 'DDI paces and senses both chambers, but a sensed P wave does not trigger the ventricle. Atrial tachyarrhythmias are therefore not tracked, which makes it a common mode-switch fallback.',
-				de: 'DDI stimuliert und nimmt in beiden Kammern wahr, doch eine P-Welle triggert den Ventrikel nicht. Atriale Tachyarrhythmien werden daher nicht übergeleitet, weshalb der Modus oft beim Mode-Switch dient.',
+				de: 'DDI stimuliert Vorhof und Ventrikel und nimmt in beiden wahr, doch eine P-Welle triggert den Ventrikel nicht. Atriale Tachyarrhythmien werden daher nicht übergeleitet, weshalb der Modus oft für den Mode-Switch genutzt wird.',
 				ar: 'ينبّه DDI الحجرتين ويستشعرهما، لكن موجة P المستشعَرة لا تطلق تنبيه البطين. لذا لا يتتبع التسرعات الأذينية، ويشيع استخدامه عند التبديل التلقائي للنمط.',
 			},
 			patient: {
@@ -495,7 +495,7 @@ export const text = {
 			},
 		},
 		asynchronous: {
-			label: { en: 'Fixed-rate pacing', de: 'Starrfrequente Stimulation', ar: 'إنظام ثابت المعدل' },
+			label: { en: 'Asynchronous pacing', de: 'Asynchrone Stimulation', ar: 'إنظام غير متزامن' },
 			physician: {
 				en: 'AOO, VOO, DOO and SOO pace regardless of intrinsic rhythm, as under a magnet or during electrosurgery. Stimuli can fall in the vulnerable period; your device protocol covers monitoring and reprogramming.',
 				de: 'AOO, VOO, DOO und SOO stimulieren unabhängig vom Eigenrhythmus, etwa unter Magnetauflage oder bei Elektrochirurgie. Impulse können in die vulnerable Phase fallen; Überwachung und Rückprogrammierung regelt Ihr Geräteprotokoll.',
@@ -528,9 +528,9 @@ export const text = {
 				ar: 'لا ينبّه OOO ولا يستشعر. ولا يفيد الرمز بشيء عن علاجات التسرع في مزيل الرجفان، فهي تُبرمج على حدة.',
 			},
 			patient: {
-				en: 'This code means that the pacemaker function is turned off. If you did not expect that, contact your device clinic straight away.',
-				de: 'Dieser Code bedeutet, dass die Schrittmacherfunktion ausgeschaltet ist. Wenn Sie das nicht erwartet haben, wenden Sie sich umgehend an Ihre Schrittmacherambulanz.',
-				ar: 'يعني هذا الرمز أن وظيفة تنظيم الضربات متوقفة. إن لم تكن تتوقع ذلك فتواصل مع عيادة الأجهزة فورًا.',
+				en: 'This code means that the pacemaker function is turned off. If you did not expect that, contact your device clinic straight away; if you feel dizzy or faint, get medical help now.',
+				de: 'Dieser Code bedeutet, dass die Schrittmacherfunktion ausgeschaltet ist. Wenn Sie das nicht erwartet haben, wenden Sie sich umgehend an Ihre Schrittmacherambulanz; bei Schwindel oder Ohnmacht holen Sie sofort ärztliche Hilfe.',
+				ar: 'يعني هذا الرمز أن وظيفة تنظيم الضربات متوقفة. إن لم تكن تتوقع ذلك فتواصل مع عيادة الأجهزة فورًا، وعند الدوار أو الإغماء اطلب المساعدة الطبية الآن.',
 			},
 		},
 		uncommon: {

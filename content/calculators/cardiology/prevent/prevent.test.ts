@@ -35,7 +35,7 @@ const INPUTS_ABOVE_KNOTS = {
 	egfr: 125,
 }
 
-const calculate = (inputs) => runCalculator(prevent, { ...EXAMPLE_INPUTS, ...inputs })
+const calculateRisk = (inputs) => runCalculator(prevent, { ...EXAMPLE_INPUTS, ...inputs })
 
 // Expected values: the example in the results of Khan 2024.
 test.each([
@@ -43,7 +43,7 @@ test.each([
 	['ascvd', 3.6],
 	['heart-failure', 2.5],
 ])('estimates %s for the published example at %d percent', (outcome, expected) => {
-	expect(calculate({ outcome }).value).toBeCloseTo(expected, 1)
+	expect(calculateRisk({ outcome }).value).toBeCloseTo(expected, 1)
 })
 
 // Expected values from here on: the published equations, evaluated separately from this implementation.
@@ -78,7 +78,7 @@ test.each([
 	['linearPredictor', { amount: expect.closeTo(-2.857, 2), decimals: 3 }],
 	['outcome', { formula: '1 ÷ (1 + exp(2.8579))', amount: expect.closeTo(5.4, 1) }],
 ])('shows the breakdown row %s', (key, expected) => {
-	expect(findRow(calculate({}), key)).toMatchObject(expected)
+	expect(findRow(calculateRisk({}), key)).toMatchObject(expected)
 })
 
 // Expected values: the 2025 blood pressure guideline (total CVD) and the 2026 dyslipidemia guideline (ASCVD).
@@ -100,7 +100,7 @@ test.each([
 	['ascvd', 'borderline'],
 	['heart-failure', 'heartFailureRisk'],
 ])('uses the bands of outcome %s', (outcome, expected) => {
-	expect(calculate({ outcome }).labelKey).toBe(expected)
+	expect(calculateRisk({ outcome }).labelKey).toBe(expected)
 })
 
 describe.each([
@@ -112,24 +112,35 @@ describe.each([
 	['egfr', 'ascvd', [15, 140], [14, 141]],
 ])('valid range of %s', (key, outcome, validValues, invalidValues) => {
 	test.each(validValues)('accepts %j', (value) => {
-		expect(calculate({ outcome, [key]: value }).status).toBe('computed')
+		expect(calculateRisk({ outcome, [key]: value }).status).toBe('computed')
 	})
 
 	test.each(invalidValues)('gives no estimate at %j', (value) => {
-		expect(calculate({ outcome, [key]: value }).reason).toBe(`${key}OutOfRange`)
+		expect(calculateRisk({ outcome, [key]: value }).reason).toBe(`${key}OutOfRange`)
 	})
 })
 
 test('needs no BMI for ASCVD', () => {
-	expect(calculate({ outcome: 'ascvd', bmi: undefined }).status).toBe('computed')
+	expect(calculateRisk({ outcome: 'ascvd', bmi: undefined }).status).toBe('computed')
 })
 
 test('needs no cholesterol for heart failure', () => {
 	expect(
-		calculate({ outcome: 'heart-failure', totalCholesterol: undefined, hdlCholesterol: undefined }).status,
+		calculateRisk({ outcome: 'heart-failure', totalCholesterol: undefined, hdlCholesterol: undefined })
+			.status,
 	).toBe('computed')
 })
 
 test('gives no estimate with known cardiovascular disease', () => {
-	expect(calculate({ knownCardiovascularDisease: true }).reason).toBe('knownDisease')
+	expect(calculateRisk({ knownCardiovascularDisease: true }).reason).toBe('knownDisease')
+})
+
+test.each([
+	[{ systolicBloodPressure: 179 }, []],
+	[{ systolicBloodPressure: 180 }, ['severeHypertension']],
+	[{ diabetes: true }, ['diabetesOrReducedEgfr']],
+	[{ egfr: 59 }, ['diabetesOrReducedEgfr']],
+	[{ egfr: 60 }, []],
+])('with %j has the alerts %j', (inputs, expected) => {
+	expect(calculateRisk({ outcome: 'ascvd', ...inputs }).alerts).toEqual(expected)
 })

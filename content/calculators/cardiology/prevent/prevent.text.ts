@@ -147,7 +147,7 @@ export const text = {
 	terms: {
 		...riskModelText.terms,
 		intercept: { en: 'Constant of the equation', de: 'Konstante der Gleichung', ar: 'ثابت المعادلة' },
-		nonHdl: { en: 'Non-HDL in mmol/L', de: 'Non-HDL in mmol/L', ar: 'غير HDL بوحدة mmol/L' },
+		nonHdl: { en: 'Non-HDL in mmol/L', de: 'Non-HDL in mmol/L', ar: 'الكوليسترول غير HDL بوحدة mmol/L' },
 		hdl: { en: 'HDL in mmol/L', de: 'HDL in mmol/L', ar: 'HDL بوحدة mmol/L' },
 		sbpLow: {
 			en: 'Systolic pressure, part up to 110',
@@ -172,7 +172,11 @@ export const text = {
 			de: 'Systolischer Druck unter Therapie',
 			ar: 'الضغط الانقباضي مع العلاج',
 		},
-		treatedNonHdl: { en: 'Non-HDL on a statin', de: 'Non-HDL unter Statin', ar: 'غير HDL مع الستاتين' },
+		treatedNonHdl: {
+			en: 'Non-HDL on a statin',
+			de: 'Non-HDL unter Statin',
+			ar: 'الكوليسترول غير HDL مع الستاتين',
+		},
 	},
 	reasons: {
 		...riskModelText.reasons,
@@ -208,6 +212,32 @@ export const text = {
 		},
 	},
 	bandGroups: outcomeNames,
+	alerts: {
+		severeHypertension: {
+			physician: {
+				en: 'A systolic pressure of 180 mmHg or more matters in itself, even if young age keeps the 10-year estimate low.',
+				de: 'Ein systolischer Druck ab 180 mmHg ist für sich bedeutsam, auch wenn die 10-Jahres-Schätzung wegen jungen Alters niedrig bleibt.',
+				ar: 'الضغط الانقباضي 180 mmHg فأكثر مهم بذاته، حتى لو بقي تقدير السنوات الـ 10 منخفضًا لصغر السن.',
+			},
+			patient: {
+				en: 'A blood pressure this high is a reason to contact a doctor today, however small the percentage. If you also feel unwell, get medical help now.',
+				de: 'Bei so hohem Blutdruck sollten Sie noch heute ärztlichen Rat einholen, auch wenn die Prozentzahl klein ist. Fühlen Sie sich zudem unwohl, holen Sie sofort ärztliche Hilfe.',
+				ar: 'ضغط دم بهذا الارتفاع يستدعي التواصل مع طبيب اليوم مهما صغرت النسبة. وإن شعرت بتوعك أيضًا، اطلب المساعدة الطبية الآن.',
+			},
+		},
+		diabetesOrReducedEgfr: {
+			physician: {
+				en: 'Guidelines regard diabetes and chronic kidney disease as risk conditions of their own, apart from these categories.',
+				de: 'Leitlinien werten Diabetes und chronische Nierenkrankheit unabhängig von diesen Kategorien als eigenständige Risikoerkrankungen.',
+				ar: 'تعدّ الإرشادات السكري ومرض الكلى المزمن حالتي خطر قائمتين بذاتهما، بمعزل عن هذه الفئات.',
+			},
+			patient: {
+				en: 'Diabetes or reduced kidney function puts strain on the heart and arteries even when this figure is small. Go through that with your doctor.',
+				de: 'Diabetes oder eine verminderte Nierenfunktion belasten Herz und Gefäße auch dann, wenn diese Zahl klein ist. Sprechen Sie das in Ihrer Arztpraxis an.',
+				ar: 'يُجهد السكري أو ضعف وظيفة الكلى القلب والشرايين حتى لو كان هذا الرقم صغيرًا. راجع ذلك مع طبيبك.',
+			},
+		},
+	},
 	bands: {
 		notIncreased: {
 			label: { en: 'Lower total CVD risk', de: 'Niedrigeres Gesamtrisiko', ar: 'خطر كلي أدنى' },
@@ -225,7 +255,7 @@ export const text = {
 		increased: {
 			label: { en: 'Increased total CVD risk', de: 'Erhöhtes Gesamtrisiko', ar: 'خطر كلي زائد' },
 			physician: {
-				en: 'A 10-year risk of ASCVD or heart failure of 7.5% or more is increased by the 2025 AHA/ACC blood pressure guideline. Calibration outside the United States is uncertain, so check which model your guideline names.',
+				en: 'A 10-year risk of ASCVD or heart failure of 7.5% or more counts as increased in the 2025 AHA/ACC blood pressure guideline. Calibration outside the United States is uncertain, so check which model your guideline names.',
 				de: 'Ein 10-Jahres-Risiko für ASCVD oder Herzinsuffizienz ab 7.5% gilt nach der AHA/ACC-Blutdruckleitlinie 2025 als erhöht. Die Kalibrierung außerhalb der USA ist unsicher; prüfen Sie, welches Modell Ihre Leitlinie nennt.',
 				ar: 'يُعدّ خطر المرض العصيدي أو قصور القلب البالغ 7.5% فأكثر خلال 10 سنوات زائدًا وفق إرشادات AHA/ACC لضغط الدم لعام 2025. المعايرة خارج الولايات المتحدة غير مؤكدة، فتحقق من النموذج الذي تعتمده إرشاداتك.',
 			},

@@ -3,7 +3,7 @@ import { defineCalculator } from '@/lib/calculation/calculator'
 import type { Inputs, InputValues, Values } from '@/lib/calculation/input'
 import type { Outcome } from '@/lib/calculation/outcome'
 import { requireValue } from '@/lib/calculation/require-value'
-import { isWithin } from '@/lib/numbers/compare'
+import { isAtLeast, isBelow, isWithin } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { sexInput } from '../../common-inputs'
 import {
@@ -26,6 +26,8 @@ const VALID_RANGES = [
 	{ key: 'bmi', min: 18.5, max: 39.9 },
 	{ key: 'egfr', min: 15, max: 140 },
 ] as const
+const SEVERE_SYSTOLIC_PRESSURE_FROM = 180
+const REDUCED_EGFR_BELOW = 60
 
 const usesBmi = ({ outcome }: InputValues): boolean => outcome === 'heart-failure'
 const usesLipids = (values: InputValues): boolean => !usesBmi(values)
@@ -98,6 +100,17 @@ function createPredictors(values: Values<typeof inputs>): Predictors & { age: Pr
 	}
 }
 
+function listAlerts({
+	systolicBloodPressure,
+	diabetes,
+	egfr,
+}: Values<typeof inputs>): (keyof typeof text.alerts)[] {
+	const alerts: (keyof typeof text.alerts)[] = []
+	if (isAtLeast(systolicBloodPressure, SEVERE_SYSTOLIC_PRESSURE_FROM)) alerts.push('severeHypertension')
+	if (diabetes || isBelow(egfr, REDUCED_EGFR_BELOW)) alerts.push('diabetesOrReducedEgfr')
+	return alerts
+}
+
 function computeRisk(values: Values<typeof inputs>): Outcome<typeof text> {
 	if (values.knownCardiovascularDisease) return { reason: 'knownDisease' }
 	for (const range of VALID_RANGES) {
@@ -124,6 +137,7 @@ function computeRisk(values: Values<typeof inputs>): Outcome<typeof text> {
 				quantity: quantities.percentage,
 			},
 		],
+		alerts: listAlerts(values),
 	}
 }
 
@@ -154,7 +168,7 @@ export const prevent = defineCalculator({
 		},
 		{
 			citation:
-				'2026 ACC/AHA/AACVPR/ABC/ACPM/ADA/AGS/APhA/ASPC/NLA/PCNA Guideline on the Management of Dyslipidemia. Circulation. 2026;153:e1154-e1276.',
+				'2026 ACC/AHA/AACVPR/ABC/ACPM/ADA/AGS/APhA/ASPC/NLA/PCNA Guideline on the Management of Dyslipidemia. Circulation. 2026;153(17):e1154-e1276.',
 			doi: '10.1161/CIR.0000000000001423',
 		},
 	],

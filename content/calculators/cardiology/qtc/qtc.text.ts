@@ -64,7 +64,7 @@ export const text = {
 	},
 	formNote: {
 		en: 'No formula adjusts for a wide QRS complex or a paced rhythm.',
-		de: 'Keine Formel korrigiert für einen breiten QRS-Komplex oder Schrittmacherrhythmus.',
+		de: 'Keine Formel berücksichtigt einen breiten QRS-Komplex oder Schrittmacherrhythmus.',
 		ar: 'لا تصحح أي معادلة أثر مركب QRS العريض أو نظم الناظمة.',
 	},
 	pitfalls: [
@@ -77,6 +77,11 @@ export const text = {
 			en: 'Automatic readings can include a U wave, and a single beat is unreliable in atrial fibrillation.',
 			de: 'Automatische Messungen können eine U-Welle einschließen, und bei Vorhofflimmern ist ein einzelner Schlag unzuverlässig.',
 			ar: 'قد يشمل القياس الآلي موجة U، ولا يُعتمد على ضربة واحدة في الرجفان الأذيني.',
+		},
+		{
+			en: 'Limits differ between sources: the AHA statement already calls 390 ms or less short.',
+			de: 'Die Grenzwerte sind uneinheitlich: Laut AHA gilt bereits eine QTc von höchstens 390 ms als kurz.',
+			ar: 'تختلف الحدود بين المراجع، فبيان AHA يعدّ 390 ms فأقل قصيرة.',
 		},
 	],
 	inputs: {
@@ -152,6 +157,20 @@ export const text = {
 		male: { en: 'Men', de: 'Männer', ar: 'الرجال' },
 		unspecified: { en: 'Sex not given', de: 'Ohne Geschlechtsangabe', ar: 'الجنس غير محدد' },
 	},
+	alerts: {
+		bazettInBradycardia: {
+			physician: {
+				en: 'Below 60/min, Bazett gives too low a QTc and can hide a prolongation. Compare it with the other three corrections.',
+				de: 'Unter 60/min ergibt Bazett eine zu niedrige QTc und kann eine Verlängerung verdecken. Vergleichen Sie mit den drei anderen Korrekturen.',
+				ar: 'عند معدل أقل من 60 في الدقيقة تعطي معادلة بازيت قيمة QTc أقل من الحقيقية وقد تخفي التطاول. قارنها بالتصحيحات الثلاثة الأخرى.',
+			},
+			patient: {
+				en: 'With a slow heartbeat, this formula can make the recharge time look shorter than it is. Ask a doctor to check the result.',
+				de: 'Bei langsamem Herzschlag kann diese Formel die Erholungszeit kürzer erscheinen lassen, als sie ist. Lassen Sie das Ergebnis ärztlich prüfen.',
+				ar: 'عند بطء ضربات القلب قد تُظهر هذه المعادلة زمن استعادة الجاهزية أقصر من حقيقته. اطلب من طبيب مراجعة النتيجة.',
+			},
+		},
+	},
 	bands: {
 		short: {
 			label: { en: 'Short', de: 'Kurz', ar: 'قصيرة' },
@@ -161,9 +180,9 @@ export const text = {
 				ar: 'تدخل قيمة QTc البالغة 360 ms فأقل في معايير ESC 2022 لمتلازمة QT القصيرة، ولا سيما مع موجودات أخرى. قد يفسرها فرط الكالسيوم أو الديجوكسين أو بطء القلب، فقيّمها وفق إرشادات اضطرابات النظم لديك.',
 			},
 			patient: {
-				en: 'The heart recharges between beats faster than usual, which is often harmless. Show the tracing to a doctor, above all if you have fainted or a relative died suddenly.',
-				de: 'Das Herz erholt sich zwischen den Schlägen schneller als üblich, was oft harmlos ist. Lassen Sie das EKG ärztlich ansehen, vor allem nach einer Ohnmacht oder einem plötzlichen Todesfall in der Familie.',
-				ar: 'يستعيد القلب جاهزيته بين الضربات أسرع من المعتاد، وهذا غير مؤذٍ غالبًا. اعرض التخطيط على طبيب، خاصة إن أُغمي عليك أو توفي أحد أقاربك فجأة.',
+				en: 'The heart recharges between beats faster than usual, which can be harmless or, rarely, linked to a dangerous rhythm. Show the tracing to a doctor, above all if you have fainted or a relative died suddenly.',
+				de: 'Das Herz erholt sich zwischen den Schlägen schneller als üblich, was harmlos sein kann, selten aber mit gefährlichen Rhythmusstörungen einhergeht. Lassen Sie das EKG ärztlich ansehen, vor allem nach einer Ohnmacht oder einem plötzlichen Todesfall in der Familie.',
+				ar: 'يستعيد القلب جاهزيته بين الضربات أسرع من المعتاد، وقد يكون ذلك غير مؤذٍ، أو يرتبط نادرًا باضطراب خطير في الضربات. اعرض التخطيط على طبيب، خاصة إن أُغمي عليك أو توفي أحد أقاربك فجأة.',
 			},
 		},
 		normal: {

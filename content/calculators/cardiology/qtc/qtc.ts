@@ -2,7 +2,7 @@ import * as quantities from '@/content/quantities'
 import { defineCalculator } from '@/lib/calculation/calculator'
 import type { Inputs, Values } from '@/lib/calculation/input'
 import type { Outcome } from '@/lib/calculation/outcome'
-import { isAtLeast, isAtMost } from '@/lib/numbers/compare'
+import { isAtLeast, isAtMost, isBelow } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { sexInput } from '../../common-inputs'
 import { text } from './qtc.text'
@@ -14,7 +14,7 @@ const FRAMINGHAM_SLOPE = 154
 const HODGES_SLOPE = 1.75
 const REFERENCE_RATE = 60
 
-/** ESC 2022. */
+/** Zeppenfeld 2022. */
 const SHORT_LIMIT = 360
 /** Rautaharju 2009. */
 const PROLONGED_LIMITS = { female: 460, male: 450 }
@@ -73,6 +73,7 @@ function computeQtc({ qtInterval, heartRate, formula, sex }: Values<typeof input
 				amount: corrections[value].amount,
 				quantity: quantities.ecgInterval,
 			})),
+		alerts: formula === 'bazett' && isBelow(heartRate, REFERENCE_RATE) ? ['bazettInBradycardia'] : [],
 	}
 }
 
@@ -116,6 +117,11 @@ export const qtc = defineCalculator({
 			citation:
 				'Rautaharju PM, et al. AHA/ACCF/HRS recommendations for the standardization and interpretation of the electrocardiogram: part IV: the ST segment, T and U waves, and the QT interval. J Am Coll Cardiol. 2009;53(11):982-991.',
 			doi: '10.1016/j.jacc.2008.12.014',
+		},
+		{
+			citation:
+				'Zeppenfeld K, et al. 2022 ESC Guidelines for the management of patients with ventricular arrhythmias and the prevention of sudden cardiac death. Eur Heart J. 2022;43(40):3997-4126.',
+			doi: '10.1093/eurheartj/ehac262',
 		},
 	],
 	relatedIds: ['corrected-calcium', 'sgarbossa', 'pacemaker-code'],

@@ -46,7 +46,7 @@ export const text = {
 	population: {
 		en: 'Derived in patients aged 50 or older before elective major non-cardiac surgery.',
 		de: 'Entwickelt an Personen ab 50 Jahren vor großen elektiven nichtkardialen Eingriffen.',
-		ar: 'اشتُق من مرضى بعمر 50 سنة فأكثر قبل جراحة كبرى انتقائية غير قلبية.',
+		ar: 'اشتُق من مرضى بعمر 50 سنة فأكثر قبل جراحة كبرى اختيارية غير قلبية.',
 	},
 	pitfalls: [
 		{
@@ -63,6 +63,11 @@ export const text = {
 			en: 'It underestimates risk in emergency and major vascular surgery.',
 			de: 'Bei Notfalleingriffen und großen Gefäßoperationen unterschätzt der Index das Risiko.',
 			ar: 'يقلل المؤشر من تقدير الخطر في الجراحة الإسعافية والجراحة الوعائية الكبرى.',
+		},
+		{
+			en: 'Lee numbered the classes; their names, from very low to high, are a convention.',
+			de: 'Lee nummerierte die Klassen; ihre Namen von sehr niedrig bis hoch sind eine Konvention.',
+			ar: 'رقّم Lee الفئات، أما تسمياتها من منخفض جدًا إلى مرتفع فاصطلاحية.',
 		},
 	],
 	inputs: {

@@ -12,7 +12,7 @@ const EXAMPLE_INPUTS = {
 	hdlCholesterol: 1.3,
 }
 
-const calculate = (inputs) => runCalculator(score2, { ...EXAMPLE_INPUTS, ...inputs })
+const calculateRisk = (inputs) => runCalculator(score2, { ...EXAMPLE_INPUTS, ...inputs })
 
 // Expected values: the example in the results of the SCORE2 paper.
 test.each([
@@ -21,7 +21,7 @@ test.each([
 	['female', 'low', 4.2],
 	['female', 'very-high', 13.7],
 ])('estimates the published %s smoker of the %s region at %d percent', (sex, riskRegion, expected) => {
-	expect(calculate({ sex, riskRegion }).value).toBeCloseTo(expected, 1)
+	expect(calculateRisk({ sex, riskRegion }).value).toBeCloseTo(expected, 1)
 })
 
 // Expected values from here on: the published equations, evaluated separately from this implementation.
@@ -43,7 +43,7 @@ test.each([
 	['male', 85, 'high', 61.621422],
 	['male', 85, 'very-high', 62.291625],
 ])('estimates a %s smoker aged %d in the %s region at %d percent', (sex, age, riskRegion, expected) => {
-	const result = calculate({
+	const result = calculateRisk({
 		sex,
 		age,
 		riskRegion,
@@ -60,7 +60,7 @@ test.each([
 	[70, 'SCORE2-OP', 15.013],
 	[89, 'SCORE2-OP', 32.5736],
 ])('at age %d uses %s', (age, notation, expected) => {
-	expect(calculate({ age })).toMatchObject({ notation, value: expect.closeTo(expected, 3) })
+	expect(calculateRisk({ age })).toMatchObject({ notation, value: expect.closeTo(expected, 3) })
 })
 
 test.each([
@@ -69,7 +69,7 @@ test.each([
 	[69, 'from50To69'],
 	[70, 'from70'],
 ])('at age %d uses the bands of group %s', (age, expected) => {
-	expect(calculate({ age }).bandGroup).toBe(expected)
+	expect(calculateRisk({ age }).bandGroup).toBe(expected)
 })
 
 // Expected values: Visseren 2021.
@@ -85,7 +85,7 @@ test.each([
 })
 
 test('lists each step from the predictors to the calibrated risk', () => {
-	expect(calculate({ totalCholesterol: 6.3, hdlCholesterol: 1.4 }).breakdown).toMatchObject([
+	expect(calculateRisk({ totalCholesterol: 6.3, hdlCholesterol: 1.4 }).breakdown).toMatchObject([
 		{ term: 'age', formula: '0.3742 × (50 − 60) ÷ 5', points: expect.closeTo(-0.7484, 4) },
 		{ term: 'currentSmoker', formula: '0.6012 × 1', points: 0.6012 },
 		{ term: 'systolicBloodPressure', formula: '0.2777 × (140 − 120) ÷ 20', points: 0.2777 },
@@ -103,7 +103,7 @@ test('lists each step from the predictors to the calibrated risk', () => {
 })
 
 test('adds nothing for a non-smoker', () => {
-	expect(findRow(calculate({ currentSmoker: false }), 'currentSmoker').points).toBe(0)
+	expect(findRow(calculateRisk({ currentSmoker: false }), 'currentSmoker').points).toBe(0)
 })
 
 test.each([
@@ -113,7 +113,7 @@ test.each([
 	[{ diabetes: true }, 'diabetes'],
 	[{ hdlCholesterol: 5.5 }, 'hdlNotBelowTotal'],
 ])('gives no estimate for %j', (inputs, expected) => {
-	expect(calculate(inputs).reason).toBe(expected)
+	expect(calculateRisk(inputs).reason).toBe(expected)
 })
 
 test.each([
@@ -122,7 +122,7 @@ test.each([
 	[{ totalCholesterol: 8 }, []],
 	[{ totalCholesterol: 8.01 }, ['markedRiskFactor']],
 ])('for %j has the alerts %j', (inputs, expected) => {
-	expect(calculate(inputs).alerts).toEqual(expected)
+	expect(calculateRisk(inputs).alerts).toEqual(expected)
 })
 
 test.each([
@@ -131,5 +131,5 @@ test.each([
 	[{ totalCholesterol: 9, hdlCholesterol: 7 }, 'computed'],
 	[{ totalCholesterol: 9, hdlCholesterol: 7.01 }, 'invalid'],
 ])('at the input limit %j has status %s', (inputs, expected) => {
-	expect(calculate(inputs).status).toBe(expected)
+	expect(calculateRisk(inputs).status).toBe(expected)
 })

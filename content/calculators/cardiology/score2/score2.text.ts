@@ -100,7 +100,7 @@ export const text = {
 					},
 				},
 				moderate: {
-					label: { en: 'Moderate', de: 'Moderat', ar: 'متوسطة الخطر' },
+					label: { en: 'Moderate', de: 'Mittel', ar: 'متوسطة الخطر' },
 					hint: {
 						en: 'Austria, Cyprus, Finland, Germany, Greece, Iceland, Ireland, Italy, Malta, Portugal, San Marino, Slovenia, Sweden',
 						de: 'Deutschland, Finnland, Griechenland, Irland, Island, Italien, Malta, Österreich, Portugal, San Marino, Schweden, Slowenien, Zypern',
@@ -171,9 +171,9 @@ export const text = {
 	alerts: {
 		markedRiskFactor: {
 			physician: {
-				en: 'A systolic pressure of 180 mmHg or more, or total cholesterol above 8 mmol/L (about 310 mg/dL), means at least high risk whatever the estimate.',
-				de: 'Ein systolischer Druck ab 180 mmHg oder ein Gesamtcholesterin über 8 mmol/L (etwa 310 mg/dL) bedeutet unabhängig von der Schätzung ein mindestens hohes Risiko.',
-				ar: 'الضغط الانقباضي 180 mmHg فأكثر، أو الكوليسترول الكلي الأعلى من 8 mmol/L (نحو 310 mg/dL)، يعني خطرًا مرتفعًا على الأقل أيًا كان التقدير.',
+				en: 'A systolic pressure of 180 mmHg or more, or total cholesterol above 8 mmol/L (about 310 mg/dL), means at least high risk in the ESC lipid guideline, whatever the estimate.',
+				de: 'Ein systolischer Druck ab 180 mmHg oder ein Gesamtcholesterin über 8 mmol/L (etwa 310 mg/dL) bedeutet laut ESC-Lipidleitlinie unabhängig von der Schätzung ein mindestens hohes Risiko.',
+				ar: 'الضغط الانقباضي 180 mmHg فأكثر، أو الكوليسترول الكلي الأعلى من 8 mmol/L (نحو 310 mg/dL)، يعني خطرًا مرتفعًا على الأقل وفق إرشادات ESC للشحوم أيًا كان التقدير.',
 			},
 			patient: {
 				en: 'Your blood pressure or cholesterol is so high that it needs a doctor’s attention promptly, whatever this percentage says.',
@@ -189,7 +189,7 @@ export const text = {
 	},
 	bands: {
 		lowToModerate: {
-			label: { en: 'Low to moderate risk', de: 'Niedriges bis moderates Risiko', ar: 'خطر منخفض إلى متوسط' },
+			label: { en: 'Low to moderate risk', de: 'Niedriges bis mittleres Risiko', ar: 'خطر منخفض إلى متوسط' },
 			physician: {
 				en: 'The 10-year risk of infarction, stroke or cardiovascular death is below the ESC 2021 high-risk threshold for this age. Lifetime risk can still be high; your prevention guideline lists the risk modifiers.',
 				de: 'Das 10-Jahres-Risiko für Infarkt, Schlaganfall oder kardiovaskulären Tod liegt unter der Hochrisikoschwelle der ESC 2021 für dieses Alter. Das Lebenszeitrisiko kann dennoch hoch sein; Risikomodifikatoren nennt Ihre Präventionsleitlinie.',
@@ -206,11 +206,11 @@ export const text = {
 			physician: {
 				en: 'For this age, the ESC 2021 guideline classes this 10-year risk of fatal and non-fatal events as high. Family history, lipoprotein(a) and frailty are not in the model; weigh them by your prevention guideline.',
 				de: 'Für dieses Alter stuft die ESC-Leitlinie 2021 dieses 10-Jahres-Risiko tödlicher und nichttödlicher Ereignisse als hoch ein. Familienanamnese, Lipoprotein(a) und Gebrechlichkeit fehlen im Modell; gewichten Sie sie nach Ihrer Präventionsleitlinie.',
-				ar: 'تصنّف إرشادات ESC 2021 هذا الخطر للحوادث المميتة وغير المميتة خلال 10 سنوات مرتفعًا لهذا العمر. لا يشمل النموذج القصة العائلية والبروتين الشحمي (a) والهشاشة، فراعِها وفق إرشادات الوقاية لديك.',
+				ar: 'تصنّف إرشادات ESC 2021 هذا الخطر للحوادث المميتة وغير المميتة خلال 10 سنوات مرتفعًا لهذا العمر. لا يشمل النموذج القصة العائلية والبروتين الشحمي (a) ووهن الشيخوخة، فراعِها وفق إرشادات الوقاية لديك.',
 			},
 			patient: {
 				en: 'This chance of a heart attack or stroke within 10 years counts as high at your age. It is an estimate that can change, so ask your doctor which of your values matter most.',
-				de: 'Diese Wahrscheinlichkeit für Herzinfarkt oder Schlaganfall binnen 10 Jahren gilt in Ihrem Alter als hoch. Sie ist eine Schätzung und veränderbar; fragen Sie ärztlich nach, welche Ihrer Werte am meisten zählen.',
+				de: 'Diese Wahrscheinlichkeit für Herzinfarkt oder Schlaganfall binnen 10 Jahren gilt in Ihrem Alter als hoch. Sie ist eine Schätzung und veränderbar; fragen Sie in Ihrer Praxis, welche Ihrer Werte am meisten zählen.',
 				ar: 'يُعدّ هذا الاحتمال للإصابة بنوبة قلبية أو سكتة خلال 10 سنوات مرتفعًا في عمرك. وهو تقدير قابل للتغيير، فاسأل طبيبك أي قيمك أكثر أهمية.',
 			},
 		},

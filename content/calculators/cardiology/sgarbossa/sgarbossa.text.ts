@@ -65,7 +65,7 @@ export const text = {
 			hint: {
 				en: 'In any lead with a positive QRS complex',
 				de: 'In einer Ableitung mit positivem QRS-Komplex',
-				ar: 'في أي اتجاه يكون فيه مركب QRS موجبًا',
+				ar: 'في أي مسرى من مساري التخطيط يكون فيه مركب QRS موجبًا',
 			},
 		},
 		stDepressionV1ToV3: {
@@ -85,7 +85,7 @@ export const text = {
 			hint: {
 				en: 'In any lead with a negative QRS complex',
 				de: 'In einer Ableitung mit negativem QRS-Komplex',
-				ar: 'في أي اتجاه يكون فيه مركب QRS سالبًا',
+				ar: 'في أي مسرى من مساري التخطيط يكون فيه مركب QRS سالبًا',
 			},
 		},
 	},

@@ -11,7 +11,7 @@ const MINIMUM_INPUTS = {
 }
 const SIX_POINT_INPUTS = { dilation: '5-or-over', effacement: '80-or-over' }
 
-const calculate = (inputs) => runCalculator(bishop, { ...MINIMUM_INPUTS, ...inputs })
+const calculateScore = (inputs) => runCalculator(bishop, { ...MINIMUM_INPUTS, ...inputs })
 
 test.each([
 	['dilation', '1-2', 1],
@@ -28,7 +28,7 @@ test.each([
 	['cervicalPosition', 'mid', 1],
 	['cervicalPosition', 'anterior', 2],
 ])('scores %s %s as %d', (key, option, expected) => {
-	expect(calculate({ [key]: option }).value).toBe(expected)
+	expect(calculateScore({ [key]: option }).value).toBe(expected)
 })
 
 test.each([
@@ -48,7 +48,7 @@ test.each([
 		},
 	],
 ])('labels a total of %d as %s', (value, labelKey, inputs) => {
-	expect(calculate(inputs)).toMatchObject({ value, labelKey })
+	expect(calculateScore(inputs)).toMatchObject({ value, labelKey })
 })
 
 test('declares the range 0 to 13', () => {

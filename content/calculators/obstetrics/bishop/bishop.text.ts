@@ -54,6 +54,11 @@ export const text = {
 			de: 'Die Tastbefunde weichen oft voneinander ab, und die Summe sagt den Geburtsmodus nur schwach voraus.',
 			ar: 'كثيرًا ما يختلف الفاحصون، وقدرة المجموع على التنبؤ بطريقة الولادة ضعيفة.',
 		},
+		{
+			en: 'Only the threshold of 9 is Bishop’s; the cut-off at 6 is a later convention.',
+			de: 'Nur die Schwelle von 9 stammt von Bishop; die Grenze bei 6 ist eine spätere Konvention.',
+			ar: 'العتبة 9 وحدها من وضع بيشوب، أما الحد 6 فاصطلاح لاحق.',
+		},
 	],
 	inputs: {
 		dilation: {

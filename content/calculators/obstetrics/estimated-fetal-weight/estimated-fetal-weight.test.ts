@@ -3,8 +3,7 @@ import { formatInUnit } from '@/lib/units/convert'
 import { runCalculator } from '@/test/run-calculator'
 import { estimatedFetalWeight } from './estimated-fetal-weight'
 
-// Expected values: the four-parameter equation of Hadlock 1985, evaluated separately from this implementation.
-const calculate = (biparietalDiameter, headCircumference, abdominalCircumference, femurLength) =>
+const calculateWeight = (biparietalDiameter, headCircumference, abdominalCircumference, femurLength) =>
 	runCalculator(estimatedFetalWeight, {
 		biparietalDiameter,
 		headCircumference,
@@ -12,6 +11,17 @@ const calculate = (biparietalDiameter, headCircumference, abdominalCircumference
 		femurLength,
 	})
 
+// Expected values: the outputs of other software, not journal examples. In order: a ViewPoint sample report in
+// the tests of P2GX/prenatalppkt, the worked example of whichcalc.com, and an unattributed public report template.
+test.each([
+	[76.6, 285.7, 289.6, 65, 2042],
+	[60, 220, 195, 44, 681],
+	[34.2, 128.4, 108.3, 20.5, 157],
+])('matches for BPD %d, HC %d, AC %d and FL %d mm the reported %d g', (bpd, hc, ac, fl, expected) => {
+	expect(calculateWeight(bpd, hc, ac, fl).value).toBeCloseTo(expected, 0)
+})
+
+// Expected values from here on: the equation of Hadlock 1985, evaluated separately from this implementation.
 test.each([
 	[15, 60, 50, 10, 58.79],
 	[47, 175, 150, 33, 341.77],
@@ -19,16 +29,19 @@ test.each([
 	[95, 345, 355, 76, 3735.03],
 	[120, 420, 500, 100, 8402.34],
 ])('estimates BPD %d, HC %d, AC %d and FL %d mm as %d g', (bpd, hc, ac, fl, weight) => {
-	expect(calculate(bpd, hc, ac, fl)).toMatchObject({ value: expect.closeTo(weight, 2), labelKey: 'estimate' })
+	expect(calculateWeight(bpd, hc, ac, fl)).toMatchObject({
+		value: expect.closeTo(weight, 2),
+		labelKey: 'estimate',
+	})
 })
 
 test('gives the same weight for measurements in centimeters', () => {
 	const measurements = [8.2, 30, 28, 6.2].map((value) => ({ value, unit: 'cm' }))
-	expect(calculate(...measurements).value).toBeCloseTo(calculate(82, 300, 280, 62).value, 6)
+	expect(calculateWeight(...measurements).value).toBeCloseTo(calculateWeight(82, 300, 280, 62).value, 6)
 })
 
 test('lists the summands of the logarithm in centimeters', () => {
-	expect(calculate(82, 300, 280, 62).breakdown).toMatchObject([
+	expect(calculateWeight(82, 300, 280, 62).breakdown).toMatchObject([
 		{ term: 'intercept', points: 1.3596 },
 		{ input: 'headCircumference', formula: '0.0064 × 30 cm', points: expect.closeTo(0.192, 4) },
 		{ input: 'abdominalCircumference', formula: '0.0424 × 28 cm', points: expect.closeTo(1.1872, 4) },
@@ -56,7 +69,7 @@ test.each([
 })
 
 test('suggests centimeters for a femur length of 6.2 typed as millimeters', () => {
-	expect(calculate(82, 300, 280, 6.2).errors.femurLength.suggestions).toMatchObject([
+	expect(calculateWeight(82, 300, 280, 6.2).errors.femurLength.suggestions).toMatchObject([
 		{ text: '6.2', unit: 'cm' },
 	])
 })
@@ -65,7 +78,7 @@ test.each([
 	[164, 'inconsistentHead'],
 	[165, undefined],
 ])('with a BPD of 82 mm, an HC of %d mm has reason %s', (hc, expected) => {
-	expect(calculate(82, hc, 280, 62).reason).toBe(expected)
+	expect(calculateWeight(82, hc, 280, 62).reason).toBe(expected)
 })
 
 test('declares whole grams from 0 to 15000', () => {

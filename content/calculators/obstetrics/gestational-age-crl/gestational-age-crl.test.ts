@@ -1,9 +1,30 @@
 import { findRow, runCalculator } from '@/test/run-calculator'
 import { gestationalAgeCrl } from './gestational-age-crl'
 
-// Expected values: the equation of Robinson and Fleming 1975, evaluated separately from this implementation.
-const calculate = (crownRumpLength) => runCalculator(gestationalAgeCrl, { crownRumpLength })
+const calculateAge = (crownRumpLength) => runCalculator(gestationalAgeCrl, { crownRumpLength })
 
+// Expected values: the combined test window in the NHS Fetal Anomaly Screening Programme handbook, as quoted
+// by a secondary source.
+test.each([
+	[45, '11+2'],
+	[84, '14+1'],
+])('dates the screening limit of %d mm as %s', (length, expected) => {
+	expect(calculateAge(length).value).toBe(expected)
+})
+
+// Expected values: the mean lengths observed by Robinson and Fleming 1975, as tabulated by The Medical
+// Algorithms Company. They are measurements, so the tolerance is the study's 4.7 days.
+test.each([
+	[17, 56],
+	[33, 70],
+	[58.3, 84],
+	[79.6, 98],
+])('dates the observed mean of %d mm within 4.7 days of day %d', (length, expectedDays) => {
+	const { amount } = findRow(calculateAge(length), 'totalDays')
+	expect(Math.abs(amount - expectedDays)).toBeLessThan(4.7)
+})
+
+// Expected values from here on: the equation of Robinson and Fleming 1975, evaluated separately.
 describe.each([
 	[2, 35.326, '5+0'],
 	[5, 42.065, '6+0'],
@@ -16,16 +37,16 @@ describe.each([
 	[84, 98.881, '14+1'],
 ])('length %d mm', (length, expectedDays, expectedNotation) => {
 	test(`corresponds to ${expectedDays} days`, () => {
-		expect(findRow(calculate(length), 'totalDays').amount).toBeCloseTo(expectedDays, 3)
+		expect(findRow(calculateAge(length), 'totalDays').amount).toBeCloseTo(expectedDays, 3)
 	})
 
 	test(`reads as ${expectedNotation} weeks and days`, () => {
-		expect(calculate(length)).toMatchObject({ value: expectedNotation, labelKey: 'estimate' })
+		expect(calculateAge(length)).toMatchObject({ value: expectedNotation, labelKey: 'estimate' })
 	})
 })
 
 test('shows the arithmetic in millimeters when the length is entered in centimeters', () => {
-	expect(calculate({ value: 6, unit: 'cm' }).breakdown).toEqual([
+	expect(calculateAge({ value: 6, unit: 'cm' }).breakdown).toEqual([
 		{ term: 'totalDays', formula: '8.052 × √(1.037 × 60 mm) + 23.73', amount: expect.closeTo(87.24, 2) },
 		{ term: 'completedWeeks', formula: '87 ÷ 7', amount: 12 },
 		{ term: 'remainingDays', formula: '87 − 12 × 7', amount: 3 },
@@ -33,16 +54,16 @@ test('shows the arithmetic in millimeters when the length is entered in centimet
 })
 
 test('gives no age above 84 mm', () => {
-	expect(calculate(84.1).reason).toBe('lengthAboveLimit')
+	expect(calculateAge(84.1).reason).toBe('lengthAboveLimit')
 })
 
 test('rejects a length below 2 mm', () => {
-	expect(calculate(1.9).status).toBe('invalid')
+	expect(calculateAge(1.9).status).toBe('invalid')
 })
 
 test.each([
 	[4.9, ['extrapolated']],
 	[5, []],
 ])('at %d mm has the alerts %j', (length, expected) => {
-	expect(calculate(length).alerts).toEqual(expected)
+	expect(calculateAge(length).alerts).toEqual(expected)
 })

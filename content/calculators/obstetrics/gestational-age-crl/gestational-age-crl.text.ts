@@ -111,9 +111,9 @@ export const text = {
 		estimate: {
 			label: { en: 'Weeks + days', de: 'Wochen + Tage', ar: 'أسابيع + أيام' },
 			physician: {
-				en: 'This is the menstrual age on the day of the scan; a single measurement was accurate to within 4.7 days in the study. Your dating guideline says when it replaces the age by last period.',
-				de: 'Dies ist das Alter post menstruationem am Untersuchungstag; eine Einzelmessung war in der Studie auf 4.7 Tage genau. Wann es das Alter nach letzter Periode ersetzt, regelt Ihre Leitlinie zur Terminbestimmung.',
-				ar: 'هذا هو العمر الطمثي يوم التصوير، وكانت دقة القياس الواحد في الدراسة في حدود 4.7 أيام. تحدد إرشادات تأريخ الحمل لديك متى يحل محل العمر المحسوب من آخر طمث.',
+				en: 'This is the menstrual age on the day of the scan; a single measurement had an uncertainty of 4.7 days either way in the study. Your dating guideline says when it replaces the age by last period.',
+				de: 'Dies ist das Alter post menstruationem am Untersuchungstag; eine Einzelmessung hatte in der Studie eine Unsicherheit von 4.7 Tagen in beide Richtungen. Wann es das Alter nach letzter Periode ersetzt, regelt Ihre Leitlinie zur Terminbestimmung.',
+				ar: 'هذا هو العمر الطمثي يوم التصوير، وكان هامش خطأ القياس الواحد في الدراسة 4.7 أيام زيادة أو نقصًا. تحدد إرشادات تأريخ الحمل لديك متى يحل محل العمر المحسوب من آخر طمث.',
 			},
 			patient: {
 				en: 'This is how far along the pregnancy was on the day of the scan, in full weeks plus days, give or take about five days. By custom it is counted from the last period, some two weeks before conception.',

@@ -5,7 +5,7 @@ import { riskOfMalignancyIndex } from './risk-of-malignancy-index'
 // Expected values: Jacobs 1990.
 const FEATURES = ['multilocularCyst', 'solidAreas', 'metastases', 'ascites', 'bilateralLesions']
 
-const calculate = (features, postmenopausal, ca125) =>
+const calculateIndex = (features, postmenopausal, ca125) =>
 	runCalculator(riskOfMalignancyIndex, {
 		...Object.fromEntries(features.map((feature) => [feature, true])),
 		postmenopausal,
@@ -13,7 +13,7 @@ const calculate = (features, postmenopausal, ca125) =>
 	})
 
 test.each(FEATURES)('gives %s alone an ultrasound score of 1', (feature) => {
-	expect(calculate([feature], false, 40).value).toBe(40)
+	expect(calculateIndex([feature], false, 40).value).toBe(40)
 })
 
 test.each([
@@ -23,18 +23,18 @@ test.each([
 	[2, true, 360],
 	[5, true, 360],
 ])('scores %d features, postmenopausal %s and 40 U/mL as %d', (featureCount, postmenopausal, expected) => {
-	expect(calculate(FEATURES.slice(0, featureCount), postmenopausal, 40).value).toBe(expected)
+	expect(calculateIndex(FEATURES.slice(0, featureCount), postmenopausal, 40).value).toBe(expected)
 })
 
 test.each([
 	[200, 'lower'],
 	[200.1, 'high'],
 ])('labels an index of %d as %s', (value, labelKey) => {
-	expect(calculate(['ascites'], false, value)).toMatchObject({ value, labelKey })
+	expect(calculateIndex(['ascites'], false, value)).toMatchObject({ value, labelKey })
 })
 
 test('lists the features and the three factors', () => {
-	expect(calculate(['solidAreas', 'ascites'], true, 40).breakdown).toEqual([
+	expect(calculateIndex(['solidAreas', 'ascites'], true, 40).breakdown).toEqual([
 		{ input: 'multilocularCyst', isMet: false },
 		{ input: 'solidAreas', isMet: true },
 		{ input: 'metastases', isMet: false },
@@ -51,7 +51,7 @@ test.each([
 	[['metastases'], ['metastases']],
 	[['solidAreas'], []],
 ])('for the features %j has the alerts %j', (features, expected) => {
-	expect(calculate(features, false, 40).alerts).toEqual(expected)
+	expect(calculateIndex(features, false, 40).alerts).toEqual(expected)
 })
 
 test('accepts CA-125 from 1 to 100000 U/mL', () => {

@@ -92,8 +92,8 @@ export const text = {
 		postmenopausal: {
 			label: { en: 'Postmenopausal', de: 'Postmenopausal', ar: 'بعد انقطاع الطمث' },
 			hint: {
-				en: 'No period for more than a year, or over 50 after a hysterectomy',
-				de: 'Seit über einem Jahr keine Blutung oder über 50 Jahre nach Hysterektomie',
+				en: 'No period for more than a year, or age over 50 after a hysterectomy',
+				de: 'Seit über einem Jahr keine Blutung oder, nach Hysterektomie, Alter über 50 Jahre',
 				ar: 'لا طمث منذ أكثر من سنة، أو العمر أكثر من 50 بعد استئصال الرحم',
 			},
 		},
@@ -123,7 +123,7 @@ export const text = {
 			},
 			patient: {
 				en: 'With none of these scan findings the result is always zero, even if the blood test is high. Ask your doctor about the blood value itself.',
-				de: 'Ohne diese Ultraschallbefunde ist das Ergebnis immer null, selbst bei hohem Blutwert. Fragen Sie ärztlich nach dem Blutwert selbst.',
+				de: 'Ohne diese Ultraschallbefunde ist das Ergebnis immer null, selbst bei hohem Blutwert. Fragen Sie in Ihrer Praxis nach dem Blutwert selbst.',
 				ar: 'عند غياب هذه العلامات في التصوير تكون النتيجة صفرًا دائمًا حتى لو كان تحليل الدم مرتفعًا. اسألي طبيبكِ عن قيمة التحليل نفسها.',
 			},
 		},

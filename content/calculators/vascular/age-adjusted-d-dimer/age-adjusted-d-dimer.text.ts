@@ -71,9 +71,9 @@ export const text = {
 				ar: 'احتمال سريري مرتفع',
 			},
 			hint: {
-				en: 'Wells above 4, or revised Geneva 11 or more',
-				de: 'Wells über 4 oder revidierter Genfer Score ab 11',
-				ar: 'ويلز أعلى من 4، أو جنيف المعدّل 11 فأكثر',
+				en: 'Wells score for PE above 4, or revised Geneva 11 or more',
+				de: 'Wells-Score für Lungenembolie über 4 oder revidierter Genfer Score ab 11',
+				ar: 'ويلز للانصمام الرئوي أعلى من 4، أو جنيف المعدّل 11 فأكثر',
 			},
 		},
 	},
@@ -104,9 +104,9 @@ export const text = {
 				ar: 'أبقت الدراسة الحد المعتاد حتى عمر 50 سنة، ولم تعدّ سلبيًا إلا ما كان دونه. فسّره مع الاحتمال السريري وفق البروتوكول المحلي.',
 			},
 			patient: {
-				en: 'At your age the usual limit applies to this blood test for clots. The number shown is that limit, not your test result.',
-				de: 'In Ihrem Alter gilt für diesen Bluttest auf Gerinnsel die übliche Grenze. Die angezeigte Zahl ist diese Grenze, nicht Ihr Messwert.',
-				ar: 'ينطبق في عمرك الحد المعتاد لتحليل الجلطات هذا. الرقم المعروض هو ذلك الحد وليس نتيجة تحليلك.',
+				en: 'At your age the usual limit applies to this blood test for clots. The number shown is that limit, not your test result. A clot is possible even below it, so with breathlessness or chest pain, get medical help now.',
+				de: 'In Ihrem Alter gilt für diesen Bluttest auf Gerinnsel die übliche Grenze. Die angezeigte Zahl ist diese Grenze, nicht Ihr Messwert. Auch darunter ist ein Gerinnsel möglich; bei Atemnot oder Brustschmerz holen Sie sofort ärztliche Hilfe.',
+				ar: 'ينطبق في عمرك الحد المعتاد لتحليل الجلطات هذا. الرقم المعروض هو ذلك الحد وليس نتيجة تحليلك. تبقى الجلطة ممكنة حتى مع قيمة أقل منه، فعند ضيق التنفس أو ألم الصدر اطلب المساعدة الطبية الآن.',
 			},
 		},
 		adjusted: {
@@ -117,9 +117,9 @@ export const text = {
 				ar: 'من بين 331 مريضًا غير معالج تراوحت قيمهم بين 500 µg/L FEU وحدّهم المعدّل، أصيب 1 (0.3%) بانصمام خثاري خلال 3 أشهر. تحقق من اعتماد المختبر والبروتوكول المحلي لهذا التعديل.',
 			},
 			patient: {
-				en: 'This blood test for clots rises naturally with age, so a higher limit can be used for you. The number shown is the limit with which a doctor compares your test.',
-				de: 'Dieser Blutwert für Gerinnsel steigt mit dem Alter von selbst, daher kann für Sie eine höhere Grenze gelten. Angezeigt ist die Grenze, mit der Ihr Messwert ärztlich verglichen wird.',
-				ar: 'ترتفع قيمة تحليل الجلطات هذا طبيعيًا مع العمر، لذا يمكن اعتماد حد أعلى لك. الرقم المعروض هو الحد الذي يقارن به الطبيب تحليلك.',
+				en: 'This blood test for clots rises naturally with age, so a higher limit can be used for you. The number shown is the limit with which a doctor compares your test. A lower value alone is no all-clear: if you are breathless or have chest pain, get medical help now.',
+				de: 'Dieser Blutwert für Gerinnsel steigt mit dem Alter von selbst, daher kann für Sie eine höhere Grenze gelten. Angezeigt ist die Grenze, mit der Ihr Messwert ärztlich verglichen wird. Ein niedrigerer Wert allein ist keine Entwarnung: Bei Atemnot oder Brustschmerz holen Sie sofort ärztliche Hilfe.',
+				ar: 'ترتفع قيمة تحليل الجلطات هذا طبيعيًا مع العمر، لذا يمكن اعتماد حد أعلى لك. الرقم المعروض هو الحد الذي يقارن به الطبيب تحليلك. القيمة الأقل لا تكفي وحدها للاطمئنان، فإن شعرت بضيق تنفس أو ألم في الصدر اطلب المساعدة الطبية الآن.',
 			},
 		},
 	},

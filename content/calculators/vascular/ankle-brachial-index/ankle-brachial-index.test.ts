@@ -2,7 +2,7 @@ import { runCalculator } from '@/test/run-calculator'
 import { ankleBrachialIndex } from './ankle-brachial-index'
 
 // Expected values: the ratio and categories of Aboyans 2012.
-const calculate = (ankleSystolicPressure, brachialSystolicPressure) =>
+const calculateIndex = (ankleSystolicPressure, brachialSystolicPressure) =>
 	runCalculator(ankleBrachialIndex, { ankleSystolicPressure, brachialSystolicPressure })
 
 test.each([
@@ -15,7 +15,7 @@ test.each([
 	[141, 100, 1.41, 'noncompressible', 'moderate'],
 	[350, 100, 3.5, 'noncompressible', 'moderate'],
 ])('labels %d ÷ %d mmHg = %d as %s', (ankle, brachial, value, key, severity) => {
-	expect(calculate(ankle, brachial)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateIndex(ankle, brachial)).toMatchObject({ value, band: { key, severity } })
 })
 
 test.each([
@@ -24,11 +24,11 @@ test.each([
 	[199, 200, 'normal'],
 	[146, 104, 'normal'],
 ])('rounds %d ÷ %d mmHg to two decimals before labeling it %s', (ankle, brachial, labelKey) => {
-	expect(calculate(ankle, brachial).labelKey).toBe(labelKey)
+	expect(calculateIndex(ankle, brachial).labelKey).toBe(labelKey)
 })
 
 test('shows the division', () => {
-	expect(calculate(105, 140).breakdown).toEqual([
+	expect(calculateIndex(105, 140).breakdown).toEqual([
 		{ term: 'pressureRatio', formula: '105 mmHg ÷ 140 mmHg', amount: 0.75 },
 	])
 })
@@ -37,5 +37,15 @@ test.each([
 	[-1, 120],
 	[120, 0],
 ])('rejects pressures of %d and %d mmHg', (ankle, brachial) => {
-	expect(calculate(ankle, brachial).status).toBe('invalid')
+	expect(calculateIndex(ankle, brachial).status).toBe('invalid')
+})
+
+// Expected values: ischemia grade 3 of Mills 2014. 79 ÷ 200 is shown as 0.40.
+test.each([
+	[78, 200, ['severeIschemia']],
+	[79, 200, []],
+	[49, 100, ['severeIschemia']],
+	[50, 100, []],
+])('at %d ÷ %d mmHg has the alerts %j', (ankle, brachial, expected) => {
+	expect(calculateIndex(ankle, brachial).alerts).toEqual(expected)
 })

@@ -95,6 +95,20 @@ export const text = {
 			ar: 'ضغط الكاحل مقسومًا على ضغط العضد',
 		},
 	},
+	alerts: {
+		severeIschemia: {
+			physician: {
+				en: 'An index below 0.40 or an ankle pressure below 50 mmHg lies in the most severe ischaemia grade of WIfI. The limb may be threatened, even where neuropathy masks the pain.',
+				de: 'Ein Index unter 0.40 oder ein Knöcheldruck unter 50 mmHg entspricht dem schwersten Ischämiegrad nach WIfI. Die Extremität kann bedroht sein, auch wenn eine Neuropathie den Schmerz verdeckt.',
+				ar: 'المؤشر الأقل من 0.40 أو ضغط الكاحل الأقل من 50 mmHg يقع في أشد درجات الإقفار وفق WIfI. قد يكون الطرف مهددًا حتى لو أخفى اعتلال الأعصاب الألم.',
+			},
+			patient: {
+				en: 'Very little blood may be reaching this foot, even if it does not hurt. Unless a doctor already knows of this reading, get medical help now.',
+				de: 'In diesem Fuß kommt möglicherweise sehr wenig Blut an, auch wenn er nicht schmerzt. Wurde dieser Messwert noch nicht ärztlich beurteilt, holen Sie sofort ärztliche Hilfe.',
+				ar: 'قد يكون الدم الواصل إلى هذه القدم قليلًا جدًا حتى لو لم تؤلمك. ما لم يكن طبيب قد اطّلع على هذا القياس، اطلب المساعدة الطبية الآن.',
+			},
+		},
+	},
 	bands: {
 		low: {
 			label: { en: 'Low', de: 'Erniedrigt', ar: 'منخفض' },

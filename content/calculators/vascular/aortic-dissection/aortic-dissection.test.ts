@@ -10,18 +10,18 @@ describe.each([
 	['Descending aorta, into the abdomen', 'IIIb', 'B'],
 ])('%s', (label, debakeyType, stanfordType) => {
 	const extent = findOptionValue(aorticDissection, 'extent', label)
-	const calculate = () => runCalculator(aorticDissection, { extent })
+	const calculateScore = () => runCalculator(aorticDissection, { extent })
 
 	test(`is DeBakey ${debakeyType}`, () => {
-		expect(calculate().band).toMatchObject({ symbol: debakeyType, severity: 'neutral' })
+		expect(calculateScore().band).toMatchObject({ symbol: debakeyType, severity: 'neutral' })
 	})
 
 	test(`is Stanford ${stanfordType}`, () => {
-		expect(findRow(calculate(), 'stanfordType').symbol).toBe(stanfordType)
+		expect(findRow(calculateScore(), 'stanfordType').symbol).toBe(stanfordType)
 	})
 
 	test('has the emergency alert', () => {
-		expect(calculate().alerts).toEqual(['emergency'])
+		expect(calculateScore().alerts).toEqual(['emergency'])
 	})
 })
 

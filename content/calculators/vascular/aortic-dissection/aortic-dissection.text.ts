@@ -131,9 +131,9 @@ export const text = {
 		'debakey-i': {
 			label: { en: 'Ascending and beyond', de: 'Ascendens und weiter distal', ar: 'الصاعد وما بعده' },
 			physician: {
-				en: 'DeBakey I is Stanford A, since it starts in the ascending aorta. It can compromise the aortic valve, the pericardium and branches along the whole aorta.',
-				de: 'DeBakey I beginnt in der Aorta ascendens und ist damit Stanford A. Aortenklappe, Perikard und Abgänge der gesamten Aorta können betroffen sein.',
-				ar: 'ديبيكي I هو ستانفورد A لأنه يبدأ في الأبهر الصاعد. قد يصيب الصمام الأبهري والتامور والفروع على طول الأبهر.',
+				en: 'DeBakey I is Stanford A, since it involves the ascending aorta. It can compromise the aortic valve, the pericardium and branches along the whole aorta.',
+				de: 'DeBakey I betrifft die Aorta ascendens und ist damit Stanford A. Aortenklappe, Perikard und Abgänge der gesamten Aorta können betroffen sein.',
+				ar: 'ديبيكي I هو ستانفورد A لأنه يشمل الأبهر الصاعد. قد يصيب الصمام الأبهري والتامور والفروع على طول الأبهر.',
 			},
 			patient: {
 				en: 'The wall of the main artery has split from near the heart to the bend in the chest or further.',
@@ -146,7 +146,7 @@ export const text = {
 			physician: {
 				en: 'DeBakey II is Stanford A despite its short extent. Tamponade, aortic regurgitation and coronary malperfusion are its characteristic dangers.',
 				de: 'DeBakey II ist trotz der kurzen Strecke Stanford A. Typische Gefahren sind Tamponade, Aorteninsuffizienz und koronare Malperfusion.',
-				ar: 'ديبيكي II هو ستانفورد A رغم قصر امتداده. أخطاره المميزة الاندحاس القلبي والقلس الأبهري وسوء التروية التاجية.',
+				ar: 'ديبيكي II هو ستانفورد A رغم قصر امتداده. أخطاره المميزة الاندحاس القلبي والقلس الأبهري وسوء التروية الإكليلية.',
 			},
 			patient: {
 				en: 'The split in the wall lies only in the first part of the main artery, right next to the heart.',

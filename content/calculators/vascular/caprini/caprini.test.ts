@@ -35,7 +35,7 @@ const POINTS = {
 }
 const ZERO_POINT_CHOICES = { ageGroup: 'under-41', surgery: 'none', mobility: 'ambulatory' }
 
-const calculate = (items, choices = {}) =>
+const calculateScore = (items, choices = {}) =>
 	runCalculator(caprini, {
 		...ZERO_POINT_CHOICES,
 		...choices,
@@ -43,7 +43,7 @@ const calculate = (items, choices = {}) =>
 	})
 
 test.each(Object.entries(POINTS))('scores %s as %d', (item, points) => {
-	expect(calculate([item]).value).toBe(points)
+	expect(calculateScore([item]).value).toBe(points)
 })
 
 test.each([
@@ -58,7 +58,7 @@ test.each([
 	['mobility', 'medical-bed-rest', 1],
 	['mobility', 'confined-to-bed-over-72-hours', 2],
 ])('scores %s %s as %d', (key, option, points) => {
-	expect(calculate([], { [key]: option }).value).toBe(points)
+	expect(calculateScore([], { [key]: option }).value).toBe(points)
 })
 
 test('scores the maximum of 76 with every risk factor', () => {
@@ -67,7 +67,7 @@ test('scores the maximum of 76 with every risk factor', () => {
 		surgery: 'lower-extremity-arthroplasty',
 		mobility: 'confined-to-bed-over-72-hours',
 	}
-	expect(calculate(Object.keys(POINTS), choices).value).toBe(76)
+	expect(calculateScore(Object.keys(POINTS), choices).value).toBe(76)
 })
 
 test('declares the range 0 to 76', () => {
@@ -82,5 +82,5 @@ test.each([
 	[4, 'high', 'high', ['factorVLeiden', 'copd']],
 	[5, 'highest', 'high', ['stroke']],
 ])('labels a total of %d as %s', (value, key, severity, items) => {
-	expect(calculate(items)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(items)).toMatchObject({ value, band: { key, severity } })
 })

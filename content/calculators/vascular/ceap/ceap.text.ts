@@ -276,9 +276,9 @@ export const text = {
 				ar: 'يوجد فقد لكامل سماكة الجلد يديمه المرض الوريدي. قد يرافقه مرض شرياني، فاتبع البروتوكول المحلي لقرحة الساق.',
 			},
 			patient: {
-				en: 'The open wound on your leg needs professional care in the next few days. Fever or spreading redness cannot wait.',
-				de: 'Die offene Wunde am Bein braucht in den nächsten Tagen fachliche Versorgung. Fieber oder eine sich ausbreitende Rötung dulden keinen Aufschub.',
-				ar: 'يحتاج الجرح المفتوح في ساقك إلى رعاية مختصة خلال الأيام القادمة. أما الحمى أو انتشار الاحمرار فلا يحتملان الانتظار.',
+				en: 'The open wound on your leg needs professional care in the next few days. With fever or redness that spreads from the wound, get medical help now.',
+				de: 'Die offene Wunde am Bein braucht in den nächsten Tagen fachliche Versorgung. Bei Fieber oder einer Rötung, die sich um die Wunde ausbreitet, holen Sie sofort ärztliche Hilfe.',
+				ar: 'يحتاج الجرح المفتوح في ساقك إلى رعاية مختصة خلال الأيام القادمة. عند الحمى أو انتشار الاحمرار حول الجرح، اطلب المساعدة الطبية الآن.',
 			},
 		},
 		c6r: {

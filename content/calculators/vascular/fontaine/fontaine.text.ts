@@ -60,6 +60,11 @@ export const text = {
 			de: 'Neuropathie oder geringe Gehfähigkeit können die Schmerzen einer fortgeschrittenen pAVK verdecken.',
 			ar: 'قد يخفي اعتلال الأعصاب أو قلة المشي ألم المرض المتقدم.',
 		},
+		{
+			en: 'The split of stage II at 200 m is a convention.',
+			de: 'Die Teilung von Stadium II bei 200 m ist eine Konvention.',
+			ar: 'تقسيم المرحلة II عند 200 متر أمر اصطلاحي.',
+		},
 	],
 	inputs: {
 		symptoms: {

@@ -16,10 +16,10 @@ const POINTS = {
 	hormoneUse: 1,
 }
 
-const calculate = (items) => runCalculator(padua, Object.fromEntries(items.map((item) => [item, true])))
+const calculateScore = (items) => runCalculator(padua, Object.fromEntries(items.map((item) => [item, true])))
 
 test.each(Object.entries(POINTS))('scores %s as %d', (item, points) => {
-	expect(calculate([item]).value).toBe(points)
+	expect(calculateScore([item]).value).toBe(points)
 })
 
 test('declares the range 0 to 20', () => {
@@ -32,5 +32,5 @@ test.each([
 	[4, 'high', 'high', ['reducedMobility', 'age70OrOver']],
 	[20, 'high', 'high', Object.keys(POINTS)],
 ])('labels a total of %d as %s', (value, key, severity, items) => {
-	expect(calculate(items)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(items)).toMatchObject({ value, band: { key, severity } })
 })

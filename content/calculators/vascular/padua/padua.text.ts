@@ -146,7 +146,7 @@ export const text = {
 			physician: {
 				en: 'Below 4 points, 0.3% of the cohort had symptomatic thromboembolism within 90 days. Mobility often changes during a stay; reassess as your local VTE policy sets out.',
 				de: 'Unter 4 Punkten erlitten 0.3% der Kohorte binnen 90 Tagen eine symptomatische Thromboembolie. Die Mobilität ändert sich oft im Verlauf; bewerten Sie nach lokalem VTE-Standard neu.',
-				ar: 'أصيب 0.3% ممن مجموعهم أقل من 4 بانصمام خثاري عرضي خلال 90 يومًا. كثيرًا ما تتغير الحركة أثناء الإقامة، فأعد التقييم وفق البروتوكول المحلي للخثار.',
+				ar: 'أصيب 0.3% ممن مجموعهم أقل من 4 بانصمام خثاري مصحوب بأعراض خلال 90 يومًا. كثيرًا ما تتغير الحركة أثناء الإقامة، فأعد التقييم وفق البروتوكول المحلي للخثار.',
 			},
 			patient: {
 				en: 'Your chance of a blood clot from this hospital stay is small. Tell the ward staff at once about a swollen leg or sudden breathlessness.',

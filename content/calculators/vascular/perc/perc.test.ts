@@ -13,10 +13,10 @@ const ITEMS = [
 	'hormoneUse',
 ]
 
-const calculate = (items) => runCalculator(perc, Object.fromEntries(items.map((item) => [item, true])))
+const calculateScore = (items) => runCalculator(perc, Object.fromEntries(items.map((item) => [item, true])))
 
 test.each(ITEMS)('is positive with %s alone', (item) => {
-	expect(calculate([item])).toMatchObject({ value: 1, labelKey: 'positive' })
+	expect(calculateScore([item])).toMatchObject({ value: 1, labelKey: 'positive' })
 })
 
 test('declares the range 0 to 8', () => {
@@ -27,9 +27,9 @@ test.each([
 	[0, 'negative', 'low', []],
 	[8, 'positive', 'moderate', ITEMS],
 ])('labels a total of %d as %s', (value, key, severity, items) => {
-	expect(calculate(items)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(items)).toMatchObject({ value, band: { key, severity } })
 })
 
 test('gives no result unless the pretest probability is low', () => {
-	expect(calculate(['elevatedPretestProbability']).reason).toBe('elevatedPretestProbability')
+	expect(calculateScore(['elevatedPretestProbability']).reason).toBe('elevatedPretestProbability')
 })

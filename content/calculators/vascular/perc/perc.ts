@@ -36,6 +36,11 @@ export const perc = defineCalculator({
 				'Kline JA, et al. Clinical criteria to prevent unnecessary diagnostic testing in emergency department patients with suspected pulmonary embolism. J Thromb Haemost. 2004;2(8):1247-1255.',
 			doi: '10.1111/j.1538-7836.2004.00790.x',
 		},
+		{
+			citation:
+				'Kline JA, et al. Prospective multicenter evaluation of the pulmonary embolism rule-out criteria. J Thromb Haemost. 2008;6(5):772-780.',
+			doi: '10.1111/j.1538-7836.2008.02944.x',
+		},
 	],
 	relatedIds: ['wells-pe', 'revised-geneva', 'age-adjusted-d-dimer'],
 	text,

@@ -12,11 +12,11 @@ const POINTS = {
 	painOnPalpationAndUnilateralEdema: 4,
 }
 
-const calculate = (items, heartRateRange = 'under-75') =>
+const calculateScore = (items, heartRateRange = 'under-75') =>
 	runCalculator(revisedGeneva, { heartRateRange, ...Object.fromEntries(items.map((item) => [item, true])) })
 
 test.each(Object.entries(POINTS))('scores %s as %d', (item, points) => {
-	expect(calculate([item]).value).toBe(points)
+	expect(calculateScore([item]).value).toBe(points)
 })
 
 test.each([
@@ -24,11 +24,11 @@ test.each([
 	['75-94', 3],
 	['95-or-over', 5],
 ])('scores a heart rate of %s as %d', (heartRateRange, points) => {
-	expect(calculate([], heartRateRange).value).toBe(points)
+	expect(calculateScore([], heartRateRange).value).toBe(points)
 })
 
 test('scores the maximum of 22 with every finding', () => {
-	expect(calculate(Object.keys(POINTS), '95-or-over').value).toBe(22)
+	expect(calculateScore(Object.keys(POINTS), '95-or-over').value).toBe(22)
 })
 
 test('declares the range 0 to 22', () => {
@@ -47,5 +47,5 @@ test.each([
 		['previousDvtOrPe', 'unilateralLegPain', 'activeCancer', 'hemoptysis', 'ageOver65'],
 	],
 ])('labels a total of %d as %s', (value, key, severity, items) => {
-	expect(calculate(items)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(items)).toMatchObject({ value, band: { key, severity } })
 })

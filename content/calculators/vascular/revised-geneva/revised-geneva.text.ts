@@ -108,9 +108,9 @@ export const text = {
 		low: {
 			label: { en: 'Low probability', de: 'Niedrige Wahrscheinlichkeit', ar: 'احتمال منخفض' },
 			physician: {
-				en: 'In the derivation cohort, 9% of patients with 0 to 3 points had an embolism. A low probability is the start of your local PE pathway, not its end.',
-				de: 'In der Entwicklungskohorte hatten bei 0 bis 3 Punkten 9% eine Embolie. Mit der niedrigen Wahrscheinlichkeit beginnt Ihr lokaler Algorithmus erst.',
-				ar: 'وُجد الانصمام لدى 9% من أصحاب المجموع من 0 إلى 3 في مجموعة الاشتقاق. الاحتمال المنخفض بداية البروتوكول المحلي للانصمام لا نهايته.',
+				en: 'In the validation cohort, 8% of patients with 0 to 3 points had an embolism. A low probability is the start of your local PE pathway, not its end.',
+				de: 'In der Validierungskohorte hatten bei 0 bis 3 Punkten 8% eine Embolie. Eine niedrige Wahrscheinlichkeit ist der Anfang Ihres lokalen Algorithmus, nicht sein Ende.',
+				ar: 'وُجد الانصمام لدى 8% من أصحاب المجموع من 0 إلى 3 في مجموعة التحقق. الاحتمال المنخفض بداية البروتوكول المحلي للانصمام لا نهايته.',
 			},
 			patient: {
 				en: 'Most people with these answers had no clot in the lungs, but some did. New breathlessness or chest pain still needs a doctor straight away.',
@@ -121,9 +121,9 @@ export const text = {
 		intermediate: {
 			label: { en: 'Intermediate probability', de: 'Mittlere Wahrscheinlichkeit', ar: 'احتمال متوسط' },
 			physician: {
-				en: 'Embolism was confirmed in 27.5% of the derivation cohort at 4 to 10 points. Use the intermediate-probability branch of your local PE pathway.',
-				de: 'Bei 4 bis 10 Punkten bestätigte sich die Embolie in der Entwicklungskohorte bei 27.5%. Es gilt der Zweig Ihres lokalen Algorithmus für mittlere Emboliewahrscheinlichkeit.',
-				ar: 'تأكد الانصمام لدى 27.5% من مجموعة الاشتقاق عند المجموع من 4 إلى 10. اتبع مسار الاحتمال المتوسط في البروتوكول المحلي للانصمام.',
+				en: 'Embolism was confirmed in 28% of the validation cohort at 4 to 10 points. Use the intermediate-probability branch of your local PE pathway.',
+				de: 'Bei 4 bis 10 Punkten bestätigte sich die Embolie in der Validierungskohorte bei 28%. Es gilt der Zweig Ihres lokalen Algorithmus für mittlere Emboliewahrscheinlichkeit.',
+				ar: 'تأكد الانصمام لدى 28% من مجموعة التحقق عند المجموع من 4 إلى 10. اتبع مسار الاحتمال المتوسط في البروتوكول المحلي للانصمام.',
 			},
 			patient: {
 				en: 'About one in four people with these answers had a clot in the lungs. Get medical help now.',
@@ -134,9 +134,9 @@ export const text = {
 		high: {
 			label: { en: 'High probability', de: 'Hohe Wahrscheinlichkeit', ar: 'احتمال مرتفع' },
 			physician: {
-				en: 'From 11 points, the prevalence of embolism in the derivation cohort was 71.7%. The urgent, high-probability branch of your local PE pathway applies.',
-				de: 'Ab 11 Punkten betrug die Embolieprävalenz in der Entwicklungskohorte 71.7%. Es gilt der dringliche Zweig Ihres lokalen Algorithmus für hohe Emboliewahrscheinlichkeit.',
-				ar: 'بلغ انتشار الانصمام في مجموعة الاشتقاق 71.7% عند 11 نقطة فأكثر. ينطبق المسار العاجل للاحتمال المرتفع في البروتوكول المحلي للانصمام.',
+				en: 'From 11 points, the prevalence of embolism in the validation cohort was 74%. The urgent, high-probability branch of your local PE pathway applies.',
+				de: 'Ab 11 Punkten betrug die Embolieprävalenz in der Validierungskohorte 74%. Es gilt der dringliche Zweig Ihres lokalen Algorithmus für hohe Emboliewahrscheinlichkeit.',
+				ar: 'بلغ انتشار الانصمام في مجموعة التحقق 74% عند 11 نقطة فأكثر. ينطبق المسار العاجل للاحتمال المرتفع في البروتوكول المحلي للانصمام.',
 			},
 			patient: {
 				en: 'Most people with these answers turned out to have a clot in the lungs. Get medical help now.',

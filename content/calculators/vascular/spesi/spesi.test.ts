@@ -11,10 +11,10 @@ const ITEMS = [
 	'spo2Under90',
 ]
 
-const calculate = (items) => runCalculator(spesi, Object.fromEntries(items.map((item) => [item, true])))
+const calculateScore = (items) => runCalculator(spesi, Object.fromEntries(items.map((item) => [item, true])))
 
 test.each(ITEMS)('leaves the low-risk band with %s alone', (item) => {
-	expect(calculate([item])).toMatchObject({ value: 1, labelKey: 'high' })
+	expect(calculateScore([item])).toMatchObject({ value: 1, labelKey: 'high' })
 })
 
 test('declares the range 0 to 6', () => {
@@ -25,5 +25,5 @@ test.each([
 	[0, 'low', 'low', []],
 	[6, 'high', 'critical', ITEMS],
 ])('labels a total of %d as %s', (value, key, severity, items) => {
-	expect(calculate(items)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(items)).toMatchObject({ value, band: { key, severity } })
 })

@@ -50,6 +50,11 @@ export const text = {
 			de: 'Ein erhöhter sPESI ist nicht die Hochrisiko-Embolie der Leitlinien, die hämodynamische Instabilität voraussetzt.',
 			ar: 'ارتفاع sPESI لا يعادل الانصمام عالي الخطورة في الإرشادات، فذاك يعني عدم استقرار الدورة الدموية.',
 		},
+		{
+			en: 'Some guidelines count only active cancer: diagnosed within 12 months, or under treatment.',
+			de: 'Manche Leitlinien zählen nur aktive Tumoren: Diagnose in den letzten 12 Monaten oder laufende Therapie.',
+			ar: 'لا تحتسب بعض الإرشادات إلا السرطان النشط، أي المشخَّص خلال 12 شهرًا أو الخاضع للعلاج.',
+		},
 	],
 	formNote: {
 		en: 'For a confirmed embolism, not a suspected one.',
@@ -67,14 +72,14 @@ export const text = {
 		},
 		chronicCardiopulmonaryDisease: {
 			label: {
-				en: 'Chronic heart or lung disease',
-				de: 'Chronische Herz- oder Lungenerkrankung',
-				ar: 'مرض قلبي أو رئوي مزمن',
+				en: 'Heart failure or chronic lung disease',
+				de: 'Herzinsuffizienz oder chronische Lungenerkrankung',
+				ar: 'قصور القلب أو مرض رئوي مزمن',
 			},
 			hint: {
-				en: 'Heart failure, chronic lung disease or both',
-				de: 'Herzinsuffizienz, chronische Lungenerkrankung oder beides',
-				ar: 'قصور القلب أو مرض رئوي مزمن أو كلاهما',
+				en: 'Both together still count once',
+				de: 'Beides zusammen zählt nur einmal',
+				ar: 'يُحتسبان مرة واحدة إن اجتمعا',
 			},
 		},
 		heartRate110OrOver: {
@@ -109,7 +114,7 @@ export const text = {
 			},
 			patient: {
 				en: 'You have none of the six signs linked to a worse course of a lung clot. The clot still needs medical care, and worsening breathlessness or fainting is an emergency.',
-				de: 'Sie haben keines der sechs Zeichen für einen schwereren Verlauf eines Lungengerinnsels. Es muss dennoch ärztlich betreut werden; zunehmende Atemnot oder Ohnmacht ist ein Notfall.',
+				de: 'Sie haben keines der sechs Zeichen für einen schwereren Verlauf eines Lungengerinnsels. Sie brauchen dennoch ärztliche Betreuung; zunehmende Atemnot oder Ohnmacht ist ein Notfall.',
 				ar: 'ليست لديك أي من العلامات الست المرتبطة بمسار أسوأ لجلطة الرئة. تظل الجلطة بحاجة إلى رعاية طبية، واشتداد ضيق التنفس أو الإغماء حالة طارئة.',
 			},
 		},

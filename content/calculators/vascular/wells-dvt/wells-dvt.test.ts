@@ -14,14 +14,15 @@ const POSITIVE_ITEMS = [
 	'previousDvt',
 ]
 
-const calculate = (items) => runCalculator(wellsDvt, Object.fromEntries(items.map((item) => [item, true])))
+const calculateScore = (items) =>
+	runCalculator(wellsDvt, Object.fromEntries(items.map((item) => [item, true])))
 
 test.each(POSITIVE_ITEMS)('scores 1 point for %s', (item) => {
-	expect(calculate([item]).value).toBe(1)
+	expect(calculateScore([item]).value).toBe(1)
 })
 
 test('subtracts 2 points for an alternative diagnosis', () => {
-	expect(calculate([...POSITIVE_ITEMS, 'alternativeDiagnosisAsLikely']).value).toBe(7)
+	expect(calculateScore([...POSITIVE_ITEMS, 'alternativeDiagnosisAsLikely']).value).toBe(7)
 })
 
 test('declares the range -2 to 9', () => {
@@ -35,5 +36,5 @@ test.each([
 	[2, 'likely', 'high', ['calfSwelling', 'previousDvt']],
 	[9, 'likely', 'high', POSITIVE_ITEMS],
 ])('labels a total of %d as %s', (value, key, severity, items) => {
-	expect(calculate(items)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(items)).toMatchObject({ value, band: { key, severity } })
 })

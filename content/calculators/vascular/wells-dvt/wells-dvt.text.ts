@@ -99,16 +99,16 @@ export const text = {
 				ar: 'ملازمة الفراش أو جراحة كبرى',
 			},
 			hint: {
-				en: 'Recently in bed for 3 days or more, or surgery under general or regional anaesthesia within 12 weeks',
-				de: 'Kürzlich mindestens 3 Tage bettlägerig oder Eingriff in Allgemein- oder Regionalanästhesie in den letzten 12 Wochen',
-				ar: 'ملازمة الفراش حديثًا 3 أيام فأكثر، أو جراحة بتخدير عام أو ناحي خلال 12 أسبوعًا',
+				en: 'Recently in bed for 3 days or more, or major surgery under general or regional anaesthesia within 12 weeks',
+				de: 'Kürzlich mindestens 3 Tage bettlägerig oder großer Eingriff in Allgemein- oder Regionalanästhesie in den letzten 12 Wochen',
+				ar: 'ملازمة الفراش حديثًا 3 أيام فأكثر، أو جراحة كبرى بتخدير عام أو ناحي خلال 12 أسبوعًا',
 			},
 		},
 		previousDvt: {
 			label: {
 				en: 'Previous documented DVT',
 				de: 'Frühere dokumentierte TVT',
-				ar: 'خثار وريدي عميق سابق موثّق',
+				ar: 'سوابق موثّقة لخثار الأوردة العميقة',
 			},
 		},
 		deepVeinTenderness: {
@@ -180,7 +180,7 @@ export const text = {
 			label: { en: 'DVT likely', de: 'TVT wahrscheinlich', ar: 'الخثار مرجّح' },
 			physician: {
 				en: 'A total of 2 or more was the higher-probability group, in which the study did not rely on D-dimer alone. The score does not confirm thrombosis; continue along your local DVT pathway.',
-				de: 'Ab 2 Punkten lag die Gruppe mit höherer Wahrscheinlichkeit vor, in der sich die Studie nicht allein auf D-Dimere stützte. Der Score beweist keine Thrombose; das Weitere regelt Ihr lokaler TVT-Standard.',
+				de: 'Mindestens 2 Punkte kennzeichneten die Gruppe mit höherer Wahrscheinlichkeit, in der sich die Studie nicht allein auf D-Dimere stützte. Der Score beweist keine Thrombose; das Weitere regelt Ihr lokaler TVT-Standard.',
 				ar: 'مثّل المجموع 2 فأكثر الفئة الأعلى احتمالًا، ولم تعتمد الدراسة فيها على دي دايمر وحده. لا يثبت المقياس الخثار، فتابع وفق البروتوكول المحلي للخثار الوريدي.',
 			},
 			patient: {

@@ -12,10 +12,11 @@ const POINTS = {
 	activeCancer: 1,
 }
 
-const calculate = (items) => runCalculator(wellsPe, Object.fromEntries(items.map((item) => [item, true])))
+const calculateScore = (items) =>
+	runCalculator(wellsPe, Object.fromEntries(items.map((item) => [item, true])))
 
 test.each(Object.entries(POINTS))('scores %s as %d', (item, points) => {
-	expect(calculate([item]).value).toBe(points)
+	expect(calculateScore([item]).value).toBe(points)
 })
 
 test('declares the range 0 to 12.5 in half points', () => {
@@ -28,7 +29,7 @@ test.each([
 	[4.5, 'likely', 'critical', ['dvtSigns', 'heartRateOver100']],
 	[12.5, 'likely', 'critical', Object.keys(POINTS)],
 ])('labels a total of %d as %s', (value, key, severity, items) => {
-	expect(calculate(items)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(items)).toMatchObject({ value, band: { key, severity } })
 })
 
 test.each([
@@ -37,5 +38,5 @@ test.each([
 	[6, 'threeTierModerate', '2–6', ['dvtSigns', 'peMostLikely']],
 	[6.5, 'threeTierHigh', '>6', ['dvtSigns', 'previousDvtOrPe', 'hemoptysis', 'activeCancer']],
 ])('reports a total of %d as %s', (value, term, symbol, items) => {
-	expect(calculate(items)).toMatchObject({ value, secondaryValues: [{ term, symbol }] })
+	expect(calculateScore(items)).toMatchObject({ value, secondaryValues: [{ term, symbol }] })
 })

@@ -61,7 +61,7 @@ export const text = {
 			label: {
 				en: 'Clinical signs of DVT',
 				de: 'Klinische Zeichen einer TVT',
-				ar: 'علامات سريرية لخثار وريدي عميق',
+				ar: 'علامات سريرية لخثار الأوردة العميقة',
 			},
 			hint: {
 				en: 'At least leg swelling and tenderness over the deep veins',
