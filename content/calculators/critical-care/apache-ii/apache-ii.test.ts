@@ -226,3 +226,7 @@ test.each([
 ])('treats %j as %s', (inputs, status) => {
 	expect(calculate(inputs).status).toBe(status)
 })
+
+test.each(['heartRate', 'meanArterialPressure'])('scores a %s of 0 in cardiac arrest as 4', (key) => {
+	expect(calculate({ [key]: 0 }).value).toBe(4)
+})

@@ -130,7 +130,7 @@ export const text = {
 			hint: {
 				en: 'Before this admission: cirrhosis with portal hypertension, past liver failure, NYHA IV, severely limiting lung disease, chronic hypoxia or hypercapnia, chronic dialysis, or immunosuppression by disease or therapy',
 				de: 'Vor dieser Aufnahme: Zirrhose mit portaler Hypertension, früheres Leberversagen, NYHA IV, stark einschränkende Lungenerkrankung, chronische Hypoxie oder Hyperkapnie, Dauerdialyse oder Immunsuppression durch Krankheit oder Therapie',
-				ar: 'قبل هذا الدخول: تشمع مع فرط ضغط بابي، أو فشل كبدي سابق، أو NYHA IV، أو مرض رئوي مقيِّد بشدة، أو نقص أكسجة أو فرط ثاني أكسيد الكربون المزمن، أو غسيل كلى مزمن، أو تثبيط مناعي بمرض أو علاج',
+				ar: 'قبل هذا الدخول: تشمع مع فرط ضغط بابي، أو فشل كبدي سابق، أو NYHA IV، أو مرض رئوي يحدّ من النشاط بشدة، أو نقص أكسجة أو فرط ثاني أكسيد الكربون المزمن، أو غسيل كلى مزمن، أو تثبيط مناعي بمرض أو علاج',
 			},
 			options: {
 				none: { label: { en: 'None', de: 'Keine', ar: 'لا يوجد' } },

@@ -36,6 +36,7 @@ const inputs = {
 		kind: 'number',
 		section: 'vitalSigns',
 		quantity: quantities.bloodPressure,
+		min: 0,
 		points: {
 			ranges: [
 				{ points: 4 },
@@ -51,6 +52,7 @@ const inputs = {
 		kind: 'number',
 		section: 'vitalSigns',
 		quantity: quantities.heartRate,
+		min: 0,
 		points: {
 			ranges: [
 				{ points: 4 },

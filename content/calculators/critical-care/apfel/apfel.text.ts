@@ -54,7 +54,7 @@ export const text = {
 			label: {
 				en: 'Previous PONV or motion sickness',
 				de: 'Frühere PONV oder Reisekrankheit',
-				ar: 'سوابق غثيان بعد جراحة أو دوار الحركة',
+				ar: 'سوابق غثيان أو قيء بعد جراحة أو دوار الحركة',
 			},
 			hint: {
 				en: 'Nausea or vomiting after an earlier operation, or when travelling',

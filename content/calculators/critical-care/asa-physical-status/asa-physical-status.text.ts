@@ -72,9 +72,9 @@ export const text = {
 						ar: 'مرض خفيف لا يكاد يقيّد الحياة اليومية',
 					},
 					hint: {
-						en: 'Such as hypertension at its treatment goal; smoking also counts',
-						de: 'Etwa gut eingestellte Hypertonie; auch Rauchen zählt',
-						ar: 'مثل ارتفاع ضغط مضبوط بالعلاج، ويُحتسب التدخين أيضًا',
+						en: 'Such as hypertension at its treatment goal; smoking, pregnancy and obesity also count',
+						de: 'Etwa gut eingestellte Hypertonie; auch Rauchen, Schwangerschaft und Adipositas zählen',
+						ar: 'مثل ارتفاع ضغط مضبوط بالعلاج، ويُحتسب أيضًا التدخين والحمل والسمنة',
 					},
 				},
 				iii: {
@@ -84,9 +84,9 @@ export const text = {
 						ar: 'مرض شديد يقيّد الحياة اليومية بوضوح',
 					},
 					hint: {
-						en: 'Such as diabetes that remains out of control',
-						de: 'Etwa ein anhaltend schlecht eingestellter Diabetes',
-						ar: 'مثل سكري يبقى غير مضبوط',
+						en: 'Such as diabetes that remains out of control, regular dialysis or a BMI of 40 or more',
+						de: 'Etwa ein anhaltend schlecht eingestellter Diabetes, regelmäßige Dialyse oder ein BMI ab 40',
+						ar: 'مثل سكري يبقى غير مضبوط، أو غسيل كلى منتظم، أو مؤشر كتلة جسم 40 فأكثر',
 					},
 				},
 				iv: {
@@ -96,9 +96,9 @@ export const text = {
 						ar: 'مرض شديد يُبقي الحياة في خطر',
 					},
 					hint: {
-						en: 'Such as active myocardial ischaemia',
-						de: 'Etwa eine fortbestehende Myokardischämie',
-						ar: 'مثل إقفار قلبي مستمر',
+						en: 'Such as active myocardial ischaemia, a recent infarction or stroke, or sepsis',
+						de: 'Etwa fortbestehende Myokardischämie, kürzlicher Infarkt oder Schlaganfall oder Sepsis',
+						ar: 'مثل إقفار قلبي مستمر، أو احتشاء حديث أو سكتة دماغية حديثة، أو إنتان',
 					},
 				},
 				v: {

@@ -91,9 +91,9 @@ export const text = {
 		'grade-1': {
 			label: { en: 'Full glottic view', de: 'Freie Sicht auf die Glottis', ar: 'رؤية كاملة للمزمار' },
 			physician: {
-				en: 'The authors expected no difficulty with this view. It describes one attempt, so local airway records usually add the device and position.',
-				de: 'Bei dieser Sicht erwarteten die Autoren keine Schwierigkeiten. Sie beschreibt einen Versuch; lokale Atemwegsprotokolle ergänzen daher meist Gerät und Lagerung.',
-				ar: 'لم يتوقع المؤلفان صعوبة مع هذه الرؤية. وهي تصف محاولة واحدة، لذا تضيف السجلات المحلية عادةً الأداة والوضعية.',
+				en: 'Intubation is rarely difficult with this view. The grade describes one attempt, so local airway records usually add the device and position.',
+				de: 'Bei dieser Sicht ist die Intubation selten schwierig. Der Grad beschreibt einen Versuch; lokale Atemwegsprotokolle ergänzen daher meist Gerät und Lagerung.',
+				ar: 'نادرًا ما يصعب التنبيب مع هذه الرؤية. وتصف الدرجة محاولة واحدة، لذا تضيف السجلات المحلية عادةً الأداة والوضعية.',
 			},
 			patient: {
 				en: 'The opening of your windpipe was clearly seen. A breathing tube is usually easy to place with this view.',
@@ -104,9 +104,9 @@ export const text = {
 		'grade-2': {
 			label: { en: 'Partial glottic view', de: 'Teilsicht auf die Glottis', ar: 'رؤية جزئية للمزمار' },
 			physician: {
-				en: 'The paper associated this view with slight difficulty. The grade is broad: intubation is harder when only the arytenoids show.',
-				de: 'Die Publikation verband diese Sicht mit geringen Schwierigkeiten. Der Grad ist weit gefasst: Sind nur die Aryknorpel sichtbar, ist die Intubation schwerer.',
-				ar: 'ربطت الدراسة هذه الرؤية بصعوبة طفيفة. والدرجة واسعة، فالتنبيب أصعب حين لا يظهر إلا الغضروفان الطرجهاليان.',
+				en: 'Intubation is sometimes difficult with this view. The grade is broad: tube placement is much harder when only the arytenoids show.',
+				de: 'Bei dieser Sicht ist die Intubation mitunter schwierig. Der Grad ist weit gefasst: Sind nur die Aryknorpel sichtbar, ist sie deutlich schwieriger.',
+				ar: 'يصعب التنبيب أحيانًا مع هذه الرؤية. والدرجة واسعة، فالتنبيب أصعب بكثير حين لا يظهر إلا الغضروفان الطرجهاليان.',
 			},
 			patient: {
 				en: 'Part of the opening of your windpipe was seen. That is common and usually enough to place a breathing tube.',

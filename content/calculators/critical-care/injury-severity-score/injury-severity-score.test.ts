@@ -61,3 +61,20 @@ test('declares major trauma above 15, a total that no grades produce', () => {
 test('declares the range 0 to 75', () => {
 	expect(injurySeverityScore.result).toMatchObject({ min: 0, max: 75 })
 })
+
+// The laparotomy example on the ISS page of the Royal College of Surgeons of Edinburgh site:
+// rcsed.ac.uk/fellows/lvanrensburg/classification/trauma%20scores/injury_severity_score.htm
+test.each([
+	['a small bowel perforation', 9, { abdomen: 3 }],
+	['an additional bladder perforation', 16, { abdomen: 4 }],
+])('scores the published example of %s as %d', (_injuries, expected, grades) => {
+	expect(calculate(grades).value).toBe(expected)
+})
+
+// The examples of equal totals on the ISS page of Orthofracs: orthofracs.com/?p=3105
+test.each([
+	['an isolated severe head injury', { headOrNeck: 5 }],
+	['a liver laceration with an open radius fracture', { abdomen: 4, extremities: 3 }],
+])('scores the published example of %s as 25', (_injuries, grades) => {
+	expect(calculate(grades).value).toBe(25)
+})

@@ -146,7 +146,7 @@ export const text = {
 		belowMajorTrauma: {
 			label: {
 				en: 'Below major trauma threshold',
-				de: 'Unter der Polytrauma-Schwelle',
+				de: 'Unter der Schwelle zum schweren Trauma',
 				ar: 'دون عتبة الرضوح الكبرى',
 			},
 			physician: {

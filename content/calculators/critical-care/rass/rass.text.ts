@@ -1,3 +1,9 @@
+const eyeOpeningHint = {
+	en: 'Opening the eyes counts as movement',
+	de: 'Augenöffnen zählt als Bewegung',
+	ar: 'يُعدّ فتح العينين حركة',
+}
+
 export const text = {
 	name: {
 		en: 'Richmond Agitation-Sedation Scale',
@@ -115,6 +121,7 @@ export const text = {
 						de: 'Bewegung auf Ansprache, ohne Blickkontakt',
 						ar: 'يتحرك للصوت دون تواصل بصري',
 					},
+					hint: eyeOpeningHint,
 				},
 				'minus-4': {
 					label: {
@@ -122,6 +129,7 @@ export const text = {
 						de: 'Bewegung nur auf körperlichen Reiz',
 						ar: 'يتحرك للتنبيه الجسدي فقط',
 					},
+					hint: eyeOpeningHint,
 				},
 				'minus-5': {
 					label: {
@@ -165,12 +173,12 @@ export const text = {
 			physician: {
 				en: 'There is motor agitation or ventilator dyssynchrony without aggression. Pain, hypoxia, delirium and withdrawal are common causes that local protocols address.',
 				de: 'Es besteht motorische Unruhe oder Asynchronie mit dem Respirator ohne Aggression. Schmerz, Hypoxie, Delir und Entzug sind häufige Ursachen, auf die lokale Standards eingehen.',
-				ar: 'يوجد هياج حركي أو عدم تزامن مع جهاز التنفس دون عدوانية. الألم ونقص الأكسجة والهذيان والانسحاب أسباب شائعة تتناولها البروتوكولات المحلية.',
+				ar: 'يوجد هياج حركي أو عدم تزامن مع جهاز التنفس دون عدوانية. الألم ونقص الأكسجة والهذيان وأعراض الانسحاب أسباب شائعة تتناولها البروتوكولات المحلية.',
 			},
 			patient: {
-				en: 'The person is moving a lot or struggling with the breathing machine. Call the nurse, as they may be uncomfortable.',
-				de: 'Die Person bewegt sich viel oder kämpft gegen das Beatmungsgerät. Rufen Sie die Pflegekraft, denn sie könnte Beschwerden haben.',
-				ar: 'يتحرك الشخص كثيرًا أو يقاوم جهاز التنفس. نادِ الممرض، فقد يكون منزعجًا.',
+				en: 'The person is moving a lot or struggling with the breathing machine. This can be a sign of pain or breathlessness, so call the nurse.',
+				de: 'Die Person bewegt sich viel oder kämpft gegen das Beatmungsgerät. Das kann auf Schmerzen oder Luftnot hinweisen; rufen Sie daher die Pflegekraft.',
+				ar: 'يتحرك الشخص كثيرًا أو يقاوم جهاز التنفس. قد يدل ذلك على ألم أو ضيق نفس، فنادِ الممرض.',
 			},
 		},
 		'plus-1': {

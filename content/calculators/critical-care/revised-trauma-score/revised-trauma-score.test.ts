@@ -60,3 +60,12 @@ test('reports the unweighted triage sum', () => {
 test('refuses a negative blood pressure', () => {
 	expect(calculate({ systolicBloodPressure: -1 }).status).toBe('invalid')
 })
+
+test.each([
+	[12, []],
+	[13, ['unscoredGcsDeficit']],
+	[14, ['unscoredGcsDeficit']],
+	[15, []],
+])('gives GCS %d the alerts %j', (gcs, alerts) => {
+	expect(calculate({ gcs, systolicBloodPressure: 120, respiratoryRate: 16 }).alerts).toEqual(alerts)
+})

@@ -41,9 +41,9 @@ export const text = {
 		},
 	],
 	formNote: {
-		en: 'Enter the first values after the injury. Each is coded from 0 to 4 and weighted; a higher score is better.',
-		de: 'Geben Sie die ersten Werte nach dem Trauma ein. Jeder wird mit 0 bis 4 codiert und gewichtet; ein höherer Score ist günstiger.',
-		ar: 'أدخل أولى القيم بعد الإصابة. تُرمَّز كل قيمة من 0 إلى 4 ثم توزن، والنتيجة الأعلى أفضل.',
+		en: 'For adults. Enter the first values after the injury. Each is coded from 0 to 4 and weighted; a higher score is better.',
+		de: 'Für Erwachsene. Geben Sie die ersten Werte nach dem Trauma ein. Jeder wird mit 0 bis 4 codiert und gewichtet; ein höherer Score ist günstiger.',
+		ar: 'للبالغين. أدخل أولى القيم بعد الإصابة. تُرمَّز كل قيمة من 0 إلى 4 ثم توزن، والنتيجة الأعلى أفضل.',
 	},
 	inputs: {
 		gcs: { ...commonInputText.gcs, hint: { en: 'Total, 3–15', de: 'Summe, 3–15', ar: 'المجموع، 3–15' } },
@@ -67,13 +67,27 @@ export const text = {
 			ar: 'مجموع الفرز (غير موزون، 0–12)',
 		},
 	},
+	alerts: {
+		unscoredGcsDeficit: {
+			physician: {
+				en: 'A GCS of 13 or 14 has the top code, so the score does not show this impairment of consciousness.',
+				de: 'Ein GCS von 13 oder 14 erhält den höchsten Code; der Score zeigt diese Bewusstseinsstörung daher nicht.',
+				ar: 'تنال قيمة غلاسكو 13 أو 14 أعلى رمز، فلا تُظهر النتيجة هذا الاضطراب في الوعي.',
+			},
+			patient: {
+				en: 'Being drowsy or confused after an injury is a warning sign, even with a good score. Get medical help now.',
+				de: 'Schläfrigkeit oder Verwirrtheit nach einer Verletzung ist auch bei gutem Punktwert ein Warnzeichen. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'النعاس أو التشوش بعد الإصابة علامة إنذار حتى مع نتيجة جيدة. اطلب المساعدة الطبية الآن.',
+			},
+		},
+	},
 	bands: {
 		severelyImpaired: {
 			label: { en: 'Severely impaired', de: 'Schwer beeinträchtigt', ar: 'اضطراب شديد' },
 			physician: {
-				en: 'The score is below 4, a proposed threshold for trauma centre care, and survival falls steeply in this range. Follow your local trauma resuscitation protocol.',
-				de: 'Der Score liegt unter 4, einer vorgeschlagenen Schwelle für die Versorgung im Traumazentrum; das Überleben sinkt in diesem Bereich steil. Folgen Sie Ihrem lokalen Schockraumprotokoll.',
-				ar: 'النتيجة أقل من 4، وهي عتبة مقترحة للرعاية في مركز رضوح، وتنخفض البقيا بحدة في هذا المجال. اتبع البروتوكول المحلي لإنعاش المصابين.',
+				en: 'The score is below 4, a conventional threshold, and survival falls steeply in this range. Follow your local trauma resuscitation protocol.',
+				de: 'Der Score liegt unter 4, einer gebräuchlichen Schwelle; das Überleben sinkt in diesem Bereich steil. Folgen Sie Ihrem lokalen Schockraumprotokoll.',
+				ar: 'النتيجة أقل من 4، وهي عتبة متعارف عليها، وتنخفض البقيا بحدة في هذا المجال. اتبع البروتوكول المحلي لإنعاش المصابين.',
 			},
 			patient: {
 				en: 'The injury is disturbing vital body functions to a life-threatening degree. Get medical help now.',

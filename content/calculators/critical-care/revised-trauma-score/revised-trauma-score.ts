@@ -5,12 +5,13 @@ import type { Outcome } from '@/lib/calculation/outcome'
 import { sumPoints } from '@/lib/calculation/points'
 import { sumNumbers } from '@/lib/numbers/arithmetic'
 import { formatFormula } from '@/lib/numbers/format'
-import { gcsTotalInput } from '../gcs-total'
+import { gcsTotalInput, MAX_GCS } from '../gcs-total'
 import { text } from './revised-trauma-score.text'
 
 const WEIGHTS = { gcs: 0.9368, systolicBloodPressure: 0.7326, respiratoryRate: 0.2908 }
 const MAX_SCORE = 7.8408
 const DECIMALS = 4
+const TOP_CODE_MIN_GCS = 13
 
 // The points are the coded values of the publication.
 const inputs = {
@@ -22,7 +23,7 @@ const inputs = {
 				{ from: 4, points: 1 },
 				{ from: 6, points: 2 },
 				{ from: 9, points: 3 },
-				{ from: 13, points: 4 },
+				{ from: TOP_CODE_MIN_GCS, points: 4 },
 			],
 		},
 	},
@@ -64,11 +65,13 @@ function computeRevisedTraumaScore(values: Values<typeof inputs>): Outcome<typeo
 		amount: WEIGHTS[input] * code,
 		decimals: DECIMALS,
 	}))
+	const hasUnscoredGcsDeficit = values.gcs >= TOP_CODE_MIN_GCS && values.gcs < MAX_GCS
 
 	return {
 		value: sumNumbers(breakdown.map(({ amount }) => amount)),
 		breakdown,
 		secondaryValues: [{ term: 'triageScore', amount: triageScore.value, decimals: 0 }],
+		alerts: hasUnscoredGcsDeficit ? ['unscoredGcsDeficit'] : [],
 	}
 }
 

@@ -28,3 +28,10 @@ test('does not apply the adult thresholds to a child', () => {
 		'child',
 	)
 })
+
+test.each([
+	[89, ['hypotension']],
+	[90, []],
+])('gives a slow pulse at %d mmHg the alerts %j', (pressure, alerts) => {
+	expect(calculate(45, pressure)).toMatchObject({ labelKey: 'notRaised', alerts })
+})

@@ -36,9 +36,9 @@ export const text = {
 		ar: 'كشف اضطراب الدوران من النبض والضغط الانقباضي',
 	},
 	variant: {
-		en: 'Allgöwer and Burri 1967, adult thresholds',
-		de: 'Allgöwer und Burri 1967, Grenzwerte für Erwachsene',
-		ar: 'ألغوفر وبوري 1967، بعتبات البالغين',
+		en: 'Allgöwer and Burri 1967, conventional adult thresholds',
+		de: 'Allgöwer und Burri 1967, übliche Grenzwerte für Erwachsene',
+		ar: 'ألغوفر وبوري 1967، بعتبات البالغين المتعارف عليها',
 	},
 	population: {
 		en: 'Adults with suspected bleeding or another cause of shock.',
@@ -81,6 +81,20 @@ export const text = {
 			ar: 'المؤشر لدى الطفل أعلى في الحالة الطبيعية وينخفض مع العمر، فلا تنطبق عتبات البالغين.',
 		},
 	},
+	alerts: {
+		hypotension: {
+			physician: {
+				en: 'Systolic pressure is below 90 mmHg, the conventional limit for hypotension. This is a warning sign at any index.',
+				de: 'Der systolische Druck liegt unter 90 mmHg, der üblichen Grenze zur Hypotonie. Das ist bei jedem Index ein Warnzeichen.',
+				ar: 'الضغط الانقباضي أقل من 90 mmHg، وهو الحد المتعارف عليه لانخفاض الضغط. هذه علامة إنذار أيًا كانت قيمة المؤشر.',
+			},
+			patient: {
+				en: 'Your upper blood pressure number is very low, whatever the index shows. Get medical help now.',
+				de: 'Ihr oberer Blutdruckwert ist sehr niedrig, gleich was der Index zeigt. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'الرقم العلوي لضغط دمك منخفض جدًا مهما أظهر المؤشر. اطلب المساعدة الطبية الآن.',
+			},
+		},
+	},
 	bands: {
 		notRaised: {
 			label: { en: 'Not raised', de: 'Nicht erhöht', ar: 'غير مرتفع' },
@@ -98,9 +112,9 @@ export const text = {
 		borderline: {
 			label: { en: 'Borderline', de: 'Grenzwertig', ar: 'حدّي' },
 			physician: {
-				en: 'The index exceeds 0.7, the most sensitive published threshold. Pain or fever can cause this as well as early compensation, so the trend matters.',
-				de: 'Der Index liegt über 0.7, der sensitivsten veröffentlichten Schwelle. Schmerz oder Fieber kommen ebenso infrage wie eine frühe Kompensation; daher zählt der Verlauf.',
-				ar: 'يتجاوز المؤشر 0.7، وهي أكثر العتبات المنشورة حساسية. قد يسببه الألم أو الحمى كما تسببه المعاوضة المبكرة، فالمهم اتجاه القيم.',
+				en: 'The index exceeds 0.7, the lowest of the conventional thresholds. Pain or fever can cause this as well as early compensation, so the trend matters.',
+				de: 'Der Index liegt über 0.7, der niedrigsten der üblichen Schwellen. Schmerz oder Fieber kommen ebenso infrage wie eine frühe Kompensation; daher zählt der Verlauf.',
+				ar: 'يتجاوز المؤشر 0.7، وهي أدنى العتبات المتعارف عليها. قد يسببه الألم أو الحمى كما تسببه المعاوضة المبكرة، فالمهم اتجاه القيم.',
 			},
 			patient: {
 				en: 'Your pulse is a little fast for your blood pressure, which often has a harmless cause. If you are injured, bleeding or feel ill, have it checked straight away.',
@@ -113,7 +127,7 @@ export const text = {
 			physician: {
 				en: 'Values above 0.9 were associated with transfusion and death in trauma cohorts. Blood pressure may still look normal; your local escalation criteria apply.',
 				de: 'Werte über 0.9 waren in Traumakohorten mit Transfusionen und Tod verbunden. Der Blutdruck kann noch normal wirken; es gelten Ihre lokalen Eskalationskriterien.',
-				ar: 'ارتبطت القيم الأعلى من 0.9 بنقل الدم والوفاة في دراسات الرضوح. قد يبدو الضغط طبيعيًا بعد، والمرجع معايير التصعيد المحلية.',
+				ar: 'ارتبطت القيم الأعلى من 0.9 بنقل الدم والوفاة في دراسات الرضوح. قد يظل الضغط طبيعيًا في ظاهره، والمرجع معايير التصعيد المحلية.',
 			},
 			patient: {
 				en: 'Your heart may be working hard to keep your blood pressure up. Get medical help now.',

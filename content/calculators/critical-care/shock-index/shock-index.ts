@@ -2,8 +2,11 @@ import * as quantities from '@/content/quantities'
 import { defineCalculator } from '@/lib/calculation/calculator'
 import type { Inputs, Values } from '@/lib/calculation/input'
 import type { Outcome } from '@/lib/calculation/outcome'
+import { isBelow } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { text } from './shock-index.text'
+
+const HYPOTENSION_CUTOFF_MMHG = 90
 
 const inputs = {
 	heartRate: { kind: 'number', quantity: quantities.heartRate },
@@ -23,6 +26,7 @@ function computeShockIndex({
 		breakdown: [
 			{ term: 'quotient', formula: formatFormula`${heartRate}/min ÷ ${systolicBloodPressure} mmHg` },
 		],
+		alerts: isBelow(systolicBloodPressure, HYPOTENSION_CUTOFF_MMHG) ? ['hypotension'] : [],
 	}
 }
 

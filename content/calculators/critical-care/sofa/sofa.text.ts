@@ -54,6 +54,11 @@ export const text = {
 			de: 'Sedierung und chronische Organschäden ergeben Punkte, die keine akute Dysfunktion abbilden.',
 			ar: 'تضيف التهدئة وأمراض الأعضاء المزمنة نقاطًا لا تعكس خللًا حادًا.',
 		},
+		{
+			en: 'Dialysis and vasopressin have no points of their own, so the total can be too low with either.',
+			de: 'Dialyse und Vasopressin erhalten keine eigenen Punkte; die Summe kann dann zu niedrig sein.',
+			ar: 'ليس لغسيل الكلى ولا للفازوبريسين نقاط خاصة، فقد يأتي المجموع مع أيٍّ منهما أدنى من الحقيقة.',
+		},
 	],
 	formNote: {
 		en: 'Choose the worst value of the past 24 hours for each organ.',
@@ -167,16 +172,16 @@ export const text = {
 			options: {
 				'no-hypotension': {
 					label: {
-						en: 'Mean pressure 70 mmHg or more',
-						de: 'Mitteldruck ab 70 mmHg',
-						ar: 'الضغط الوسطي 70 mmHg فأكثر',
+						en: 'Mean pressure 70 mmHg or more, no catecholamines',
+						de: 'Mitteldruck ab 70 mmHg, keine Katecholamine',
+						ar: 'الضغط الوسطي 70 mmHg فأكثر، دون كاتيكولامينات',
 					},
 				},
 				'map-under-70': {
 					label: {
-						en: 'Mean pressure below 70 mmHg',
-						de: 'Mitteldruck unter 70 mmHg',
-						ar: 'الضغط الوسطي أقل من 70 mmHg',
+						en: 'Mean pressure below 70 mmHg, no catecholamines',
+						de: 'Mitteldruck unter 70 mmHg, keine Katecholamine',
+						ar: 'الضغط الوسطي أقل من 70 mmHg، دون كاتيكولامينات',
 					},
 				},
 				'low-dose-dopamine-or-dobutamine': {

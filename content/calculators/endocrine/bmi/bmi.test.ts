@@ -9,6 +9,8 @@ test('gives 22.86 for 70 kg and 175 cm', () => {
 })
 
 test.each([
+	[63.96, 15.99, 'severeUnderweight'],
+	[64, 16, 'underweight'],
 	[73.96, 18.49, 'underweight'],
 	[74, 18.5, 'normal'],
 	[99.96, 24.99, 'normal'],

@@ -91,6 +91,19 @@ export const text = {
 		},
 	},
 	bands: {
+		severeUnderweight: {
+			label: { en: 'Severely underweight', de: 'Starkes Untergewicht', ar: 'نقص شديد في الوزن' },
+			physician: {
+				en: 'WHO calls a BMI below 16 severe thinness and links it to a markedly raised risk of illness and death. Your local pathway for severe undernutrition applies.',
+				de: 'Die WHO wertet einen BMI unter 16 als starkes Untergewicht mit deutlich erhöhtem Krankheits- und Sterberisiko. Es gilt Ihr lokaler Standard für schwere Unterernährung.',
+				ar: 'تسمي منظمة الصحة العالمية المؤشر الأقل من 16 نحافة شديدة، وتربطه بزيادة واضحة في خطر المرض والوفاة. ينطبق البروتوكول المحلي لنقص التغذية الشديد.',
+			},
+			patient: {
+				en: 'Your weight is so low for your height that it can be dangerous, so contact a doctor today. If you feel faint or very weak, or your heartbeat is irregular, get medical help now.',
+				de: 'Ihr Gewicht ist für Ihre Größe so niedrig, dass es gefährlich sein kann; wenden Sie sich noch heute an eine Arztpraxis. Bei drohender Ohnmacht, großer Schwäche oder unregelmäßigem Herzschlag holen Sie sofort ärztliche Hilfe.',
+				ar: 'وزنك منخفض قياسًا إلى طولك إلى حد قد يكون خطيرًا، فتواصل مع طبيب اليوم. إذا شعرت بقرب الإغماء أو بضعف شديد أو باضطراب في ضربات القلب، اطلب المساعدة الطبية الآن.',
+			},
+		},
 		underweight: {
 			label: { en: 'Underweight', de: 'Untergewicht', ar: 'نقص الوزن' },
 			physician: {

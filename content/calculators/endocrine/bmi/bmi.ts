@@ -34,7 +34,8 @@ export const bmi = defineCalculator({
 	compute: computeBmi,
 	result: { kind: 'number', quantity: quantities.bodyMassIndex },
 	bands: [
-		{ key: 'underweight', severity: 'moderate' },
+		{ key: 'severeUnderweight', severity: 'high' },
+		{ key: 'underweight', from: 16, severity: 'moderate' },
 		{ key: 'normal', from: 18.5, severity: 'low' },
 		{ key: 'overweight', from: 25, severity: 'moderate' },
 		{ key: 'obesityClass1', from: 30, severity: 'high' },

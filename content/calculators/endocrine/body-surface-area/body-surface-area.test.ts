@@ -34,3 +34,11 @@ test('declares an area of 0 to 8 m² with two decimals', () => {
 		max: 8,
 	})
 })
+
+test('refuses a swapped weight and height', () => {
+	expect(calculate('du-bois', 170, 70).reason).toBe('implausible')
+})
+
+test('accepts a preterm infant of 0.4 kg and 28 cm', () => {
+	expect(calculate('mosteller', 0.4, 28).status).toBe('computed')
+})

@@ -77,6 +77,13 @@ export const text = {
 		weight: { label: quantities.weight.name },
 		height: { label: quantities.height.name },
 	},
+	reasons: {
+		implausible: {
+			en: 'The weight is too high to be possible at this height. Check whether weight and height are swapped.',
+			de: 'Das Gewicht ist für diese Größe unmöglich hoch. Prüfen Sie, ob Gewicht und Größe vertauscht sind.',
+			ar: 'الوزن أعلى من الممكن مع هذا الطول. تحقق من عدم التبديل بين الوزن والطول.',
+		},
+	},
 	bands: {
 		estimate: {
 			label: { en: 'Estimated surface area', de: 'Geschätzte Oberfläche', ar: 'المساحة المقدّرة' },

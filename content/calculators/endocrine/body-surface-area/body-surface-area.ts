@@ -2,7 +2,9 @@ import * as quantities from '@/content/quantities'
 import { defineCalculator } from '@/lib/calculation/calculator'
 import type { Inputs, Values } from '@/lib/calculation/input'
 import type { Outcome } from '@/lib/calculation/outcome'
+import { isAbove } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
+import { convertFromSi } from '@/lib/units/convert'
 import { defineQuantity } from '@/lib/units/quantity'
 import { text } from './body-surface-area.text'
 
@@ -45,10 +47,18 @@ function computeDuBois({ weight, height }: Values<typeof inputs>): Outcome<typeo
 	}
 }
 
+function computeSurfaceArea(values: Values<typeof inputs>): Outcome<typeof text> {
+	const bodyMassIndex = values.weight / convertFromSi(values.height, quantities.height, 'm') ** 2
+	// The minimum of the quantity is not checked, because a preterm infant can be below it.
+	if (isAbove(bodyMassIndex, quantities.bodyMassIndex.max)) return { reason: 'implausible' }
+
+	return values.formula === 'mosteller' ? computeMosteller(values) : computeDuBois(values)
+}
+
 export const bodySurfaceArea = defineCalculator({
 	id: 'body-surface-area',
 	inputs,
-	compute: (values) => (values.formula === 'mosteller' ? computeMosteller(values) : computeDuBois(values)),
+	compute: computeSurfaceArea,
 	result: { kind: 'number', quantity: surfaceArea },
 	bands: [{ key: 'estimate', severity: 'neutral' }],
 	sources: [

@@ -189,9 +189,9 @@ export const text = {
 				ar: 'عدّ المؤلفان العاصفة غير مرجحة عند أقل من 25 نقطة. قد يتدهور التسمم الدرقي سريعًا، فالمجموع يصف الموجودات الحالية فقط.',
 			},
 			patient: {
-				en: 'These signs make a thyroid crisis unlikely at present. Seek help at once if fever, a racing heart or confusion develops.',
-				de: 'Nach diesen Zeichen ist eine Schilddrüsenkrise derzeit unwahrscheinlich. Holen Sie umgehend Hilfe, wenn Fieber, Herzrasen oder Verwirrtheit auftreten.',
-				ar: 'لا ترجّح هذه العلامات وجود نوبة درقية حاليًا. اطلب المساعدة فورًا إذا ظهرت حمى أو تسارع في القلب أو تشوش.',
+				en: 'These signs make a thyroid crisis unlikely at present. Fever, a racing heart, breathlessness, yellow skin or confusion is serious even so: with any of these, get medical help now.',
+				de: 'Nach diesen Zeichen ist eine Schilddrüsenkrise derzeit unwahrscheinlich. Fieber, Herzrasen, Luftnot, gelbe Haut oder Verwirrtheit sind dennoch ernst: Holen Sie bei jedem dieser Zeichen sofort ärztliche Hilfe.',
+				ar: 'لا ترجّح هذه العلامات وجود نوبة درقية حاليًا. لكن الحمى وتسارع القلب وضيق النفس واصفرار الجلد والتشوش تبقى خطيرة، فإن كان لديك أي منها فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		impending: {
@@ -210,7 +210,7 @@ export const text = {
 		highlySuggestive: {
 			label: {
 				en: 'Highly suggestive of storm',
-				de: 'Krise sehr wahrscheinlich',
+				de: 'Starker Hinweis auf Krise',
 				ar: 'يوحي بشدة بعاصفة درقية',
 			},
 			physician: {

@@ -34,3 +34,16 @@ test('shows the steps with 60 pmol/L as 10 µIU/mL', () => {
 		{ term: 'normalization', formula: '50 ÷ 22.5' },
 	])
 })
+
+test.each([
+	[2.9, 'mmol/L', ['lowGlucose']],
+	[3, 'mmol/L', []],
+	[6.9, 'mmol/L', []],
+	[7, 'mmol/L', ['highGlucose']],
+	[53, 'mg/dL', ['lowGlucose']],
+	[54, 'mg/dL', []],
+	[125, 'mg/dL', []],
+	[126, 'mg/dL', ['highGlucose']],
+])('gives a glucose of %d %s the alerts %j', (value, unit, alerts) => {
+	expect(calculate({ value, unit }, 2).alerts).toEqual(alerts)
+})

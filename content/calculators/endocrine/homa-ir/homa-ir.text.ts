@@ -101,6 +101,32 @@ export const text = {
 			ar: 'يعتمد النموذج على إفراز الجسم الذاتي للإنسولين، فلا يعطي مؤشرًا صالحًا مع الإنسولين المحقون.',
 		},
 	},
+	alerts: {
+		lowGlucose: {
+			physician: {
+				en: 'Glucose is below 3.0 mmol/L (54 mg/dL). Hypoglycaemia is not the steady state that the model assumes, so the index is unreliable.',
+				de: 'Die Glukose liegt unter 3.0 mmol/L (54 mg/dL). Bei Hypoglykämie fehlt das vom Modell vorausgesetzte Gleichgewicht; der Index ist daher unzuverlässig.',
+				ar: 'الغلوكوز أقل من 3.0 mmol/L (54 mg/dL). نقص سكر الدم ليس الحالة المستقرة التي يفترضها النموذج، فالمؤشر غير موثوق.',
+			},
+			patient: {
+				en: 'This blood sugar is very low, so tell your doctor today. If you are shaky, sweaty or confused, get medical help now.',
+				de: 'Dieser Blutzucker ist sehr niedrig; informieren Sie noch heute Ihre Praxis. Bei Zittern, Schwitzen oder Verwirrtheit holen Sie sofort ärztliche Hilfe.',
+				ar: 'سكر الدم هذا منخفض جدًا، فأخبر طبيبك اليوم. إذا أصابك رجفان أو تعرق أو تشوش، اطلب المساعدة الطبية الآن.',
+			},
+		},
+		highGlucose: {
+			physician: {
+				en: 'Fasting glucose is 7.0 mmol/L (126 mg/dL) or more, which is abnormal at any index. A low index can then reflect insulin deficiency.',
+				de: 'Die Nüchternglukose beträgt mindestens 7.0 mmol/L (126 mg/dL) und ist damit bei jedem Index auffällig. Ein niedriger Index kann dann einen Insulinmangel widerspiegeln.',
+				ar: 'الغلوكوز الصيامي 7.0 mmol/L (126 mg/dL) فأكثر، وهذا غير طبيعي أيًا كان المؤشر. قد يعكس انخفاض المؤشر حينها عوز الإنسولين.',
+			},
+			patient: {
+				en: 'This fasting blood sugar is too high, even if the index is low, so contact your doctor soon. If you are very thirsty, vomiting or drowsy, get medical help now.',
+				de: 'Dieser Nüchternblutzucker ist auch bei niedrigem Index zu hoch; wenden Sie sich bald an Ihre Praxis. Bei starkem Durst, Erbrechen oder Schläfrigkeit holen Sie sofort ärztliche Hilfe.',
+				ar: 'سكر الدم الصيامي هذا مرتفع حتى لو كان المؤشر منخفضًا، فتواصل مع طبيبك قريبًا. إذا أصابك عطش شديد أو قيء أو نعاس، اطلب المساعدة الطبية الآن.',
+			},
+		},
+	},
 	bands: {
 		index: {
 			label: {

@@ -1,18 +1,26 @@
 import * as quantities from '@/content/quantities'
 import { defineCalculator } from '@/lib/calculation/calculator'
 import type { Inputs, Values } from '@/lib/calculation/input'
-import type { Outcome } from '@/lib/calculation/outcome'
+import type { Computed, Outcome } from '@/lib/calculation/outcome'
+import { isAtLeast, isBelow } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { convertFromSi } from '@/lib/units/convert'
 import { text } from './homa-ir.text'
 
 const NORMALIZING_DIVISOR = 22.5
+const LOW_GLUCOSE_CUTOFF_MMOL_L = 3
+const HIGH_GLUCOSE_CUTOFF_MMOL_L = 7
 
 const inputs = {
 	glucose: { kind: 'number', quantity: quantities.glucose, max: 50 },
 	insulin: { kind: 'number', quantity: quantities.insulin },
 	insulinTherapy: { kind: 'boolean' },
 } as const satisfies Inputs
+
+function listGlucoseAlerts(glucose: number): Computed<typeof text>['alerts'] {
+	if (isBelow(glucose, LOW_GLUCOSE_CUTOFF_MMOL_L)) return ['lowGlucose']
+	return isAtLeast(glucose, HIGH_GLUCOSE_CUTOFF_MMOL_L) ? ['highGlucose'] : []
+}
 
 function computeHomaIr({ glucose, insulin, insulinTherapy }: Values<typeof inputs>): Outcome<typeof text> {
 	if (insulinTherapy) return { reason: 'injectedInsulin' }
@@ -30,6 +38,7 @@ function computeHomaIr({ glucose, insulin, insulinTherapy }: Values<typeof input
 			},
 			{ term: 'normalization', formula: formatFormula`${product} ÷ ${NORMALIZING_DIVISOR}` },
 		],
+		alerts: listGlucoseAlerts(glucose),
 	}
 }
 

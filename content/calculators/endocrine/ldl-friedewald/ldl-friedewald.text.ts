@@ -119,7 +119,7 @@ export const text = {
 			},
 			physician: {
 				en: 'This LDL is calculated, and can read too low near strict targets. The goal depends on overall cardiovascular risk, as set out in your local lipid guideline.',
-				de: 'Dieses LDL ist berechnet und kann nahe strenger Zielwerte zu niedrig ausfallen. Das Ziel richtet sich nach dem kardiovaskulären Gesamtrisiko gemäß Ihrer lokalen Lipid-Leitlinie.',
+				de: 'Dieses LDL ist berechnet und kann im Bereich strenger Zielwerte zu niedrig ausfallen. Das Ziel richtet sich nach dem kardiovaskulären Gesamtrisiko gemäß Ihrer lokalen Lipid-Leitlinie.',
 				ar: 'قيمة LDL هذه محسوبة، وقد تأتي أدنى من الحقيقة قرب الأهداف الصارمة. يتوقف الهدف على الخطر القلبي الوعائي الكلي وفق إرشادات الشحميات المحلية.',
 			},
 			patient: {

@@ -181,8 +181,8 @@ export const text = {
 			},
 			patient: {
 				en: 'You rest for most of the day and need some help with washing or dressing. Tell your cancer team, today if this is new, so that they can look for causes and arrange support.',
-				de: 'Sie ruhen den größten Teil des Tages und brauchen etwas Hilfe beim Waschen oder Anziehen. Sagen Sie es Ihrem onkologischen Team, wenn es neu ist noch heute, damit es Ursachen suchen und Unterstützung organisieren kann.',
-				ar: 'تستريح معظم اليوم وتحتاج إلى بعض العون في الاغتسال أو اللبس. أخبر فريق الأورام، واليوم إن كان ذلك جديدًا، ليبحث عن الأسباب ويرتب الدعم.',
+				de: 'Sie ruhen den größten Teil des Tages und brauchen etwas Hilfe beim Waschen oder Anziehen. Sagen Sie es Ihrem onkologischen Team, damit es nach Ursachen suchen und Unterstützung organisieren kann. Ist die Schwäche neu, melden Sie sich noch heute.',
+				ar: 'تستريح معظم اليوم وتحتاج إلى بعض العون في الاغتسال أو اللبس. أخبر فريق الأورام ليبحث عن الأسباب ويرتب الدعم. وإن كان هذا الضعف جديدًا فأخبره اليوم.',
 			},
 		},
 		4: {

@@ -1,7 +1,8 @@
 import { runCalculator } from '@/test/run-calculator'
 import { figoCervix } from './figo-cervix'
 
-// Expected values: FIGO 2018 as corrected, reproduced in the NCI PDQ summary on cervical cancer.
+// Expected values: the FIGO 2018 stage tables, as corrected, and their footnote on the suffixes r and p,
+// reproduced in NCI PDQ, "Cervical Cancer Treatment", health professional version.
 const MICROINVASIVE = { localExtent: 'cervix', invasionDepth: 'up-to-3-mm', nodes: 'none' }
 
 const calculateStage = (findings) =>

@@ -72,9 +72,9 @@ export const text = {
 		ar: 'نظام FIGO 2018 بحدوده المصححة',
 	},
 	population: {
-		en: 'Invasive carcinoma of the uterine cervix at diagnosis. Examination, imaging and pathology all count.',
-		de: 'Invasives Karzinom der Cervix uteri bei Diagnose. Untersuchung, Bildgebung und Pathologie zählen gleichermaßen.',
-		ar: 'سرطانة عنق الرحم الغازية عند التشخيص. يُعتدّ بالفحص السريري والتصوير والتشريح المرضي.',
+		en: 'Invasive carcinoma of the uterine cervix at diagnosis. Examination and imaging count, and pathology overrides both.',
+		de: 'Invasives Karzinom der Cervix uteri bei Diagnose. Untersuchung und Bildgebung zählen; die Pathologie hat Vorrang vor beiden.',
+		ar: 'سرطانة عنق الرحم الغازية عند التشخيص. يُعتدّ بالفحص السريري والتصوير، ويُقدَّم التشريح المرضي عليهما.',
 	},
 	pitfalls: [
 		{
@@ -84,7 +84,7 @@ export const text = {
 		},
 		{
 			en: 'Horizontal spread, lymphovascular invasion and extension to the uterine body do not change the stage.',
-			de: 'Horizontale Ausdehnung, Lymphgefäßinvasion und Übergreifen auf das Corpus uteri ändern das Stadium nicht.',
+			de: 'Horizontale Ausdehnung, lymphovaskuläre Invasion und Übergreifen auf das Corpus uteri ändern das Stadium nicht.',
 			ar: 'لا يغيّر المرحلةَ الامتدادُ الأفقي ولا الغزو اللمفي الوعائي ولا الامتداد إلى جسم الرحم.',
 		},
 	],
@@ -222,7 +222,7 @@ export const text = {
 			label: { en: 'Microscopic, up to 3 mm', de: 'Mikroskopisch, bis 3 mm', ar: 'مجهري، حتى 3 mm' },
 			physician: {
 				en: 'Stromal invasion is minimal, and nodal spread is rare. Local guidelines also weigh the cone margins and lymphovascular invasion.',
-				de: 'Die Stromainvasion ist minimal, Lymphknotenbefall selten. Lokale Leitlinien werten auch Konusränder und Lymphgefäßinvasion.',
+				de: 'Die Stromainvasion ist minimal, Lymphknotenbefall selten. Lokale Leitlinien werten auch Konusränder und lymphovaskuläre Invasion.',
 				ar: 'غزو السدى ضئيل وإصابة العقد نادرة. تراعي الإرشادات المحلية أيضًا حواف الخزعة المخروطية والغزو اللمفي الوعائي.',
 			},
 			patient: patientText.stageIA,
@@ -253,7 +253,7 @@ export const text = {
 			},
 			physician: {
 				en: 'This size was split from IB1 because recurrence is more frequent above 2 cm. Depth and lymphovascular invasion add to it at the gynaecological tumour board.',
-				de: 'Diese Größe wurde von IB1 abgetrennt, weil Rezidive über 2 cm häufiger sind. In der gynäkologischen Tumorkonferenz zählen zudem Tiefe und Lymphgefäßinvasion.',
+				de: 'Diese Größe wurde von IB1 abgetrennt, weil Rezidive über 2 cm häufiger sind. In der gynäkologischen Tumorkonferenz zählen zudem Tiefe und lymphovaskuläre Invasion.',
 				ar: 'فُصل هذا الحجم عن IB1 لأن النكس أكثر شيوعًا فوق 2 cm. ويُضاف إليه العمق والغزو اللمفي الوعائي في لجنة الأورام النسائية.',
 			},
 			patient: patientText.stageIB,

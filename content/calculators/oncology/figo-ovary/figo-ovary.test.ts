@@ -1,7 +1,8 @@
 import { findRow, runCalculator } from '@/test/run-calculator'
 import { figoOvary } from './figo-ovary'
 
-// Expected values: FIGO 2014, as reproduced in the NCI PDQ summary on ovarian cancer. In ascending order.
+// Expected values, in ascending order: the FIGO 2014 stage tables, reproduced in NCI PDQ, "Ovarian Epithelial,
+// Fallopian Tube, and Primary Peritoneal Cancer Treatment", health professional version.
 const DEFINING_FINDINGS = [
 	['IA', { pelvicExtent: 'one-side' }],
 	['IB', { pelvicExtent: 'both-sides' }],

@@ -76,6 +76,11 @@ export const text = {
 			ar: 'لا تمثل الخزعة إلا جزءًا من الغدة، فقد تتغير الدرجة بعد استئصال البروستاتا.',
 		},
 	],
+	formNote: {
+		en: 'A lower pattern in under 5% of the tumour is ignored. At prostatectomy, pattern 5 in over 5% usually counts as secondary, even if it ranks third.',
+		de: 'Ein niedrigeres Muster in unter 5% des Tumors zählt nicht. Bei Prostatektomie gilt Muster 5 mit über 5% meist als sekundär, auch wenn es das dritthäufigste ist.',
+		ar: 'يُهمل النمط الأدنى إذا شغل أقل من 5% من الورم. وفي عينة الاستئصال يُعدّ النمط 5 ثانويًا عادةً إذا شغل أكثر من 5%، ولو كان الثالث انتشارًا.',
+	},
 	inputs: {
 		primaryPattern: {
 			label: { en: 'Primary pattern', de: 'Primäres Muster', ar: 'النمط الأولي' },

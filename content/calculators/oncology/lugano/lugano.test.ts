@@ -1,7 +1,8 @@
 import { findRow, runCalculator } from '@/test/run-calculator'
 import { lugano } from './lugano'
 
-// Expected values: Cheson 2014 in its AJCC 8 form, as reproduced in the NCI PDQ summary on Hodgkin lymphoma.
+// Expected values: the Lugano table of AJCC 8, reproduced in NCI PDQ, "Hodgkin Lymphoma Treatment".
+// It has no row for one nodal region with a separate extranodal site, which is staged here like several regions.
 const EXTRANODAL_EXTENTS = ['none', 'contiguous', 'separate-site', 'disseminated']
 
 const calculateStage = (nodalExtent, extranodalExtent, findings = {}) =>

@@ -226,14 +226,14 @@ export const text = {
 				ar: 'محدودة، امتداد مباشر',
 			},
 			physician: {
-				en: 'Nodal disease on one side of the diaphragm extends directly into adjacent tissue. Contiguity alone separates it from stage IV, so agree it at the lymphoma board.',
-				de: 'Ein nodaler Befall auf einer Zwerchfellseite greift direkt auf Nachbargewebe über. Nur die Kontinuität trennt ihn von Stadium IV; stimmen Sie sie in der Lymphomkonferenz ab.',
-				ar: 'إصابة عقدية في جانب واحد من الحجاب الحاجز تمتد مباشرة إلى نسيج مجاور. الاتصال وحده يفصلها عن المرحلة IV، فأكّده في لجنة اللمفوما.',
+				en: 'Nodal disease on one side of the diaphragm extends directly into adjacent tissue, or one organ lesion involves its regional nodes. Only this relation separates it from stage IV, so agree it at the lymphoma board.',
+				de: 'Ein nodaler Befall auf einer Zwerchfellseite greift direkt auf Nachbargewebe über, oder ein Organherd geht mit Befall seiner regionären Lymphknoten einher. Nur diese Lagebeziehung grenzt das von Stadium IV ab; stimmen Sie sie in der Lymphomkonferenz ab.',
+				ar: 'إصابة عقدية في جانب واحد من الحجاب الحاجز تمتد مباشرة إلى نسيج مجاور، أو آفة في عضو واحد مع إصابة عقده الناحية. هذا الارتباط وحده يفصلها عن المرحلة IV، فأكّده في لجنة اللمفوما.',
 			},
 			patient: {
-				en: 'The lymphoma has grown from lymph nodes into the tissue right beside them. It still counts as a limited stage, and your lymphoma team can show you the area.',
-				de: 'Das Lymphom ist von Lymphknoten in unmittelbar angrenzendes Gewebe gewachsen. Es gilt weiter als begrenztes Stadium; Ihr Lymphomteam kann Ihnen den Bereich zeigen.',
-				ar: 'امتدت اللمفوما من العقد إلى النسيج الملاصق لها. تبقى المرحلة محدودة، ويمكن لفريق اللمفوما أن يريك المنطقة.',
+				en: 'The lymphoma involves lymph nodes and an organ or tissue right beside them. It still counts as a limited stage, and your lymphoma team can show you the area.',
+				de: 'Das Lymphom betrifft Lymphknoten und ein unmittelbar benachbartes Organ oder Gewebe. Es gilt weiter als begrenztes Stadium; Ihr Lymphomteam kann Ihnen den Bereich zeigen.',
+				ar: 'تصيب اللمفوما عقدًا لمفية وعضوًا أو نسيجًا مجاورًا لها مباشرة. تبقى المرحلة محدودة، ويمكن لفريق اللمفوما أن يريك المنطقة.',
 			},
 		},
 		'II-bulky': {

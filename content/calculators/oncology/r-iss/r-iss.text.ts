@@ -64,6 +64,11 @@ export const text = {
 			ar: 'يرفع القصور الكلوي الميكروغلوبولين β₂ بصرف النظر عن العبء الورمي.',
 		},
 	],
+	formNote: {
+		en: 'Needs FISH and LDH results. A switch left at No counts as a normal result.',
+		de: 'FISH- und LDH-Ergebnis müssen vorliegen. Ein Schalter auf Nein zählt als Normalbefund.',
+		ar: 'يتطلب نتيجتي FISH و LDH. ترك الإجابة على «لا» يُحتسب نتيجة طبيعية.',
+	},
 	inputs: {
 		beta2MicroglobulinRange: {
 			label: {

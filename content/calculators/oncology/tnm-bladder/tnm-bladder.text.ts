@@ -251,7 +251,7 @@ export const text = {
 		IVA: {
 			label: {
 				en: 'Body wall or distant nodes',
-				de: 'Rumpfwand oder entfernte LK',
+				de: 'Rumpfwand oder ferne LK',
 				ar: 'جدار الجسم أو عقد بعيدة',
 			},
 			physician: {
@@ -261,7 +261,7 @@ export const text = {
 			},
 			patient: {
 				en: 'The bladder cancer has grown into the wall of the pelvis or abdomen, or has reached lymph nodes further away. Your care team can explain which it is and what to expect.',
-				de: 'Der Blasenkrebs ist in die Becken- oder Bauchwand eingewachsen oder hat weiter entfernte Lymphknoten erreicht. Ihr Behandlungsteam kann erklären, was zutrifft und was zu erwarten ist.',
+				de: 'Der Blasenkrebs ist in die Becken- oder Bauchwand eingewachsen oder hat Lymphknoten außerhalb des Beckens erreicht. Ihr Behandlungsteam kann erklären, was zutrifft und was zu erwarten ist.',
 				ar: 'امتد سرطان المثانة إلى جدار الحوض أو البطن، أو بلغ عقدًا لمفية أبعد. يشرح لك فريقك الطبي أيهما لديك وما يمكن توقعه.',
 			},
 		},

@@ -3,7 +3,7 @@ import { tnmText } from '../tnm.text'
 const patientText = {
 	stageI: {
 		en: 'Any tumour in the breast is small, and the lymph nodes are clear or hold only tiny traces. This is early breast cancer; your breast team will read it together with the tests on the tissue.',
-		de: 'Ein Tumor in der Brust ist allenfalls klein, und die Lymphknoten sind frei oder enthalten nur winzige Spuren. Das ist früher Brustkrebs; Ihr Brustzentrum wertet ihn zusammen mit den Gewebetests.',
+		de: 'In der Brust liegt höchstens ein kleiner Tumor vor, und die Lymphknoten sind frei oder enthalten nur winzige Spuren. Das ist früher Brustkrebs; Ihr Brustzentrum wertet ihn zusammen mit den Gewebetests.',
 		ar: 'ورم الثدي صغير إن وُجد، والعقد اللمفية سليمة أو فيها آثار ضئيلة فقط. هذا سرطان ثدي مبكر، ويقرؤه فريق الثدي مع فحوص النسيج.',
 	},
 	stageII: {
@@ -130,17 +130,17 @@ export const text = {
 				n0: {
 					...tnmText.n0,
 					hint: {
-						en: 'Or only isolated tumour cells, up to 0.2 mm',
-						de: 'Oder nur isolierte Tumorzellen bis 0.2 mm',
-						ar: 'أو خلايا ورمية معزولة فقط، حتى 0.2 mm',
+						en: 'Or only isolated tumour cells, up to 0.2 mm and 200 cells',
+						de: 'Oder nur isolierte Tumorzellen, bis 0.2 mm und 200 Zellen',
+						ar: 'أو خلايا ورمية معزولة فقط، حتى 0.2 mm و 200 خلية',
 					},
 				},
 				n1mi: {
 					label: { en: 'Micrometastases only', de: 'Nur Mikrometastasen', ar: 'نقائل مجهرية فقط' },
 					hint: {
-						en: 'Over 0.2 mm, none over 2 mm',
-						de: 'Über 0.2 mm, keine über 2 mm',
-						ar: 'أكبر من 0.2 mm، ولا يتجاوز أي منها 2 mm',
+						en: 'Over 0.2 mm or over 200 cells, none over 2 mm',
+						de: 'Über 0.2 mm oder über 200 Zellen, keine über 2 mm',
+						ar: 'أكبر من 0.2 mm أو أكثر من 200 خلية، ولا يتجاوز أي منها 2 mm',
 					},
 				},
 				n1: {
@@ -204,7 +204,7 @@ export const text = {
 		noStageGroup: {
 			en: 'No stage is given without a tumour or involved nodes, or for in situ disease with involved nodes. In the latter case, check the report for an invasive component.',
 			de: 'Ohne Tumor und Lymphknotenbefall wird kein Stadium angegeben, ebenso wenig bei In-situ-Befund mit befallenen Lymphknoten. Prüfen Sie im zweiten Fall den Befund auf einen invasiven Anteil.',
-			ar: 'لا تُعطى مرحلة عند غياب الورم وإصابة العقد معًا، ولا لسرطانة لابدة مع عقد مصابة. في الحالة الثانية ابحث في التقرير عن مكوّن غازٍ.',
+			ar: 'لا تُعطى مرحلة إذا لم يوجد ورم ولا عقد مصابة، ولا لسرطانة لابدة مع عقد مصابة. في الحالة الثانية ابحث في التقرير عن مكوّن غازٍ.',
 		},
 	},
 	alerts: tnmText.alerts,

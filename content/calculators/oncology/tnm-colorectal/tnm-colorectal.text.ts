@@ -199,7 +199,7 @@ export const text = {
 			label: { en: 'Within the bowel wall', de: 'Auf die Darmwand begrenzt', ar: 'ضمن جدار الأمعاء' },
 			physician: {
 				en: 'Invasion ends in the submucosa or muscularis propria, with negative nodes. In a malignant polyp, local guidelines also weigh grade, margin and lymphovascular invasion.',
-				de: 'Die Infiltration endet in Submukosa oder Muscularis propria, die Lymphknoten sind frei. Beim malignen Polypen werten lokale Leitlinien auch Grading, Resektionsrand und Lymphgefäßinvasion.',
+				de: 'Die Infiltration endet in Submukosa oder Muscularis propria, die Lymphknoten sind frei. Beim malignen Polypen werten lokale Leitlinien auch Grading, Resektionsrand und lymphovaskuläre Invasion.',
 				ar: 'يتوقف الغزو عند تحت المخاطية أو الطبقة العضلية، والعقد سليمة. في السليلة الخبيثة تراعي الإرشادات المحلية أيضًا الدرجة والحافة والغزو اللمفي الوعائي.',
 			},
 			patient: {
@@ -287,7 +287,7 @@ export const text = {
 			label: { en: 'Several distant sites', de: 'Mehrere Metastasierungsorte', ar: 'عدة مواضع بعيدة' },
 			physician: {
 				en: 'More than one distant organ or site is involved, without peritoneal spread. RAS, BRAF and mismatch repair status lie outside the stage; see your local guideline for them.',
-				de: 'Mehr als ein entferntes Organ oder ein Ort ist befallen, ohne Peritonealaussaat. RAS-, BRAF- und Mismatch-Reparatur-Status gehen nicht ins Stadium ein; dazu gilt Ihre lokale Leitlinie.',
+				de: 'Fernmetastasen bestehen in mehreren Organen oder Regionen, ohne Peritonealaussaat. RAS-, BRAF- und Mismatch-Reparatur-Status gehen nicht ins Stadium ein; dazu gilt Ihre lokale Leitlinie.',
 				ar: 'أكثر من عضو أو موضع بعيد مصاب، دون انتشار صفاقي. لا تدخل حالة RAS و BRAF و MMR في المرحلة، ومرجعها الإرشادات المحلية.',
 			},
 			patient: patientText.stageIV,

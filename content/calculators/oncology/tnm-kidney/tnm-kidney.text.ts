@@ -203,9 +203,9 @@ export const text = {
 				ar: 'تكفي T4 أو M1 لهذه المجموعة، فالمرحلة IV ليست نقيلية دائمًا. وتقسّم الإرشادات المحلية المرض النقيلي بنموذج مثل IMDC.',
 			},
 			patient: {
-				en: 'The cancer has grown beyond the covering of the kidney or into the gland above it, or has spread to distant parts of the body. These are different situations, and your kidney cancer team can explain yours.',
-				de: 'Der Krebs ist über die Nierenhülle hinaus oder in die Nebenniere gewachsen oder hat in entfernte Körperregionen gestreut. Das sind verschiedene Situationen; Ihr Nierenkrebsteam kann Ihre erklären.',
-				ar: 'تجاوز السرطان غلاف الكلية أو امتد إلى الغدة التي فوقها، أو انتشر إلى أجزاء بعيدة من الجسم. هذه حالات مختلفة، ويشرح لك فريق سرطان الكلية حالتك.',
+				en: 'The cancer has grown beyond the layer of fat around the kidney or into the gland above it, or has spread to distant parts of the body. These are different situations, and your kidney cancer team can explain yours.',
+				de: 'Der Krebs ist über die Fettschicht um die Niere hinaus oder in die Nebenniere gewachsen oder hat in entfernte Körperregionen gestreut. Das sind verschiedene Situationen; Ihr Nierenkrebsteam kann Ihre erklären.',
+				ar: 'تجاوز السرطان طبقة الدهون المحيطة بالكلية أو امتد إلى الغدة التي فوقها، أو انتشر إلى أجزاء بعيدة من الجسم. هذه حالات مختلفة، ويشرح لك فريق سرطان الكلية حالتك.',
 			},
 		},
 	},

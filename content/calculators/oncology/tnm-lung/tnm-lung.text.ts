@@ -19,7 +19,7 @@ const patientText = {
 	stageIV: {
 		en: 'The cancer has reached the other lung, the lining of the lung or heart, or another part of the body. The outlook depends greatly on the type of lung cancer, which your care team can explain.',
 		de: 'Der Krebs hat den anderen Lungenflügel, das Brustfell, den Herzbeutel oder eine andere Körperregion erreicht. Die Aussichten hängen stark von der Art des Lungenkrebses ab, die Ihr Behandlungsteam erklären kann.',
-		ar: 'بلغ السرطان الرئة الأخرى أو غشاء الرئة أو القلب أو جزءًا آخر من الجسم. تعتمد التوقعات كثيرًا على نوع سرطان الرئة، ويمكن لفريقك الطبي شرحه.',
+		ar: 'بلغ السرطان الرئة الأخرى أو غشاء الرئة أو غشاء القلب أو جزءًا آخر من الجسم. تعتمد التوقعات كثيرًا على نوع سرطان الرئة، ويمكن لفريقك الطبي شرحه.',
 	},
 }
 
@@ -164,9 +164,9 @@ export const text = {
 						ar: 'أكبر من 7 cm، أو غزو واسع، أو عقيدة في فص آخر بالجهة نفسها',
 					},
 					hint: {
-						en: 'Invades mediastinum, diaphragm, heart, great or subclavian vessels, trachea, carina, oesophagus, vagus or recurrent nerve, spine or brachial plexus',
-						de: 'Infiltriert Mediastinum, Zwerchfell, Herz, große oder Subklaviagefäße, Trachea, Karina, Ösophagus, N. vagus oder recurrens, Wirbelsäule oder Plexus brachialis',
-						ar: 'يغزو المنصف أو الحجاب الحاجز أو القلب أو الأوعية الكبيرة أو تحت الترقوة أو الرغامى أو الجؤجؤ أو المريء أو العصب المبهم أو الراجع أو الفقرات أو الضفيرة العضدية',
+						en: 'Invades mediastinum, thymus, diaphragm, heart, great or subclavian vessels, trachea, carina, oesophagus, vagus or recurrent nerve, spine or brachial plexus',
+						de: 'Infiltriert Mediastinum, Thymus, Zwerchfell, Herz, große oder Subklaviagefäße, Trachea, Karina, Ösophagus, N. vagus oder recurrens, Wirbelsäule oder Plexus brachialis',
+						ar: 'يغزو المنصف أو التوتة أو الحجاب الحاجز أو القلب أو الأوعية الكبيرة أو تحت الترقوة أو الرغامى أو الجؤجؤ أو المريء أو العصب المبهم أو الراجع أو الفقرات أو الضفيرة العضدية',
 					},
 				},
 			},
@@ -224,7 +224,7 @@ export const text = {
 				m1a: {
 					label: {
 						en: 'Other lung, pleura or pericardium',
-						de: 'Gegenseitige Lunge, Pleura oder Perikard',
+						de: 'Kontralaterale Lunge, Pleura oder Perikard',
 						ar: 'الرئة الأخرى أو الجنبة أو التامور',
 					},
 					hint: {
@@ -263,14 +263,14 @@ export const text = {
 		occult: {
 			label: { en: 'Occult carcinoma', de: 'Okkultes Karzinom', ar: 'سرطانة خفية' },
 			physician: {
-				en: 'Cytology is malignant, but neither imaging nor bronchoscopy locates a tumour. The cells can also come from the upper airway; your local lung pathway applies.',
-				de: 'Die Zytologie ist maligne, doch weder Bildgebung noch Bronchoskopie zeigen einen Tumor. Die Zellen können auch aus den oberen Atemwegen stammen; es gilt Ihr lokaler Lungenstandard.',
-				ar: 'الفحص الخلوي خبيث، لكن التصوير وتنظير القصبات لا يحددان ورمًا. قد يكون مصدر الخلايا الطرق التنفسية العلوية، والمرجع هو البروتوكول المحلي للرئة.',
+				en: 'This group means malignant cytology with no tumour on imaging or bronchoscopy. A tumour that has merely not been assessed has no stage yet; your local lung pathway applies.',
+				de: 'Diese Gruppe bedeutet eine maligne Zytologie ohne Tumornachweis in Bildgebung oder Bronchoskopie. Ein lediglich nicht beurteilter Tumor hat noch kein Stadium; es gilt Ihr lokaler Lungenstandard.',
+				ar: 'تعني هذه المجموعة وجود خلايا خبيثة دون ورم ظاهر بالتصوير أو تنظير القصبات. أما الورم الذي لم يُقيَّم فلا مرحلة له بعد، والمرجع هو البروتوكول المحلي للرئة.',
 			},
 			patient: {
-				en: 'Cancer cells were seen in mucus or fluid from the airways, but no tumour could be located. Ask your lung team how they plan to find the source.',
-				de: 'In Schleim oder Flüssigkeit aus den Atemwegen wurden Krebszellen gesehen, ein Tumor ließ sich aber nicht finden. Fragen Sie Ihr Lungenteam, wie es nach dem Ursprung suchen will.',
-				ar: 'شوهدت خلايا سرطانية في البلغم أو سوائل الطرق التنفسية، لكن تعذر تحديد مكان ورم. اسأل فريق الرئة كيف سيبحث عن مصدرها.',
+				en: 'This term applies only if cancer cells were seen in mucus or fluid from the airways, but no tumour could be located. Ask your lung team how they plan to find the source.',
+				de: 'Der Begriff gilt nur, wenn in Schleim oder Flüssigkeit aus den Atemwegen Krebszellen gesehen wurden, sich aber kein Tumor finden ließ. Fragen Sie Ihr Lungenteam, wie es nach dem Ursprung suchen will.',
+				ar: 'لا ينطبق هذا الوصف إلا إذا شوهدت خلايا سرطانية في البلغم أو سوائل الطرق التنفسية وتعذر تحديد مكان ورم. اسأل فريق الرئة كيف سيبحث عن مصدرها.',
 			},
 		},
 		0: {

@@ -149,7 +149,7 @@ export const text = {
 			hint: {
 				en: 'Occult: found only by microscopy, as at sentinel biopsy. Satellites: in-transit, satellite or microsatellite metastases, which always give a c category',
 				de: 'Okkult: nur mikroskopisch erkannt, etwa im Sentinel. Satelliten: In-transit-, Satelliten- oder Mikrosatellitenmetastasen; sie ergeben stets eine c-Kategorie',
-				ar: 'الخفية: تُكشف مجهريًا فقط، كما في خزعة العقدة الحارسة. السواتل: نقائل عابرة أو ساتلة أو ساتلة مجهرية، وتعطي دائمًا فئة c',
+				ar: 'الخفية: تُكشف مجهريًا فقط، كما في خزعة العقدة الحارسة. السواتل: نقائل على مسار النزح اللمفي أو ساتلة أو ساتلة مجهرية، وتعطي دائمًا فئة c',
 			},
 			options: {
 				n0: {

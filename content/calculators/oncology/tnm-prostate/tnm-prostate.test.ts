@@ -86,3 +86,18 @@ test.each([
 ])('treats PSA %d as %s', (psa, status) => {
 	expect(calculateStage({ psa }).status).toBe(status)
 })
+
+test.each([
+	['n1', 'm0', 'IVA'],
+	['n0', 'm1', 'IVB'],
+])('stages %s %s as %s without PSA and grade group', (nodes, metastasis, stage) => {
+	expect(runCalculator(tnmProstate, { tumor: 't3', nodes, metastasis }).value).toBe(stage)
+})
+
+test.each(['t1', 't2b', 't3'])(
+	'lists no neighboring stage of %s n1 that depends on PSA or grade group',
+	(tumor) => {
+		const { breakdown } = runCalculator(tnmProstate, { tumor, nodes: 'n1', metastasis: 'm0' })
+		expect(breakdown.flatMap(({ neighborOption }) => neighborOption ?? [])).toEqual(['m1'])
+	},
+)

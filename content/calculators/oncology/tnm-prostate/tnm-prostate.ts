@@ -1,5 +1,5 @@
 import { defineCalculator } from '@/lib/calculation/calculator'
-import type { Inputs, Values } from '@/lib/calculation/input'
+import type { Inputs, InputValues, Values } from '@/lib/calculation/input'
 import type { Outcome } from '@/lib/calculation/outcome'
 import { createStageBands, createTnmOptions, type StageGroup } from '@/lib/calculation/staging'
 import { findRange, formatRange } from '@/lib/numbers/ranges'
@@ -18,6 +18,11 @@ const psa = defineQuantity({
 	max: 50000,
 })
 
+/** PSA and grade group do not change the stage of N1 or M1 disease, which may have had no prostate biopsy. */
+function needsPsaAndGrade({ nodes, metastasis }: InputValues): boolean {
+	return nodes !== 'n1' && metastasis !== 'm1'
+}
+
 const inputs = {
 	tumor: {
 		kind: 'choice',
@@ -33,7 +38,7 @@ const inputs = {
 	},
 	nodes: { kind: 'choice', options: createTnmOptions(['n0', 'n1']) },
 	metastasis: { kind: 'choice', options: createTnmOptions(['m0', 'm1']) },
-	psa: { kind: 'number', quantity: psa },
+	psa: { kind: 'number', quantity: psa, isVisible: needsPsaAndGrade },
 	gradeGroup: {
 		kind: 'choice',
 		options: [
@@ -43,6 +48,7 @@ const inputs = {
 			{ value: '4', symbol: 'GG4' },
 			{ value: '5', symbol: 'GG5' },
 		],
+		isVisible: needsPsaAndGrade,
 	},
 } as const satisfies Inputs
 
@@ -56,16 +62,18 @@ const STAGE_GROUPS: PrognosticGroup[] = [
 	{ stage: 'IVB', metastasis: ['m1'] },
 	{ stage: 'IVA', nodes: ['n1'] },
 	{ stage: 'IIIC', gradeGroup: ['5'] },
-	{ stage: 'IIIB', tumor: ['t3', 't4'] },
+	{ stage: 'IIIB', tumor: ['t3', 't4'], gradeGroup: ['1', '2', '3', '4'] },
 	{ stage: 'IIIA', psaRange: ['high'] },
 	{ stage: 'IIC', gradeGroup: ['3', '4'] },
 	{ stage: 'IIB', gradeGroup: ['2'] },
 	{ stage: 'IIA', psaRange: ['intermediate'] },
-	{ stage: 'IIA', tumor: ['t2b', 't2c'] },
+	{ stage: 'IIA', tumor: ['t2b', 't2c'], gradeGroup: ['1'] },
 	{ stage: 'I', tumor: ['t1', 't2a', 'pt2'], psaRange: ['low'] },
 ]
 
 function computeStage(values: Values<typeof inputs>): Outcome<typeof text> {
+	if (values.psa === undefined) return computeTnmStage(inputs, values, STAGE_GROUPS)
+
 	const psaRange = findRange(PSA_RANGES, values.psa)
 	const outcome = computeTnmStage(inputs, { ...values, psaRange: psaRange.key }, STAGE_GROUPS)
 	if ('reason' in outcome) return outcome

@@ -41,6 +41,11 @@ describe.each([
 		expect(calculateStage('t3', 'n1', 'm0').notation).toBe(notation)
 	})
 
+	test('gives no stage after neoadjuvant therapy', () => {
+		const findings = { tumor: 't3', nodes: 'n1', metastasis: 'm0', afterNeoadjuvantTherapy: true }
+		expect(runCalculator(tnmStomach, { stagingBasis, ...findings }).reason).toBe('afterNeoadjuvantTherapy')
+	})
+
 	test('uses the bands of its own table', () => {
 		expect(calculateStage('t2', 'n1', 'm0').band).toMatchObject({ key: 'IIA', group: stagingBasis })
 	})

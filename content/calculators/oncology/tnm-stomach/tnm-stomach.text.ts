@@ -154,8 +154,27 @@ export const text = {
 				},
 			},
 		},
+		afterNeoadjuvantTherapy: {
+			label: {
+				en: 'Findings after neoadjuvant therapy',
+				de: 'Befunde nach neoadjuvanter Therapie',
+				ar: 'موجودات بعد علاج سابق للجراحة',
+			},
+			hint: {
+				en: 'Obtained after preoperative chemotherapy or radiotherapy',
+				de: 'Nach präoperativer Chemo- oder Strahlentherapie erhoben',
+				ar: 'أُخذت بعد علاج كيميائي أو إشعاعي أُعطي قبل الجراحة',
+			},
+		},
 	},
-	reasons: tnmText.reasons,
+	reasons: {
+		...tnmText.reasons,
+		afterNeoadjuvantTherapy: {
+			en: 'After neoadjuvant therapy, stomach cancer has other stage groups (ypTNM), which this tool does not include.',
+			de: 'Nach neoadjuvanter Therapie gelten beim Magenkarzinom andere Stadiengruppen (ypTNM), die dieser Rechner nicht enthält.',
+			ar: 'لسرطان المعدة بعد العلاج السابق للجراحة مجموعات مراحل أخرى (ypTNM) لا تتضمنها هذه الأداة.',
+		},
+	},
 	alerts: tnmText.alerts,
 	bandGroups: {
 		clinical: { en: 'Clinical stage', de: 'Klinisches Stadium', ar: 'المرحلة السريرية' },

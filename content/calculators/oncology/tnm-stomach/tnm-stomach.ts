@@ -10,6 +10,7 @@ const inputs = {
 	tumor: { kind: 'choice', options: createTnmOptions(['tis', 't1', 't2', 't3', 't4a', 't4b']) },
 	nodes: { kind: 'choice', options: createTnmOptions(['n0', 'n1', 'n2', 'n3a', 'n3b']) },
 	metastasis: { kind: 'choice', options: createTnmOptions(['m0', 'm1']) },
+	afterNeoadjuvantTherapy: { kind: 'boolean' },
 } as const satisfies Inputs
 
 const CLINICAL_STAGES = ['0', 'I', 'IIA', 'IIB', 'III', 'IVA', 'IVB'] as const
@@ -56,6 +57,8 @@ const TABLES = {
 }
 
 function computeStage(values: Values<typeof inputs>): Outcome<typeof text> {
+	if (values.afterNeoadjuvantTherapy) return { reason: 'afterNeoadjuvantTherapy' }
+
 	const { prefix, stageGroups } = TABLES[values.stagingBasis]
 	const outcome = computeTnmStage(inputs, values, stageGroups)
 	if ('reason' in outcome) return outcome
