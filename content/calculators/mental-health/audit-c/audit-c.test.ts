@@ -15,7 +15,7 @@ const OPTIONS = {
 }
 const ABSTINENT = { drinkingFrequency: 'never', drinksOnTypicalDay: '1-2', sixOrMoreDrinksFrequency: 'never' }
 
-const calculate = (answers) => runCalculator(auditC, { sex: 'male', ...ABSTINENT, ...answers })
+const calculateScore = (answers) => runCalculator(auditC, { sex: 'male', ...ABSTINENT, ...answers })
 
 test('declares the range 0 to 12', () => {
 	expect(auditC.result).toMatchObject({ min: 0, max: 12 })
@@ -23,13 +23,13 @@ test('declares the range 0 to 12', () => {
 
 describe.each(Object.entries(OPTIONS))('%s', (key, options) => {
 	test.each([...options.entries()])('scores %d for "%s"', (points, option) => {
-		expect(calculate({ [key]: option }).value).toBe(points)
+		expect(calculateScore({ [key]: option }).value).toBe(points)
 	})
 })
 
 test('scores the maximum of 12', () => {
 	const answers = Object.fromEntries(Object.entries(OPTIONS).map(([key, options]) => [key, options.at(-1)]))
-	expect(calculate(answers)).toMatchObject({ value: 12, labelKey: 'positive' })
+	expect(calculateScore(answers)).toMatchObject({ value: 12, labelKey: 'positive' })
 })
 
 test.each([
@@ -38,7 +38,7 @@ test.each([
 	['male', 3, 'negative'],
 	['male', 4, 'positive'],
 ])('labels a %s total of %d as %s', (sex, value, labelKey) => {
-	expect(calculate({ sex, drinkingFrequency: OPTIONS.drinkingFrequency[value] })).toMatchObject({
+	expect(calculateScore({ sex, drinkingFrequency: OPTIONS.drinkingFrequency[value] })).toMatchObject({
 		value,
 		labelKey,
 	})

@@ -14,7 +14,7 @@ const SYMPTOM_ITEMS = [
 ]
 
 const rateSymptoms = (rating) => Object.fromEntries(SYMPTOM_ITEMS.map((item) => [item, rating]))
-const calculate = (ratings) => runCalculator(ciwaAr, { ...rateSymptoms(0), orientation: 0, ...ratings })
+const calculateScore = (ratings) => runCalculator(ciwaAr, { ...rateSymptoms(0), orientation: 0, ...ratings })
 
 test('declares the range 0 to 67', () => {
 	expect(ciwaAr.result).toMatchObject({ min: 0, max: 67 })
@@ -22,11 +22,11 @@ test('declares the range 0 to 67', () => {
 
 test.each(SYMPTOM_ITEMS)('scores %s as its rating from 0 to 7', (item) => {
 	const ratings = [0, 1, 2, 3, 4, 5, 6, 7]
-	expect(ratings.map((rating) => calculate({ [item]: rating }).value)).toEqual(ratings)
+	expect(ratings.map((rating) => calculateScore({ [item]: rating }).value)).toEqual(ratings)
 })
 
 test.each([0, 1, 2, 3, 4])('scores orientation %d as its rating', (orientation) => {
-	expect(calculate({ orientation }).value).toBe(orientation)
+	expect(calculateScore({ orientation }).value).toBe(orientation)
 })
 
 test('offers no orientation rating above 4', () => {
@@ -41,15 +41,27 @@ test.each([
 	[19, 'severe', { tremor: 7, anxiety: 6, agitation: 6 }],
 	[67, 'severe', { ...rateSymptoms(7), orientation: 4 }],
 ])('labels a total of %d as %s', (value, labelKey, ratings) => {
-	expect(calculate(ratings)).toMatchObject({ value, labelKey })
+	expect(calculateScore(ratings)).toMatchObject({ value, labelKey })
 })
 
 describe.each([...PERCEPTION_ITEMS.map((item) => [item, 4]), ['orientation', 2]])('%s', (item, threshold) => {
 	test(`raises an alert at ${threshold}`, () => {
-		expect(calculate({ [item]: threshold }).alerts).toEqual(['complicatedWithdrawal'])
+		expect(calculateScore({ [item]: threshold }).alerts).toEqual(['complicatedWithdrawal'])
 	})
 
 	test(`raises no alert below ${threshold}`, () => {
-		expect(calculate({ [item]: threshold - 1 }).alerts).toEqual([])
+		expect(calculateScore({ [item]: threshold - 1 }).alerts).toEqual([])
+	})
+})
+
+test.each([
+	[9, 'mild', 'high', { tremor: 5 }],
+	[10, 'moderate', 'high', { tremor: 6 }],
+	[18, 'moderate', 'high', { tremor: 7, anxiety: 7 }],
+	[19, 'severe', 'critical', { tremor: 7, anxiety: 7, agitation: 1 }],
+])('shows a total of %d with hallucinations as %s in %s severity', (value, key, severity, ratings) => {
+	expect(calculateScore({ ...ratings, visualDisturbances: 4 })).toMatchObject({
+		value,
+		band: { key, severity },
 	})
 })

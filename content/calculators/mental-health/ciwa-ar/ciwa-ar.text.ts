@@ -24,8 +24,8 @@ const perceptionOptions = {
 	4: {
 		label: {
 			en: 'Moderately severe hallucinations',
-			de: 'Mittelschwere Halluzinationen',
-			ar: 'هلاوس متوسطة الشدة',
+			de: 'Mäßig schwere Halluzinationen',
+			ar: 'هلاوس متوسطة إلى شديدة',
 		},
 	},
 	5: { label: { en: 'Severe hallucinations', de: 'Schwere Halluzinationen', ar: 'هلاوس شديدة' } },
@@ -201,7 +201,7 @@ export const text = {
 			},
 			options: {
 				...lowRatingOptions,
-				4: { label: { en: 'Moderately severe', de: 'Mittelschwer', ar: 'متوسط إلى شديد' } },
+				4: { label: { en: 'Moderately severe', de: 'Mäßig bis schwer', ar: 'متوسط إلى شديد' } },
 				5: { label: { en: 'Severe', de: 'Schwer', ar: 'شديد' } },
 				6: { label: { en: 'Very severe', de: 'Sehr schwer', ar: 'شديد جدًا' } },
 				7: { label: { en: 'Extremely severe', de: 'Äußerst schwer', ar: 'بالغ الشدة' } },
@@ -211,7 +211,7 @@ export const text = {
 			label: { en: 'Orientation', de: 'Orientierung', ar: 'التوجّه' },
 			hint: {
 				en: '1 unsure of the date or cannot add serially · 2 date out by up to two days · 3 by more · 4 disoriented to place or person',
-				de: '1 Datum unsicher oder kein fortlaufendes Addieren · 2 Datum bis zwei Tage falsch · 3 um mehr · 4 zu Ort oder Person desorientiert',
+				de: '1 Datum unsicher oder kein fortlaufendes Addieren · 2 Datum um bis zu zwei Tage verfehlt · 3 um mehr · 4 zu Ort oder Person desorientiert',
 				ar: '1 غير متأكد من التاريخ أو يعجز عن الجمع المتسلسل · 2 خطأ في التاريخ حتى يومين · 3 أكثر من ذلك · 4 توهان عن المكان أو الأشخاص',
 			},
 			options: {
@@ -232,14 +232,14 @@ export const text = {
 				2: {
 					label: {
 						en: 'Date out by up to two days',
-						de: 'Datum bis zwei Tage falsch',
+						de: 'Datum um bis zu zwei Tage verfehlt',
 						ar: 'خطأ في التاريخ حتى يومين',
 					},
 				},
 				3: {
 					label: {
 						en: 'Date out by more than two days',
-						de: 'Datum über zwei Tage falsch',
+						de: 'Datum um mehr als zwei Tage verfehlt',
 						ar: 'خطأ في التاريخ بأكثر من يومين',
 					},
 				},
@@ -251,6 +251,13 @@ export const text = {
 					},
 				},
 			},
+		},
+	},
+	bandGroups: {
+		complicatedWithdrawal: {
+			en: 'With hallucinations or disorientation',
+			de: 'Mit Halluzinationen oder Desorientierung',
+			ar: 'مع هلاوس أو توهان',
 		},
 	},
 	bands: {

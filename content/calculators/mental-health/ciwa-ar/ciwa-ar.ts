@@ -47,10 +47,10 @@ function computeCiwaAr(values: Values<typeof inputs>): Outcome<typeof text> {
 	]
 	const hasHallucinations = perceptionRatings.some((rating) => Number(rating) >= MIN_HALLUCINATION_RATING)
 	const isDisoriented = Number(values.orientation) >= MIN_DISORIENTATION_RATING
-	return {
-		...sumPoints(inputs, values),
-		alerts: hasHallucinations || isDisoriented ? ['complicatedWithdrawal'] : [],
-	}
+
+	const score = sumPoints(inputs, values)
+	if (!hasHallucinations && !isDisoriented) return { ...score, alerts: [] }
+	return { ...score, bandGroup: 'complicatedWithdrawal', alerts: ['complicatedWithdrawal'] }
 }
 
 export const ciwaAr = defineCalculator({
@@ -62,6 +62,9 @@ export const ciwaAr = defineCalculator({
 		{ key: 'mild', severity: 'low' },
 		{ key: 'moderate', from: 10, severity: 'moderate' },
 		{ key: 'severe', from: 19, severity: 'critical' },
+		{ key: 'mild', group: 'complicatedWithdrawal', severity: 'high' },
+		{ key: 'moderate', group: 'complicatedWithdrawal', from: 10, severity: 'high' },
+		{ key: 'severe', group: 'complicatedWithdrawal', from: 19, severity: 'critical' },
 	],
 	sources: [
 		{

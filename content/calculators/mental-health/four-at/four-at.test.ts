@@ -5,7 +5,7 @@ import { fourAt } from './four-at'
 const NORMAL = { alertness: 'normal', amt4: 'no-mistakes', attention: 'seven-or-more-months' }
 const UNTESTABLE = { amt4: 'two-or-more-mistakes-or-untestable', attention: 'untestable' }
 
-const calculate = (findings) => runCalculator(fourAt, { ...NORMAL, ...findings })
+const calculateScore = (findings) => runCalculator(fourAt, { ...NORMAL, ...findings })
 
 test('declares the range 0 to 12', () => {
 	expect(fourAt.result).toMatchObject({ min: 0, max: 12 })
@@ -20,7 +20,7 @@ test.each([
 	['attention', 'untestable', 2],
 	['acuteChangeOrFluctuation', true, 4],
 ])('scores %s "%s" as %d', (key, answer, points) => {
-	expect(calculate({ [key]: answer }).value).toBe(points)
+	expect(calculateScore({ [key]: answer }).value).toBe(points)
 })
 
 test.each([
@@ -30,5 +30,5 @@ test.each([
 	[4, 'possible-delirium', UNTESTABLE],
 	[12, 'possible-delirium', { ...UNTESTABLE, alertness: 'clearly-abnormal', acuteChangeOrFluctuation: true }],
 ])('labels a total of %d as %s', (value, labelKey, findings) => {
-	expect(calculate(findings)).toMatchObject({ value, labelKey })
+	expect(calculateScore(findings)).toMatchObject({ value, labelKey })
 })

@@ -41,7 +41,7 @@ export const text = {
 		{
 			en: 'Being untestable is a finding that scores, not a missing answer.',
 			de: 'Nicht testbar zu sein ist ein Befund, der Punkte gibt, und keine fehlende Antwort.',
-			ar: 'تعذّر الاختبار موجودة تُحتسب لها نقاط، وليس جوابًا ناقصًا.',
+			ar: 'تعذّر الاختبار نتيجة تُحتسب لها نقاط، وليس جوابًا ناقصًا.',
 		},
 		{
 			en: 'Dementia, deafness, aphasia and language barriers can raise the total.',

@@ -13,7 +13,7 @@ const ITEMS = [
 	'feelingAfraid',
 ]
 
-const calculate = (itemScores) =>
+const calculateScore = (itemScores) =>
 	runCalculator(gad7, Object.fromEntries(ITEMS.map((item, index) => [item, ANSWERS[itemScores[index]]])))
 
 test('declares the range 0 to 21', () => {
@@ -21,7 +21,7 @@ test('declares the range 0 to 21', () => {
 })
 
 test.each([...ANSWERS.entries()])('scores %d for "%s" on each of the seven items', (points) => {
-	expect(calculate(Array(7).fill(points)).breakdown).toEqual(ITEMS.map((input) => ({ input, points })))
+	expect(calculateScore(Array(7).fill(points)).breakdown).toEqual(ITEMS.map((input) => ({ input, points })))
 })
 
 test.each([
@@ -34,5 +34,5 @@ test.each([
 	[15, 'severe', [3, 2, 2, 2, 2, 2, 2]],
 	[21, 'severe', [3, 3, 3, 3, 3, 3, 3]],
 ])('labels a total of %d as %s', (value, labelKey, itemScores) => {
-	expect(calculate(itemScores)).toMatchObject({ value, labelKey })
+	expect(calculateScore(itemScores)).toMatchObject({ value, labelKey })
 })

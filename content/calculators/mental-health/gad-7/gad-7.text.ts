@@ -33,7 +33,7 @@ export const text = {
 		},
 		{
 			en: 'It covers two weeks, whereas the diagnosis needs months of symptoms. The question on difficulty in daily life adds no points.',
-			de: 'Erfasst werden zwei Wochen, die Diagnose verlangt aber Monate. Die Frage zur Alltagsbeeinträchtigung gibt keine Punkte.',
+			de: 'Erfasst werden zwei Wochen, die Diagnose verlangt aber Symptome über Monate. Die Frage zur Alltagsbeeinträchtigung gibt keine Punkte.',
 			ar: 'يغطي أسبوعين، بينما يتطلب التشخيص أشهرًا من الأعراض. ولا يضيف سؤال صعوبة الحياة اليومية نقاطًا.',
 		},
 	],

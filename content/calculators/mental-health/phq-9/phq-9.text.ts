@@ -49,8 +49,8 @@ export const text = {
 	pitfalls: [
 		{
 			en: 'Grief, bipolar disorder, substances and physical illness can give the same total.',
-			de: 'Trauer, bipolare Störung, Substanzen und körperliche Krankheit können dieselbe Summe ergeben.',
-			ar: 'قد ينتج المجموع نفسه عن الحِداد أو الاضطراب ثنائي القطب أو المواد أو مرض جسدي.',
+			de: 'Trauer, bipolare Störung, Substanzkonsum und körperliche Krankheit können dieselbe Summe ergeben.',
+			ar: 'قد ينتج المجموع نفسه عن الحِداد أو الاضطراب ثنائي القطب أو تعاطي المواد أو مرض جسدي.',
 		},
 		{
 			en: 'A 0 on item 9 does not exclude suicide risk. The closing question on difficulty in daily life is not scored.',
@@ -90,6 +90,13 @@ export const text = {
 			options,
 		},
 	},
+	bandGroups: {
+		selfHarm: {
+			en: 'With thoughts of death or self-harm',
+			de: 'Mit Gedanken an Tod oder Selbstverletzung',
+			ar: 'مع أفكار عن الموت أو إيذاء النفس',
+		},
+	},
 	bands: {
 		minimal: {
 			label: { en: 'Minimal symptoms', de: 'Minimale Symptome', ar: 'أعراض ضئيلة' },
@@ -99,9 +106,9 @@ export const text = {
 				ar: 'كان الاكتئاب الجسيم نادرًا في الدراسة عند أقل من 5 نقاط. قد يقلّل التقرير الذاتي من الأعراض، فالشك السريري مقدَّم على المجموع.',
 			},
 			patient: {
-				en: 'Your total shows few signs of depression. If you are struggling all the same, that is reason enough to talk to a doctor.',
-				de: 'Ihre Summe zeigt kaum Anzeichen einer Depression. Geht es Ihnen trotzdem schlecht, ist das Grund genug für ein ärztliches Gespräch.',
-				ar: 'يُظهر مجموعك علامات قليلة للاكتئاب. إن كنت تعاني رغم ذلك، فهذا سبب كافٍ للتحدث إلى طبيب.',
+				en: 'Your total shows few signs of depression. If you are struggling all the same, that is reason enough to talk to a doctor. For any thought of death or self-harm, get medical help now.',
+				de: 'Ihre Summe zeigt kaum Anzeichen einer Depression. Geht es Ihnen trotzdem schlecht, ist das Grund genug für ein ärztliches Gespräch. Bei jedem Gedanken an Tod oder Selbstverletzung holen Sie sofort ärztliche Hilfe.',
+				ar: 'يُظهر مجموعك علامات قليلة للاكتئاب. إن كنت تعاني رغم ذلك، فهذا سبب كافٍ للتحدث إلى طبيب. عند أي فكرة عن الموت أو إيذاء النفس، اطلب المساعدة الطبية الآن.',
 			},
 		},
 		mild: {
@@ -112,9 +119,9 @@ export const text = {
 				ar: 'لم يكن لدى معظم أصحاب 5 إلى 9 نقاط في الدراسة اكتئاب، أو كان دون العتبة. تتحدد الدلالة بالمدة وتأثر الأداء وفق الإرشادات المحلية للاكتئاب.',
 			},
 			patient: {
-				en: 'You report some signs of low mood. See a doctor if they last for weeks or get in the way of your life.',
-				de: 'Sie berichten einige Anzeichen gedrückter Stimmung. Suchen Sie ärztlichen Rat, wenn sie wochenlang anhalten oder Ihr Leben beeinträchtigen.',
-				ar: 'لديك بعض علامات تدني المزاج. راجع طبيبًا إن استمرت أسابيع أو أعاقت حياتك.',
+				en: 'You report some signs of low mood. See a doctor if they last for weeks or get in the way of your life. For any thought of death or self-harm, get medical help now.',
+				de: 'Sie berichten einige Anzeichen gedrückter Stimmung. Suchen Sie ärztlichen Rat, wenn sie wochenlang anhalten oder Ihr Leben beeinträchtigen. Bei jedem Gedanken an Tod oder Selbstverletzung holen Sie sofort ärztliche Hilfe.',
+				ar: 'لديك بعض علامات تدني المزاج. راجع طبيبًا إن استمرت أسابيع أو أعاقت حياتك. عند أي فكرة عن الموت أو إيذاء النفس، اطلب المساعدة الطبية الآن.',
 			},
 		},
 		moderate: {
@@ -125,9 +132,9 @@ export const text = {
 				ar: 'بلغت حساسية المجموع 10 فأكثر للاكتئاب الجسيم في الدراسة 88% ونوعيته 88%. يقوم التشخيص على المقابلة وفق الإرشادات المحلية للاكتئاب.',
 			},
 			patient: {
-				en: 'Your answers could point to depression, although a questionnaire cannot tell for sure. Arrange to talk them through with a doctor or therapist soon.',
-				de: 'Ihre Antworten können auf eine Depression hinweisen, auch wenn ein Fragebogen das nicht sicher sagen kann. Besprechen Sie sie bald in einer ärztlichen oder psychotherapeutischen Praxis.',
-				ar: 'قد تشير إجاباتك إلى اكتئاب، وإن كان الاستبيان لا يجزم بذلك. رتّب لمناقشتها قريبًا مع طبيب أو معالج نفسي.',
+				en: 'Your answers could point to depression, although a questionnaire cannot tell for sure. Arrange to talk them through with a doctor or therapist soon. For any thought of death or self-harm, get medical help now.',
+				de: 'Ihre Antworten können auf eine Depression hinweisen, auch wenn ein Fragebogen das nicht sicher sagen kann. Besprechen Sie sie bald in einer ärztlichen oder psychotherapeutischen Praxis. Bei jedem Gedanken an Tod oder Selbstverletzung holen Sie sofort ärztliche Hilfe.',
+				ar: 'قد تشير إجاباتك إلى اكتئاب، وإن كان الاستبيان لا يجزم بذلك. رتّب لمناقشتها قريبًا مع طبيب أو معالج نفسي. عند أي فكرة عن الموت أو إيذاء النفس، اطلب المساعدة الطبية الآن.',
 			},
 		},
 		'moderately-severe': {
@@ -138,9 +145,9 @@ export const text = {
 				ar: 'ترافق المجموع 15 فأكثر في الدراسة غالبًا مع اكتئاب جسيم. راعِ سلامة المريض وأي سوابق هوس وفق البروتوكول المحلي للاكتئاب.',
 			},
 			patient: {
-				en: 'Many signs of depression are weighing on you, and effective help exists. Contact a doctor or therapist in the next few days to tell them how you feel.',
-				de: 'Viele Anzeichen einer Depression belasten Sie, und es gibt wirksame Hilfe. Schildern Sie in den nächsten Tagen in einer ärztlichen oder psychotherapeutischen Praxis, wie es Ihnen geht.',
-				ar: 'تثقل عليك علامات كثيرة للاكتئاب، والمساعدة الفعالة متاحة. تواصل مع طبيب أو معالج نفسي خلال الأيام القادمة وأخبره بما تشعر.',
+				en: 'Many signs of depression are weighing on you, and effective help exists. Contact a doctor or therapist in the next few days to tell them how you feel. For any thought of death or self-harm, get medical help now.',
+				de: 'Viele Anzeichen einer Depression belasten Sie, und es gibt wirksame Hilfe. Schildern Sie in den nächsten Tagen in einer ärztlichen oder psychotherapeutischen Praxis, wie es Ihnen geht. Bei jedem Gedanken an Tod oder Selbstverletzung holen Sie sofort ärztliche Hilfe.',
+				ar: 'تثقل عليك علامات كثيرة للاكتئاب، والمساعدة الفعالة متاحة. تواصل مع طبيب أو معالج نفسي خلال الأيام القادمة وأخبره بما تشعر. عند أي فكرة عن الموت أو إيذاء النفس، اطلب المساعدة الطبية الآن.',
 			},
 		},
 		severe: {

@@ -18,10 +18,9 @@ const inputs = {
 } as const satisfies Inputs
 
 function computePhq9(values: Values<typeof inputs>): Outcome<typeof text> {
-	return {
-		...sumPoints(inputs, values),
-		alerts: values.thoughtsOfSelfHarm === 'not-at-all' ? [] : ['selfHarm'],
-	}
+	const score = sumPoints(inputs, values)
+	if (values.thoughtsOfSelfHarm === 'not-at-all') return { ...score, alerts: [] }
+	return { ...score, bandGroup: 'selfHarm', alerts: ['selfHarm'] }
 }
 
 export const phq9 = defineCalculator({
@@ -35,6 +34,11 @@ export const phq9 = defineCalculator({
 		{ key: 'moderate', from: 10, severity: 'moderate' },
 		{ key: 'moderately-severe', from: 15, severity: 'high' },
 		{ key: 'severe', from: 20, severity: 'high' },
+		{ key: 'minimal', group: 'selfHarm', severity: 'high' },
+		{ key: 'mild', group: 'selfHarm', from: 5, severity: 'high' },
+		{ key: 'moderate', group: 'selfHarm', from: 10, severity: 'high' },
+		{ key: 'moderately-severe', group: 'selfHarm', from: 15, severity: 'high' },
+		{ key: 'severe', group: 'selfHarm', from: 20, severity: 'critical' },
 	],
 	sources: [
 		{

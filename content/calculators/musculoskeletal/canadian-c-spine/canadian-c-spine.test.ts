@@ -6,14 +6,14 @@ import { canadianCSpine } from './canadian-c-spine'
 const EXCLUSIONS = ['notAlertOrUnstable', 'ageUnder16', 'otherExclusion']
 const HIGH_RISK_FACTORS = ['age65OrOver', 'dangerousMechanism', 'limbParesthesia']
 
-const calculate = (inputs) => runCalculator(canadianCSpine, inputs)
+const classifyFindings = (inputs) => runCalculator(canadianCSpine, inputs)
 
 test.each(EXCLUSIONS)('gives no result with the exclusion %s', (key) => {
-	expect(calculate({ [key]: true }).reason).toBe(key)
+	expect(classifyFindings({ [key]: true }).reason).toBe(key)
 })
 
 test.each(HIGH_RISK_FACTORS)('is high risk with %s, whatever the later answers', (key) => {
-	expect(calculate({ [key]: true, ambulatory: true, neckRotation: 'able' }).value).toBe('high-risk')
+	expect(classifyFindings({ [key]: true, ambulatory: true, neckRotation: 'able' }).value).toBe('high-risk')
 })
 
 test.each([...EXCLUSIONS, ...HIGH_RISK_FACTORS])('does not ask for neck rotation with %s', (key) => {
@@ -22,7 +22,7 @@ test.each([...EXCLUSIONS, ...HIGH_RISK_FACTORS])('does not ask for neck rotation
 })
 
 test('ignores neck rotation without a low-risk factor', () => {
-	expect(calculate({ neckRotation: 'able' }).value).toBe('no-low-risk-factor')
+	expect(classifyFindings({ neckRotation: 'able' }).value).toBe('no-low-risk-factor')
 })
 
 test.each([
@@ -32,19 +32,19 @@ test.each([
 	'delayedNeckPain',
 	'midlineTendernessAbsent',
 ])('is low risk with %s and rotation to both sides', (key) => {
-	expect(calculate({ [key]: true, neckRotation: 'able' }).value).toBe('low-risk')
+	expect(classifyFindings({ [key]: true, neckRotation: 'able' }).value).toBe('low-risk')
 })
 
 test('is not low risk with limited rotation', () => {
-	expect(calculate({ ambulatory: true, neckRotation: 'unable' }).value).toBe('limited-rotation')
+	expect(classifyFindings({ ambulatory: true, neckRotation: 'unable' }).value).toBe('limited-rotation')
 })
 
 test('requires neck rotation once a low-risk factor is present', () => {
-	expect(calculate({ ambulatory: true }).errors).toEqual({ neckRotation: { code: 'missing' } })
+	expect(classifyFindings({ ambulatory: true }).errors).toEqual({ neckRotation: { code: 'missing' } })
 })
 
 test('lists the criteria of the three questions in order', () => {
-	expect(calculate({ ambulatory: true, neckRotation: 'able' }).breakdown).toEqual([
+	expect(classifyFindings({ ambulatory: true, neckRotation: 'able' }).breakdown).toEqual([
 		{ input: 'age65OrOver', isMet: false },
 		{ input: 'dangerousMechanism', isMet: false },
 		{ input: 'limbParesthesia', isMet: false },
@@ -60,8 +60,17 @@ test('lists the criteria of the three questions in order', () => {
 })
 
 test('ends the breakdown at the question that decides the result', () => {
-	expect(calculate({ age65OrOver: true }).breakdown.at(-1)).toMatchObject({
+	expect(classifyFindings({ age65OrOver: true }).breakdown.at(-1)).toMatchObject({
 		term: 'anyHighRiskFactor',
 		isMet: true,
 	})
+})
+
+// The three categories in "Assessment for cervical spinal injury", nursing-notebook.com, 2018.
+test.each([
+	['high risk', 'high-risk', { dangerousMechanism: true, ambulatory: true }],
+	['low risk', 'limited-rotation', { delayedNeckPain: true, neckRotation: 'unable' }],
+	['no risk', 'low-risk', { simpleRearEndCollision: true, neckRotation: 'able' }],
+])('classifies the published category "%s" as %s', (_category, expected, inputs) => {
+	expect(classifyFindings(inputs).value).toBe(expected)
 })

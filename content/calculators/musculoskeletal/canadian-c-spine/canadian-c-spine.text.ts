@@ -103,7 +103,7 @@ export const text = {
 			hint: {
 				en: 'Fall from at least 1 m (3 ft) or 5 stairs; axial load to the head, as in diving; crash above 100 km/h, rollover or ejection; motorised recreational vehicle; bicycle collision',
 				de: 'Sturz ab 1 m (3 ft) oder 5 Stufen; axiale Stauchung, etwa Kopfsprung; Kollision über 100 km/h, Überschlag oder Herausschleudern; motorisiertes Freizeitfahrzeug; Fahrradkollision',
-				ar: 'سقوط من 1 m (3 ft) أو 5 درجات فأكثر؛ حمل محوري على الرأس كالغطس؛ حادث بسرعة أعلى من 100 km/h أو انقلاب أو قذف من المركبة؛ مركبة ترفيهية آلية؛ اصطدام دراجة',
+				ar: 'سقوط من 1 m (3 ft) أو 5 درجات سلّم فأكثر؛ حمل محوري على الرأس كالغطس؛ حادث بسرعة أعلى من 100 km/h أو انقلاب أو قذف من المركبة؛ مركبة ترفيهية آلية؛ اصطدام دراجة',
 			},
 		},
 		limbParesthesia: {
@@ -118,7 +118,7 @@ export const text = {
 			label: { en: 'Simple rear-end collision', de: 'Einfacher Heckaufprall', ar: 'اصطدام خلفي بسيط' },
 			hint: {
 				en: 'Not if pushed into oncoming traffic, rolled over, or hit by a bus, large lorry or high-speed vehicle',
-				de: 'Nicht bei Schub in den Gegenverkehr, Überschlag oder Aufprall von Bus, Lkw oder schnellem Fahrzeug',
+				de: 'Nicht, wenn das Auto in den Gegenverkehr geschoben wurde, sich überschlug oder ein Bus, großer Lkw oder schnelles Fahrzeug auffuhr',
 				ar: 'لا يشمل الدفع إلى الاتجاه المعاكس أو الانقلاب أو صدمة حافلة أو شاحنة كبيرة أو مركبة مسرعة',
 			},
 		},
@@ -132,7 +132,7 @@ export const text = {
 		ambulatory: {
 			label: {
 				en: 'Has walked since the injury',
-				de: 'Seit dem Unfall gegangen',
+				de: 'Nach dem Unfall selbst gelaufen',
 				ar: 'مشى في أي وقت بعد الإصابة',
 			},
 		},
@@ -202,28 +202,28 @@ export const text = {
 	},
 	reasons: {
 		notAlertOrUnstable: {
-			en: 'The rule does not apply with reduced consciousness, unstable vital signs or paralysis. Each is an emergency in itself.',
-			de: 'Die Regel gilt nicht bei Bewusstseinsminderung, instabilen Vitalzeichen oder Lähmung. Jedes davon ist für sich ein Notfall.',
-			ar: 'لا تنطبق القاعدة مع نقص الوعي أو عدم استقرار العلامات الحيوية أو الشلل. كلٌّ منها حالة طارئة بذاته.',
+			en: 'The rule does not apply with reduced consciousness, unstable vital signs or paralysis. Each is an emergency in itself. Get medical help now.',
+			de: 'Die Regel gilt nicht bei Bewusstseinsminderung, instabilen Vitalzeichen oder Lähmung. Jedes davon ist für sich ein Notfall. Holen Sie sofort ärztliche Hilfe.',
+			ar: 'لا تنطبق القاعدة مع نقص الوعي أو عدم استقرار العلامات الحيوية أو الشلل. كلٌّ منها حالة طارئة بذاته. اطلب المساعدة الطبية الآن.',
 		},
 		ageUnder16: {
-			en: 'The study enrolled no one younger than 16, so the rule gives no result for a child.',
-			de: 'Die Studie schloss niemanden unter 16 Jahren ein, daher liefert die Regel für Kinder kein Ergebnis.',
-			ar: 'لم تشمل الدراسة من هم دون 16 سنة، لذا لا تعطي القاعدة نتيجة للأطفال.',
+			en: 'The study enrolled no one younger than 16, so the rule gives no result for a child. For neck pain, numbness or weakness after an injury, get medical help now.',
+			de: 'Die Studie schloss niemanden unter 16 Jahren ein, daher liefert die Regel für Kinder kein Ergebnis. Bei Nackenschmerz, Taubheit oder Schwäche nach einem Unfall holen Sie sofort ärztliche Hilfe.',
+			ar: 'لم تشمل الدراسة من هم دون 16 سنة، لذا لا تعطي القاعدة نتيجة للأطفال. عند ألم الرقبة أو الخدر أو الضعف بعد إصابة، اطلب المساعدة الطبية الآن.',
 		},
 		otherExclusion: {
-			en: 'The study left out such patients, so the rule cannot estimate their risk of a neck injury.',
-			de: 'Die Studie schloss solche Personen aus, daher kann die Regel ihr Risiko einer HWS-Verletzung nicht einschätzen.',
-			ar: 'استبعدت الدراسة هؤلاء المرضى، فلا تستطيع القاعدة تقدير خطر إصابة الرقبة لديهم.',
+			en: 'The study left out such patients, so the rule cannot estimate their risk of a neck injury. For neck pain, numbness or weakness after an injury, get medical help now.',
+			de: 'Die Studie schloss solche Personen aus, daher kann die Regel ihr Risiko einer HWS-Verletzung nicht einschätzen. Bei Nackenschmerz, Taubheit oder Schwäche nach einem Unfall holen Sie sofort ärztliche Hilfe.',
+			ar: 'استبعدت الدراسة هؤلاء المرضى، فلا تستطيع القاعدة تقدير خطر إصابة الرقبة لديهم. عند ألم الرقبة أو الخدر أو الضعف بعد إصابة، اطلب المساعدة الطبية الآن.',
 		},
 	},
 	bands: {
 		'low-risk': {
 			label: { en: 'Low risk', de: 'Niedriges Risiko', ar: 'خطر منخفض' },
 			physician: {
-				en: 'All three questions point to low risk. Sensitivity for clinically important injury was 100% in the derivation and 99.4% in the validation; your local clearance pathway applies.',
-				de: 'Alle drei Fragen sprechen für ein niedriges Risiko. Die Sensitivität für klinisch bedeutsame Verletzungen betrug 100% in der Ableitung und 99.4% in der Validierung; es gilt Ihr lokaler Standard zur HWS-Freigabe.',
-				ar: 'تشير الأسئلة الثلاثة إلى خطر منخفض. بلغت الحساسية للإصابة المهمة سريريًا 100% في الاشتقاق و99.4% في التحقق، والمرجع هو البروتوكول المحلي لتقييم سلامة الرقبة.',
+				en: 'All three questions point to low risk. Sensitivity for clinically important injury was 100% in the derivation and 99.4% in a later validation; your local clearance pathway applies.',
+				de: 'Alle drei Fragen sprechen für ein niedriges Risiko. Die Sensitivität für klinisch bedeutsame Verletzungen betrug 100% in der Ableitung und 99.4% in einer späteren Validierung; es gilt Ihr lokaler Standard zur HWS-Freigabe.',
+				ar: 'تشير الأسئلة الثلاثة إلى خطر منخفض. بلغت الحساسية للإصابة المهمة سريريًا 100% في الاشتقاق و99.4% في دراسة تحقق لاحقة، والمرجع هو البروتوكول المحلي لتقييم سلامة الرقبة.',
 			},
 			patient: {
 				en: 'The accident and the way you can turn your head make a serious neck injury unlikely. Should an arm or leg become numb or weak, get medical help now.',

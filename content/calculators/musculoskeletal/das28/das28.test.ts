@@ -6,7 +6,7 @@ const PATIENT = { tenderJointCount: 4, swollenJointCount: 9, patientGlobalAssess
 const ESR_PATIENT = { ...PATIENT, formula: 'esr', esr: 30 }
 const CRP_PATIENT = { ...PATIENT, formula: 'crp', crp: { value: 2, unit: 'mg/dL' } }
 
-const calculate = (formula, [tenderJointCount, swollenJointCount, patientGlobalAssessment, marker]) =>
+const calculateScore = (formula, [tenderJointCount, swollenJointCount, patientGlobalAssessment, marker]) =>
 	runCalculator(das28, {
 		formula,
 		tenderJointCount,
@@ -23,7 +23,7 @@ test.each([
 	['crp', [4, 9, 50, 20], 4.716],
 	['crp', [28, 28, 100, 800], 9.2118],
 ])('evaluates the %s formula for %j as %d', (formula, measurements, expected) => {
-	expect(calculate(formula, measurements).value).toBeCloseTo(expected, 3)
+	expect(calculateScore(formula, measurements).value).toBeCloseTo(expected, 3)
 })
 
 test.each([
@@ -34,11 +34,14 @@ test.each([
 	[[7, 7, 24.9, 37], 5.0987, 'moderate'],
 	[[7, 7, 25, 37], 5.1001, 'high'],
 ])('labels %j (DAS28-ESR %d) as %s', (measurements, expected, labelKey) => {
-	expect(calculate('esr', measurements)).toMatchObject({ value: expect.closeTo(expected, 3), labelKey })
+	expect(calculateScore('esr', measurements)).toMatchObject({ value: expect.closeTo(expected, 3), labelKey })
 })
 
 test('labels exactly 3.2 as low activity', () => {
-	expect(calculate('crp', [16, 0, 0, 0])).toMatchObject({ value: expect.closeTo(3.2, 9), labelKey: 'low' })
+	expect(calculateScore('crp', [16, 0, 0, 0])).toMatchObject({
+		value: expect.closeTo(3.2, 9),
+		labelKey: 'low',
+	})
 })
 
 test.each([

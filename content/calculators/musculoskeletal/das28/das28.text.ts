@@ -57,7 +57,7 @@ export const text = {
 	pitfalls: [
 		{
 			en: 'The cut-offs were set for the ESR version. CRP scores run lower, so the two are not interchangeable.',
-			de: 'Die Grenzwerte wurden für die BSG-Version festgelegt. CRP-Werte fallen niedriger aus, beide sind daher nicht austauschbar.',
+			de: 'Die Grenzwerte wurden für die BSG-Version festgelegt. Die CRP-Version ergibt niedrigere Werte, beide sind daher nicht austauschbar.',
 			ar: 'وُضعت الحدود لنسخة ESR. نتائج نسخة CRP أدنى عادة، فلا تحل إحداهما محل الأخرى.',
 		},
 		{
@@ -68,13 +68,13 @@ export const text = {
 		{
 			en: 'IL-6 and JAK inhibitors lower the markers directly, and fibromyalgia raises the subjective items.',
 			de: 'IL-6- und JAK-Hemmer senken die Entzündungswerte direkt; eine Fibromyalgie erhöht die subjektiven Anteile.',
-			ar: 'تخفض مثبطات IL-6 و JAK المؤشرات مباشرة، ويرفع الألم العضلي الليفي البنود الذاتية.',
+			ar: 'تخفض مثبطات IL-6 و JAK مؤشرات الالتهاب مباشرة، ويرفع الألم العضلي الليفي البنود الذاتية.',
 		},
 	],
 	formNote: {
 		en: 'The 28 joints are both shoulders, elbows, wrists and knees, 10 MCP joints and 10 PIP joints, thumbs included.',
 		de: 'Die 28 Gelenke sind beide Schultern, Ellenbogen, Handgelenke und Knie sowie 10 MCP- und 10 PIP-Gelenke einschließlich der Daumen.',
-		ar: 'المفاصل الـ28 هي الكتفان والمرفقان والرسغان والركبتان، و10 مفاصل سنعية سلامية و10 مفاصل سلامية دانية مع الإبهامين.',
+		ar: 'المفاصل الـ28 هي الكتفان والمرفقان والرسغان والركبتان، و10 مفاصل سنعية سلامية و10 مفاصل دانية بين السلاميات مع الإبهامين.',
 	},
 	inputs: {
 		formula: {

@@ -53,9 +53,9 @@ export const text = {
 			ar: 'يُحدَّد النمط النهائي عند التنضير، فجرح الجلد كثيرًا ما يوحي بأذية أقل مما تحته.',
 		},
 		{
-			en: 'The limit of 10 cm between types II and III is a later convention.',
-			de: 'Die Grenze von 10 cm zwischen Typ II und III ist eine spätere Konvention.',
-			ar: 'حدّ 10 cm بين النمطين II و III اصطلاح لاحق.',
+			en: 'The limit of 10 cm between types II and III is a later convention and is not applied here.',
+			de: 'Die Grenze von 10 cm zwischen Typ II und III ist eine spätere Konvention und wird hier nicht angewendet.',
+			ar: 'حدّ 10 cm بين النمطين II و III اصطلاح لاحق لا يُطبَّق هنا.',
 		},
 	],
 	inputs: {

@@ -54,7 +54,7 @@ export const text = {
 		{
 			en: 'Several wordings circulate and differ most at grade 2, so compare only grades read by the same one.',
 			de: 'Es kursieren mehrere Fassungen, die sich vor allem bei Grad 2 unterscheiden; vergleichen Sie nur Grade derselben Fassung.',
-			ar: 'تتداول صيغ عدة أكثر ما تختلف عند الدرجة 2، فلا تقارن إلا درجات قُرئت بالصيغة نفسها.',
+			ar: 'توجد صيغ عدة، وأكبر اختلاف بينها عند الدرجة 2، فلا تقارن إلا درجات قُرئت بالصيغة نفسها.',
 		},
 		{
 			en: 'The grade correlates weakly with pain, and a knee radiograph without weight-bearing understates narrowing.',
@@ -177,9 +177,9 @@ export const text = {
 		severe: {
 			label: { en: 'Severe changes', de: 'Schwere Veränderungen', ar: 'تغيرات شديدة' },
 			physician: {
-				en: 'Grade 4 is the top of the scale, so further progression does not change it. The radiograph alone is no indication for surgery.',
-				de: 'Grad 4 ist das Ende der Skala, weiteres Fortschreiten ändert ihn nicht. Das Röntgenbild allein begründet keine Operation.',
-				ar: 'الدرجة 4 هي أعلى المقياس، فلا يغيّرها مزيد من التفاقم. الصورة وحدها ليست استطبابًا للجراحة.',
+				en: 'Grade 4 is the top of the scale, so further progression does not change it. Symptoms and function vary widely at this grade.',
+				de: 'Grad 4 ist das Ende der Skala, weiteres Fortschreiten ändert ihn nicht. Beschwerden und Funktion sind bei diesem Grad sehr unterschiedlich.',
+				ar: 'الدرجة 4 هي أعلى المقياس، فلا يغيّرها مزيد من التفاقم. تتفاوت الأعراض والوظيفة كثيرًا في هذه الدرجة.',
 			},
 			patient: {
 				en: 'The X-ray shows advanced wear that has changed the shape of the bones. How you feel and move matters more than the picture when you discuss options with your doctor.',

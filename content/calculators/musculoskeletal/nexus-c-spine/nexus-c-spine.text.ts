@@ -143,9 +143,9 @@ export const text = {
 	},
 	reasons: {
 		penetratingTrauma: {
-			en: 'NEXUS was studied in blunt trauma only and says nothing about a penetrating injury.',
-			de: 'NEXUS wurde nur bei stumpfem Trauma untersucht und sagt über penetrierende Verletzungen nichts aus.',
-			ar: 'دُرست NEXUS في الرضوض الكليلة فقط ولا تفيد بشيء في الإصابة النافذة.',
+			en: 'NEXUS was studied in blunt trauma only and says nothing about a penetrating injury. Get medical help now.',
+			de: 'NEXUS wurde nur bei stumpfem Trauma untersucht und sagt über penetrierende Verletzungen nichts aus. Holen Sie sofort ärztliche Hilfe.',
+			ar: 'دُرست NEXUS في الرضوض الكليلة فقط ولا تفيد بشيء في الإصابة النافذة. اطلب المساعدة الطبية الآن.',
 		},
 	},
 	bands: {

@@ -2,7 +2,7 @@ import { runCalculator } from '@/test/run-calculator'
 import { ottawaAnkle } from './ottawa-ankle'
 
 // Expected values: the refined rules of Stiell 1993.
-const calculate = (findings) =>
+const classifyFindings = (findings) =>
 	runCalculator(ottawaAnkle, Object.fromEntries(findings.map((key) => [key, true])))
 
 test.each([
@@ -16,7 +16,7 @@ test.each([
 	[['midfootZonePain', 'unableToBearWeight'], 'foot'],
 	[['malleolarZonePain', 'midfootZonePain', 'unableToBearWeight'], 'both'],
 ])('classifies %j as %s without an alert', (findings, value) => {
-	expect(calculate(findings)).toMatchObject({ value, alerts: [] })
+	expect(classifyFindings(findings)).toMatchObject({ value, alerts: [] })
 })
 
 test.each([
@@ -24,22 +24,22 @@ test.each([
 	[['midfootZonePain', 'lateralMalleolusTenderness']],
 	[['malleolarZonePain', 'navicularTenderness']],
 ])('warns that a finding in %j does not count without pain in its zone', (findings) => {
-	expect(calculate(findings)).toMatchObject({ value: 'neither', alerts: ['uncountedFinding'] })
+	expect(classifyFindings(findings)).toMatchObject({ value: 'neither', alerts: ['uncountedFinding'] })
 })
 
 test('gives no result for an unreliable examination', () => {
-	expect(calculate(['unreliableExamination']).reason).toBe('unreliableExamination')
+	expect(classifyFindings(['unreliableExamination']).reason).toBe('unreliableExamination')
 })
 
 test('reports the two rules separately', () => {
-	expect(calculate(['midfootZonePain', 'navicularTenderness']).secondaryValues).toEqual([
+	expect(classifyFindings(['midfootZonePain', 'navicularTenderness']).secondaryValues).toEqual([
 		{ term: 'ankleRule', isMet: false },
 		{ term: 'footRule', isMet: true },
 	])
 })
 
 test('lists every criterion and the condition of each rule', () => {
-	expect(calculate(['malleolarZonePain', 'medialMalleolusTenderness']).breakdown).toEqual([
+	expect(classifyFindings(['malleolarZonePain', 'medialMalleolusTenderness']).breakdown).toEqual([
 		{ input: 'unableToBearWeight', isMet: false },
 		{ input: 'malleolarZonePain', isMet: true },
 		{ input: 'lateralMalleolusTenderness', isMet: false },
@@ -50,4 +50,29 @@ test('lists every criterion and the condition of each rule', () => {
 		{ term: 'ankleRule', isMet: true, note: 'ankleRuleCondition' },
 		{ term: 'footRule', isMet: false, note: 'footRuleCondition' },
 	])
+})
+
+test.each([
+	[['malleolarZonePain'], 'neither', 'low'],
+	[['unableToBearWeight'], 'neither', 'moderate'],
+	[['malleolarZonePain', 'unableToBearWeight', 'navicularTenderness'], 'ankle', 'moderate'],
+])('shows %j as %s in %s severity', (findings, key, severity) => {
+	expect(classifyFindings(findings).band).toMatchObject({ key, severity })
+})
+
+describe('published cases', () => {
+	// Chamberlain, "A 28-year-old man presents to the ED with left ankle pain", iEM Education Project, 2019.
+	test('meets neither rule with lateral ankle pain, no bone tenderness and the ability to walk', () => {
+		expect(classifyFindings(['malleolarZonePain']).value).toBe('neither')
+	})
+
+	// intouchpt.wordpress.com, "Using tuning fork in addition to Ottawa Ankle Rules", 2015: tenderness at site B.
+	test('meets the ankle rule with one tender malleolus despite the ability to walk', () => {
+		expect(classifyFindings(['malleolarZonePain', 'medialMalleolusTenderness']).value).toBe('ankle')
+	})
+
+	// PediatricEducation.org, case of 1 May 2017: the rules could not clear the patient.
+	test('gives no result when swelling prevents palpation', () => {
+		expect(classifyFindings(['malleolarZonePain', 'unreliableExamination']).status).toBe('not-computable')
+	})
 })

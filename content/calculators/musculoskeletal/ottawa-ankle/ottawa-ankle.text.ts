@@ -99,7 +99,7 @@ export const text = {
 			hint: {
 				en: 'Around either malleolus or the ankle joint',
 				de: 'Um Innen- oder Außenknöchel oder das obere Sprunggelenk',
-				ar: 'حول أحد الكعبين أو مفصل الكاحل',
+				ar: 'حول مفصل الكاحل أو أحد النتوءين العظميين على جانبيه، لا العقب',
 			},
 		},
 		lateralMalleolusTenderness: {
@@ -192,6 +192,13 @@ export const text = {
 				de: 'Eine empfindliche Stelle oder Gehunfähigkeit wurde ohne Schmerz in diesem Bereich angegeben und zählt daher nicht. Prüfen Sie die Antworten, und lassen Sie sich untersuchen, wenn Sie nicht gehen können.',
 				ar: 'سُجّل موضع مؤلم عند الضغط أو عجز عن المشي دون ألم في تلك المنطقة، فلم يُحتسب. تحقق من الإجابات، وراجع الطبيب إن لم تستطع المشي.',
 			},
+		},
+	},
+	bandGroups: {
+		uncountedFinding: {
+			en: 'With a finding, but no pain in its zone',
+			de: 'Mit Befund, aber ohne Schmerz in seiner Region',
+			ar: 'مع علامة بالفحص دون ألم في منطقتها',
 		},
 	},
 	bands: {

@@ -44,9 +44,11 @@ function applyRules(values: Values<typeof inputs>): Outcome<typeof text> {
 		(hasAnkleTenderness && !malleolarZonePain) ||
 		(hasFootTenderness && !midfootZonePain) ||
 		(unableToBearWeight && !malleolarZonePain && !midfootZonePain)
+	const value = selectBand(meetsAnkleRule, meetsFootRule)
 
 	return {
-		value: selectBand(meetsAnkleRule, meetsFootRule),
+		value,
+		bandGroup: value === 'neither' && hasUncountedFinding ? 'uncountedFinding' : undefined,
 		breakdown: [
 			...CRITERIA.map((input) => ({ input, isMet: values[input] })),
 			{ term: 'ankleRule', isMet: meetsAnkleRule, note: 'ankleRuleCondition' },
@@ -70,6 +72,7 @@ export const ottawaAnkle = defineCalculator({
 		{ key: 'ankle', severity: 'moderate' },
 		{ key: 'foot', severity: 'moderate' },
 		{ key: 'both', severity: 'moderate' },
+		{ key: 'neither', group: 'uncountedFinding', severity: 'moderate' },
 	],
 	sources: [
 		{

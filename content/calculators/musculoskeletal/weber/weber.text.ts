@@ -72,7 +72,7 @@ export const text = {
 			},
 			options: {
 				a: {
-					label: { en: 'Below the syndesmosis', de: 'Unterhalb der Syndesmose', ar: 'أسفل المرتبط' },
+					label: { en: 'Below the syndesmosis', de: 'Unterhalb der Syndesmose', ar: 'تحت مستوى المرتبط' },
 					hint: {
 						en: 'Usually transverse, at or below the joint line',
 						de: 'Meist quer, auf oder unter Höhe des Gelenkspalts',
@@ -88,7 +88,7 @@ export const text = {
 					},
 				},
 				c: {
-					label: { en: 'Above the syndesmosis', de: 'Oberhalb der Syndesmose', ar: 'أعلى المرتبط' },
+					label: { en: 'Above the syndesmosis', de: 'Oberhalb der Syndesmose', ar: 'فوق مستوى المرتبط' },
 					hint: {
 						en: 'Anywhere in the shaft, up to the fibular neck',
 						de: 'Im Schaft, bis hinauf zum Fibulahals',

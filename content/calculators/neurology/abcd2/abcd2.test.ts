@@ -5,7 +5,7 @@ import { abcd2 } from './abcd2'
 const PROLONGED_WEAKNESS = { clinicalFeatures: 'unilateral-weakness', symptomDuration: '60-minutes-or-over' }
 const RISK_FACTORS = { age60OrOver: true, elevatedBloodPressure: true, diabetes: true }
 
-const calculate = (findings) =>
+const calculateScore = (findings) =>
 	runCalculator(abcd2, { clinicalFeatures: 'other', symptomDuration: 'under-10-minutes', ...findings })
 
 test('declares the range 0 to 7', () => {
@@ -21,7 +21,7 @@ test.each([
 	['symptomDuration', '60-minutes-or-over', 2],
 	['diabetes', true, 1],
 ])('scores %s "%s" as %d', (key, answer, points) => {
-	expect(calculate({ [key]: answer }).value).toBe(points)
+	expect(calculateScore({ [key]: answer }).value).toBe(points)
 })
 
 test.each([
@@ -32,5 +32,9 @@ test.each([
 	[6, 'high', { ...PROLONGED_WEAKNESS, diabetes: true, age60OrOver: true }],
 	[7, 'high', { ...PROLONGED_WEAKNESS, ...RISK_FACTORS }],
 ])('labels a total of %d as %s', (value, labelKey, findings) => {
-	expect(calculate(findings)).toMatchObject({ value, labelKey })
+	expect(calculateScore(findings)).toMatchObject({ value, labelKey })
+})
+
+test('shows no total in low severity, since every TIA is urgent', () => {
+	expect(abcd2.bands.map(({ severity }) => severity)).not.toContain('low')
 })

@@ -126,9 +126,9 @@ export const text = {
 		high: {
 			label: { en: 'High risk', de: 'Hohes Risiko', ar: 'خطر مرتفع' },
 			physician: {
-				en: "The study's highest group had a stroke risk of 8.1% at two days and about 18% at 90 days. Nearly half of that risk is immediate; follow your local emergency pathway for TIA.",
-				de: 'Die höchste Gruppe der Studie hatte ein Schlaganfallrisiko von 8.1% nach zwei Tagen und etwa 18% nach 90 Tagen. Fast die Hälfte davon besteht sofort; folgen Sie Ihrem lokalen Notfallstandard für die TIA.',
-				ar: 'بلغ خطر السكتة في أعلى فئات الدراسة 8.1% خلال يومين ونحو 18% خلال 90 يومًا. قرابة نصف هذا الخطر فوري، فاتبع بروتوكول الطوارئ المحلي للنوبة الإقفارية العابرة.',
+				en: "The study's highest group had a stroke risk of 8.1% at two days and about 18% at 90 days. Nearly half of these strokes came in the first two days; follow your local emergency pathway for TIA.",
+				de: 'Die höchste Gruppe der Studie hatte ein Schlaganfallrisiko von 8.1% nach zwei Tagen und etwa 18% nach 90 Tagen. Fast die Hälfte dieser Schlaganfälle trat in den ersten zwei Tagen auf; folgen Sie Ihrem lokalen Notfallstandard für die TIA.',
+				ar: 'بلغ خطر السكتة في أعلى فئات الدراسة 8.1% خلال يومين ونحو 18% خلال 90 يومًا. وقع قرابة نصف هذه السكتات في اليومين الأولين، فاتبع بروتوكول الطوارئ المحلي للنوبة الإقفارية العابرة.',
 			},
 			patient: {
 				en: 'The risk of a stroke in the next few days is high, even if you feel well again. Get medical help now.',

@@ -31,8 +31,8 @@ export const abcd2 = defineCalculator({
 	compute: (values) => sumPoints(inputs, values),
 	result: { kind: 'points', min: 0, max: 7 },
 	bands: [
-		{ key: 'low', severity: 'low' },
-		{ key: 'moderate', from: 4, severity: 'moderate' },
+		{ key: 'low', severity: 'moderate' },
+		{ key: 'moderate', from: 4, severity: 'high' },
 		{ key: 'high', from: 6, severity: 'critical' },
 	],
 	sources: [

@@ -1,12 +1,12 @@
 import { runCalculator } from '@/test/run-calculator'
 import { canadianCtHead } from './canadian-ct-head'
 
-const calculate = (items) =>
+const classifyFindings = (items) =>
 	runCalculator(canadianCtHead, Object.fromEntries(items.map((item) => [item, true])))
 
 // Expected values: Stiell 2001.
 test('gives low risk without a risk factor', () => {
-	expect(calculate([]).value).toBe('low-risk')
+	expect(classifyFindings([]).value).toBe('low-risk')
 })
 
 test.each([
@@ -18,15 +18,15 @@ test.each([
 	['amnesiaBeforeImpact', 'medium-risk'],
 	['dangerousMechanism', 'medium-risk'],
 ])('classifies %s alone as %s', (item, value) => {
-	expect(calculate([item]).value).toBe(value)
+	expect(classifyFindings([item]).value).toBe(value)
 })
 
 test('stays at medium risk with both medium-risk factors', () => {
-	expect(calculate(['amnesiaBeforeImpact', 'dangerousMechanism']).value).toBe('medium-risk')
+	expect(classifyFindings(['amnesiaBeforeImpact', 'dangerousMechanism']).value).toBe('medium-risk')
 })
 
 test('gives a high-risk factor precedence over a medium-risk factor', () => {
-	expect(calculate(['age65OrOver', 'dangerousMechanism']).value).toBe('high-risk')
+	expect(classifyFindings(['age65OrOver', 'dangerousMechanism']).value).toBe('high-risk')
 })
 
 test.each([
@@ -37,15 +37,17 @@ test.each([
 	['seizureAfterInjury', 'urgentExclusion'],
 	['majorInjurySign', 'urgentExclusion'],
 ])('does not apply with %s', (item, reason) => {
-	expect(calculate([item])).toEqual({ status: 'not-computable', reason })
+	expect(classifyFindings([item])).toEqual({ status: 'not-computable', reason })
 })
 
 test('gives an urgent exclusion precedence over a population limit', () => {
-	expect(calculate(['minimalInjury', 'anticoagulantOrBleedingDisorder']).reason).toBe('urgentExclusion')
+	expect(classifyFindings(['minimalInjury', 'anticoagulantOrBleedingDisorder']).reason).toBe(
+		'urgentExclusion',
+	)
 })
 
 test('lists each factor with its risk level and whether it is met', () => {
-	expect(calculate(['age65OrOver', 'dangerousMechanism']).breakdown).toEqual([
+	expect(classifyFindings(['age65OrOver', 'dangerousMechanism']).breakdown).toEqual([
 		{ input: 'gcsUnder15AtTwoHours', isMet: false, note: 'highRisk' },
 		{ input: 'suspectedOpenOrDepressedSkullFracture', isMet: false, note: 'highRisk' },
 		{ input: 'basalSkullFractureSign', isMet: false, note: 'highRisk' },

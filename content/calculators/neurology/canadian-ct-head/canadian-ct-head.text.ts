@@ -124,7 +124,7 @@ export const text = {
 			},
 			hint: {
 				en: 'GCS below 13, focal deficit, obvious open or depressed skull fracture, or unstable vital signs',
-				de: 'GCS unter 13, fokales Defizit, offensichtliche offene oder Impressionsfraktur oder instabile Vitalzeichen',
+				de: 'GCS unter 13, fokales Defizit, sichtbar offene oder imprimierte Schädelfraktur oder instabile Vitalzeichen',
 				ar: 'GCS أقل من 13، أو عجز بؤري، أو كسر جمجمة مفتوح أو منخسف ظاهر، أو علامات حيوية غير مستقرة',
 			},
 		},
@@ -138,7 +138,7 @@ export const text = {
 		suspectedOpenOrDepressedSkullFracture: {
 			label: {
 				en: 'Suspected open or depressed skull fracture',
-				de: 'Verdacht auf offene oder Impressionsfraktur',
+				de: 'Verdacht auf offene oder imprimierte Schädelfraktur',
 				ar: 'اشتباه كسر جمجمة مفتوح أو منخسف',
 			},
 		},
@@ -151,7 +151,7 @@ export const text = {
 			hint: {
 				en: 'Haemotympanum, bruising around the eyes or behind the ear, or CSF from the ear or nose',
 				de: 'Hämatotympanon, Brillen- oder Mastoidhämatom, Liquor aus Ohr oder Nase',
-				ar: 'دم خلف الطبلة، أو كدمة حول العينين أو خلف الأذن، أو سيلان السائل النخاعي من الأذن أو الأنف',
+				ar: 'دم خلف الطبلة، أو كدمة حول العينين أو خلف الأذن، أو سيلان السائل الدماغي الشوكي من الأذن أو الأنف',
 			},
 		},
 		vomitingTwiceOrMore: {
@@ -231,9 +231,9 @@ export const text = {
 			ar: 'لا تنطبق القاعدة مع الميل للنزف أو الاختلاج أو علامات إصابة أشد، فكل منها خطر بذاته. اطلب المساعدة الطبية الآن.',
 		},
 		outsidePopulation: {
-			en: 'The rule was not studied under age 16, in pregnancy, in minimal injury or after 24 hours. This does not mean that the risk is low.',
-			de: 'Die Regel wurde nicht unter 16 Jahren, in der Schwangerschaft, bei bloßer Schädelprellung oder nach über 24 Stunden untersucht. Das bedeutet kein niedriges Risiko.',
-			ar: 'لم تُدرس القاعدة دون سن 16 ولا في الحمل ولا في الإصابة الطفيفة ولا بعد 24 ساعة. وهذا لا يعني أن الخطر منخفض.',
+			en: 'The rule was not studied under age 16, in pregnancy, in minimal injury or after 24 hours. This does not mean that the risk is low. For repeated vomiting, drowsiness or a possible skull fracture, get medical help now.',
+			de: 'Die Regel wurde nicht unter 16 Jahren, in der Schwangerschaft, bei bloßer Schädelprellung oder nach über 24 Stunden untersucht. Das bedeutet kein niedriges Risiko. Bei wiederholtem Erbrechen, Schläfrigkeit oder möglichem Schädelbruch holen Sie sofort ärztliche Hilfe.',
+			ar: 'لم تُدرس القاعدة دون سن 16 ولا في الحمل ولا في الإصابة الطفيفة ولا بعد 24 ساعة. وهذا لا يعني أن الخطر منخفض. عند تكرر القيء أو النعاس أو احتمال كسر في الجمجمة، اطلب المساعدة الطبية الآن.',
 		},
 	},
 }

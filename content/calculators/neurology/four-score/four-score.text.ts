@@ -213,9 +213,9 @@ export const text = {
 				ar: 'لا فئات شدة منشورة لمقياس FOUR، وقد ارتفعت وفيات المستشفى في دراسة التحقق كلما انخفض المجموع. تابع المكوّنات الأربعة مع الوقت وفق البروتوكول المحلي للغيبوبة.',
 			},
 			patient: {
-				en: 'A total of 16 means that the person reacts and breathes normally in this test. If someone is hard to wake or breathes irregularly, get medical help now.',
-				de: '16 Punkte bedeuten, dass die Person in diesem Test normal reagiert und atmet. Ist jemand schwer zu wecken oder atmet unregelmäßig, holen Sie sofort ärztliche Hilfe.',
-				ar: 'المجموع 16 يعني أن الشخص يستجيب ويتنفس طبيعيًا في هذا الفحص. إذا صعب إيقاظ شخص أو اضطرب تنفسه، اطلب المساعدة الطبية الآن.',
+				en: 'Only a total of 16 means normal reactions and breathing in this test; the lower it is, the more they are impaired. If someone is hard to wake or breathes irregularly, get medical help now.',
+				de: 'Nur 16 Punkte bedeuten in diesem Test normale Reaktionen und Atmung; je niedriger die Summe, desto stärker sind sie gestört. Ist jemand schwer zu wecken oder atmet unregelmäßig, holen Sie sofort ärztliche Hilfe.',
+				ar: 'المجموع 16 وحده يعني استجابة وتنفسًا طبيعيين في هذا الفحص، وكلما انخفض زاد اضطرابهما. إذا صعب إيقاظ شخص أو اضطرب تنفسه، اطلب المساعدة الطبية الآن.',
 			},
 		},
 	},

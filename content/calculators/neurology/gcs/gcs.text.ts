@@ -205,30 +205,29 @@ export const text = {
 			},
 		},
 		mild: {
-			label: { en: 'Mild or no impairment', de: 'Leichte oder keine Störung', ar: 'اضطراب خفيف أو وعي تام' },
+			label: { en: 'Mild impairment', de: 'Leichte Störung', ar: 'اضطراب خفيف في الوعي' },
 			physician: {
-				en: 'After trauma, 13 to 15 is the conventional range of mild head injury. Intracranial injury occurs even at 15, so your local head injury pathway still applies.',
-				de: 'Nach Trauma entsprechen 13 bis 15 Punkte dem leichten Schädel-Hirn-Trauma. Intrakranielle Verletzungen kommen auch bei 15 vor; Ihr lokaler SHT-Standard gilt weiterhin.',
-				ar: 'المجموع من 13 إلى 15 بعد الرض هو مجال إصابة الرأس الخفيفة. قد توجد أذية داخل القحف حتى عند 15، فيبقى البروتوكول المحلي لإصابات الرأس ساريًا.',
-			},
-			patient: {
-				en: 'Only a total of 15 means fully awake and aware. If the person is newly confused or drowsy, or vomits after a blow to the head, get medical help now.',
-				de: 'Nur 15 Punkte bedeuten ganz wach und orientiert. Ist die Person neu verwirrt oder schläfrig oder erbricht sie nach einem Schlag auf den Kopf, holen Sie sofort ärztliche Hilfe.',
-				ar: 'المجموع 15 وحده يعني يقظة وإدراكًا تامّين. إذا ظهر على الشخص تشوش أو نعاس، أو تقيأ بعد ضربة على الرأس، اطلب المساعدة الطبية الآن.',
-			},
-		},
-	},
-	alerts: {
-		notFullyResponsive: {
-			physician: {
-				en: 'A total of 13 or 14 is abnormal, although it lies in the mild band.',
-				de: '13 oder 14 Punkte sind pathologisch, auch wenn sie im leichten Bereich liegen.',
-				ar: 'المجموع 13 أو 14 غير طبيعي وإن وقع في الفئة الخفيفة.',
+				en: 'A total of 13 or 14 is abnormal, although after trauma it lies in the conventional range of mild head injury. Your local pathway for altered consciousness applies.',
+				de: '13 oder 14 Punkte sind pathologisch, auch wenn sie nach Trauma üblicherweise zum leichten Schädel-Hirn-Trauma zählen. Es gilt Ihr lokaler Standard bei verändertem Bewusstsein.',
+				ar: 'المجموع 13 أو 14 غير طبيعي، وإن عُدّ بعد الرض ضمن إصابة الرأس الخفيفة اصطلاحًا. المرجع هو البروتوكول المحلي لتبدّل الوعي.',
 			},
 			patient: {
 				en: 'The person is not responding normally. Unless this is their usual state, get medical help now.',
 				de: 'Die Person reagiert nicht normal. Ist das nicht ihr gewohnter Zustand, holen Sie sofort ärztliche Hilfe.',
 				ar: 'الشخص لا يستجيب بشكل طبيعي. إن لم تكن هذه حالته المعتادة، اطلب المساعدة الطبية الآن.',
+			},
+		},
+		normal: {
+			label: { en: 'Fully conscious', de: 'Bewusstseinsklar', ar: 'وعي تام' },
+			physician: {
+				en: 'All three responses are normal; after trauma, 15 conventionally counts as mild head injury. Intracranial injury occurs even at this total, so your local head injury pathway still applies.',
+				de: 'Alle drei Reaktionen sind normal; nach Trauma zählen 15 Punkte üblicherweise zum leichten Schädel-Hirn-Trauma. Intrakranielle Verletzungen kommen auch bei dieser Summe vor; Ihr lokaler SHT-Standard gilt weiterhin.',
+				ar: 'الاستجابات الثلاث طبيعية، ويُعدّ المجموع 15 بعد الرض إصابة رأس خفيفة اصطلاحًا. قد توجد أذية داخل القحف حتى عند هذا المجموع، فيبقى البروتوكول المحلي لإصابات الرأس ساريًا.',
+			},
+			patient: {
+				en: 'The person is fully awake and aware at present. If they become confused or drowsy, or vomit after a blow to the head, get medical help now.',
+				de: 'Die Person ist derzeit ganz wach und orientiert. Wird sie verwirrt oder schläfrig oder erbricht sie nach einem Schlag auf den Kopf, holen Sie sofort ärztliche Hilfe.',
+				ar: 'الشخص تام اليقظة والإدراك حاليًا. إذا ظهر عليه تشوش أو نعاس، أو تقيأ بعد ضربة على الرأس، اطلب المساعدة الطبية الآن.',
 			},
 		},
 	},

@@ -1,26 +1,10 @@
 import { defineCalculator } from '@/lib/calculation/calculator'
-import { joinSymbols, listAnswers } from '@/lib/calculation/classes'
-import type { Inputs, Values } from '@/lib/calculation/input'
-import type { Outcome } from '@/lib/calculation/outcome'
-import { sumPoints } from '@/lib/calculation/points'
+import type { Inputs } from '@/lib/calculation/input'
+import { computeGcs, eyeOpeningInput, gcsBands, gcsResult, notTestableOption } from './gcs-scoring'
 import { text } from './gcs.text'
 
-const MIN_MILD_TOTAL = 13
-const MAX_TOTAL = 15
-
-const notTestableOption = { value: 'not-testable', symbol: 'NT' } as const
-
 const inputs = {
-	eyeOpening: {
-		kind: 'choice',
-		options: [
-			{ value: 'spontaneous', symbol: 'E4', points: 4 },
-			{ value: 'to-speech', symbol: 'E3', points: 3 },
-			{ value: 'to-pain', symbol: 'E2', points: 2 },
-			{ value: 'none', symbol: 'E1', points: 1 },
-			notTestableOption,
-		],
-	},
+	eyeOpening: eyeOpeningInput,
 	verbalResponse: {
 		kind: 'choice',
 		options: [
@@ -46,29 +30,12 @@ const inputs = {
 	},
 } as const satisfies Inputs
 
-function computeGcs(values: Values<typeof inputs>): Outcome<typeof text> {
-	if (Object.values(values).includes(notTestableOption.value)) return { reason: 'notTestable' }
-
-	const { value, breakdown } = sumPoints(inputs, values)
-	const isMildlyImpaired = value >= MIN_MILD_TOTAL && value < MAX_TOTAL
-	return {
-		value,
-		breakdown,
-		notation: joinSymbols(listAnswers(inputs, values)),
-		alerts: isMildlyImpaired ? ['notFullyResponsive'] : [],
-	}
-}
-
 export const gcs = defineCalculator({
 	id: 'gcs',
 	inputs,
-	compute: computeGcs,
-	result: { kind: 'points', min: 3, max: MAX_TOTAL },
-	bands: [
-		{ key: 'severe', severity: 'critical' },
-		{ key: 'moderate', from: 9, severity: 'high' },
-		{ key: 'mild', from: MIN_MILD_TOTAL, severity: 'low' },
-	],
+	compute: (values) => computeGcs(inputs, values),
+	result: gcsResult,
+	bands: gcsBands,
 	sources: [
 		{
 			citation:

@@ -112,7 +112,7 @@ export const text = {
 			physician: {
 				en: 'Parkinsonian signs are confined to one side. Progression varied widely in the original series, so the stage gives no timeline.',
 				de: 'Die Parkinson-Zeichen beschränken sich auf eine Seite. Der Verlauf streute in der Originalserie stark; einen Zeitplan liefert das Stadium nicht.',
-				ar: 'تقتصر العلامات الباركنسونية على جانب واحد. تفاوت الترقي كثيرًا في السلسلة الأصلية، فلا تحدد المرحلة مسارًا زمنيًا.',
+				ar: 'تقتصر العلامات الباركنسونية على جانب واحد. تفاوتت سرعة تفاقم المرض كثيرًا في السلسلة الأصلية، فلا تحدد المرحلة مسارًا زمنيًا.',
 			},
 			patient: {
 				en: "Shaking, stiffness or slowness affects one side of your body. How fast Parkinson's changes differs greatly from person to person.",

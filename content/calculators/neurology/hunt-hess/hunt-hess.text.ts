@@ -128,7 +128,7 @@ export const text = {
 			},
 		},
 		ii: {
-			label: { en: 'Good grade', de: 'Günstiger Grad', ar: 'درجة جيدة' },
+			label: { en: 'Milder grade', de: 'Leichterer Grad', ar: 'درجة أخف' },
 			physician: {
 				en: 'The authors counted grade II, like grade I, as a good surgical risk. New drowsiness marks a worse grade and falls under your local pathway for deterioration after SAH.',
 				de: 'Die Autoren werteten Grad II wie Grad I als günstiges Operationsrisiko. Neue Somnolenz bedeutet einen höheren Grad und fällt unter Ihren lokalen Standard zur Verschlechterung nach SAB.',

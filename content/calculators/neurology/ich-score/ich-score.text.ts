@@ -106,9 +106,9 @@ export const text = {
 		'score-1': {
 			label: { en: 'Study mortality 13%', de: 'Studienletalität 13%', ar: 'وفيات الدراسة 13%' },
 			physician: {
-				en: 'With a single adverse factor, 13% of the cohort died within 30 days. The score says little about later function; follow your local pathway for haemorrhagic stroke.',
-				de: 'Mit einem einzigen ungünstigen Faktor starben 13% der Kohorte binnen 30 Tagen. Über die spätere Funktion sagt der Score wenig; folgen Sie Ihrem lokalen Standard für den hämorrhagischen Schlaganfall.',
-				ar: 'بوجود عامل سيئ واحد توفي 13% من المرضى خلال 30 يومًا. دلالة المقياس على الأداء اللاحق محدودة، فاتبع البروتوكول المحلي للسكتة النزفية.',
+				en: 'With a single adverse factor, 13% of the cohort died within 30 days. Survival does not imply independence; follow your local pathway for haemorrhagic stroke.',
+				de: 'Mit einem einzigen ungünstigen Faktor starben 13% der Kohorte binnen 30 Tagen. Überleben bedeutet nicht Selbstständigkeit; folgen Sie Ihrem lokalen Standard für den hämorrhagischen Schlaganfall.',
+				ar: 'بوجود عامل سيئ واحد توفي 13% من المرضى خلال 30 يومًا. البقاء حيًا لا يعني الاستغناء عن المساعدة، فاتبع البروتوكول المحلي للسكتة النزفية.',
 			},
 			patient: {
 				en: 'Most people with this result survived the first month after their brain bleed, with hospital care. Get medical help now.',
@@ -146,7 +146,7 @@ export const text = {
 			label: { en: 'Study mortality 97%', de: 'Studienletalität 97%', ar: 'وفيات الدراسة 97%' },
 			physician: {
 				en: "Of the study's patients with 4 points, 97% died within 30 days. A historical group figure is no individual prognosis, which rests with your local stroke and neurosurgical teams.",
-				de: 'Von den Personen der Studie mit 4 Punkten starben 97% binnen 30 Tagen. Ein historischer Gruppenwert ist keine Einzelprognose; diese stellen Neurologie und Neurochirurgie vor Ort.',
+				de: 'Bei 4 Punkten starben in der Studie 97% binnen 30 Tagen. Ein historischer Gruppenwert ist keine Einzelprognose; diese stellen Neurologie und Neurochirurgie vor Ort.',
 				ar: 'توفي 97% من مرضى الدراسة ذوي 4 نقاط خلال 30 يومًا. الرقم التاريخي لمجموعة ليس مآلًا فرديًا، وتقديره لفريقي السكتة والجراحة العصبية المحليين.',
 			},
 			patient: {

@@ -24,7 +24,7 @@ export const ichScore = defineCalculator({
 	compute: (values) => sumPoints(inputs, values),
 	result: { kind: 'points', min: 0, max: 6 },
 	bands: [
-		{ key: 'score-0', severity: 'low' },
+		{ key: 'score-0', severity: 'moderate' },
 		{ key: 'score-1', from: 1, severity: 'moderate' },
 		{ key: 'score-2', from: 2, severity: 'high' },
 		{ key: 'score-3', from: 3, severity: 'critical' },

@@ -199,7 +199,7 @@ export const text = {
 			physician: {
 				en: 'Nursing care is needed day and night. Immobility at this grade brings risks of pressure injury, aspiration and thrombosis, for which local nursing standards apply.',
 				de: 'Pflege ist Tag und Nacht nötig. Die Immobilität in diesem Grad birgt Dekubitus-, Aspirations- und Thromboserisiken, für die lokale Pflegestandards gelten.',
-				ar: 'تلزم الرعاية التمريضية ليلًا ونهارًا. يحمل انعدام الحركة في هذه الدرجة خطر قرح الضغط والاستنشاق والخثار، ومرجعها معايير التمريض المحلية.',
+				ar: 'تلزم الرعاية التمريضية ليلًا ونهارًا. يحمل انعدام الحركة في هذه الدرجة خطر قرح الضغط والاستنشاق الرئوي والخثار، ومرجعها معايير التمريض المحلية.',
 			},
 			patient: {
 				en: 'The person stays in bed and needs someone at hand at all times. Family and carers can ask the stroke team for support for themselves too.',

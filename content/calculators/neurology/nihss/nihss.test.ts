@@ -37,7 +37,7 @@ const LEFT_HEMISPHERE_SYNDROME = {
 	bestLanguage: 'mute-or-global-aphasia',
 }
 
-const calculate = (findings) => runCalculator(nihss, { ...NORMAL, ...findings })
+const calculateScore = (findings) => runCalculator(nihss, { ...NORMAL, ...findings })
 
 test('declares the range 0 to 42', () => {
 	expect(nihss.result).toMatchObject({ min: 0, max: 42 })
@@ -45,7 +45,7 @@ test('declares the range 0 to 42', () => {
 
 describe.each(ITEMS)('%s', (key, options) => {
 	test.each([...options.entries()])('scores %d for "%s"', (points, option) => {
-		expect(findRow(calculate({ [key]: option }), key).points).toBe(points)
+		expect(findRow(calculateScore({ [key]: option }), key).points).toBe(points)
 	})
 
 	test('shows the points of each testable option as its symbol', () => {
@@ -66,22 +66,22 @@ test.each([
 	[21, 'severe', { ...LEFT_HEMISPHERE_SYNDROME, leftArmMotor: 'no-movement', dysarthria: 'severe' }],
 	[42, 'severe', MAXIMUM],
 ])('labels a total of %d as %s', (value, labelKey, findings) => {
-	expect(calculate(findings)).toMatchObject({ value, labelKey })
+	expect(calculateScore(findings)).toMatchObject({ value, labelKey })
 })
 
 describe.each(['leftArmMotor', 'rightArmMotor', 'leftLegMotor', 'rightLegMotor', 'limbAtaxia', 'dysarthria'])(
 	'untestable %s',
 	(key) => {
 		test('adds 0', () => {
-			expect(calculate({ [key]: 'untestable' }).value).toBe(0)
+			expect(calculateScore({ [key]: 'untestable' }).value).toBe(0)
 		})
 
 		test('raises an alert', () => {
-			expect(calculate({ [key]: 'untestable' }).alerts).toEqual(['untestableItem'])
+			expect(calculateScore({ [key]: 'untestable' }).alerts).toEqual(['untestableItem'])
 		})
 	},
 )
 
 test('raises no alert when every item was tested', () => {
-	expect(calculate(MAXIMUM).alerts).toEqual([])
+	expect(calculateScore(MAXIMUM).alerts).toEqual([])
 })

@@ -395,7 +395,7 @@ export const text = {
 			label: { en: 'Moderate to severe deficit', de: 'Mittelschwer bis schwer', ar: 'عجز متوسط إلى شديد' },
 			physician: {
 				en: 'Totals of 16 to 20 reflect deficits in several domains. In ischaemic stroke they often accompany a large vessel occlusion; your local hyperacute pathway applies.',
-				de: '16 bis 20 Punkte zeigen Ausfälle in mehreren Bereichen. Beim ischämischen Schlaganfall liegt dann oft ein großer Gefäßverschluss vor; es gilt Ihr lokaler Standard für die Akutphase.',
+				de: '16 bis 20 Punkte zeigen Ausfälle in mehreren Bereichen. Beim ischämischen Schlaganfall liegt dann oft der Verschluss eines großen Gefäßes vor; es gilt Ihr lokaler Standard für die Akutphase.',
 				ar: 'يعكس المجموع من 16 إلى 20 عجزًا في عدة مجالات. كثيرًا ما يرافقه انسداد وعاء كبير في السكتة الإقفارية، فاتبع البروتوكول المحلي للطور فوق الحاد.',
 			},
 			patient: {

@@ -1,9 +1,10 @@
 import { runCalculator } from '@/test/run-calculator'
 import { wfns } from './wfns'
 
-const calculate = (gcsRange, motorDeficit) => runCalculator(wfns, { gcsRange, motorDeficit })
+const classifyFindings = (gcsRange, motorDeficit) => runCalculator(wfns, { gcsRange, motorDeficit })
 
-// Expected values: Teasdale 1988.
+// Expected values: every row of the table of Teasdale 1988, as reprinted in BMJ Best Practice,
+// "Subarachnoid haemorrhage", Criteria.
 test.each([
 	['15', false, 'I'],
 	['13-14', false, 'II'],
@@ -13,15 +14,15 @@ test.each([
 	['3-6', false, 'V'],
 	['3-6', true, 'V'],
 ])('grades GCS %s with motorDeficit %s as %s', (gcsRange, motorDeficit, symbol) => {
-	expect(calculate(gcsRange, motorDeficit).band.symbol).toBe(symbol)
+	expect(classifyFindings(gcsRange, motorDeficit).band.symbol).toBe(symbol)
 })
 
 test('gives no grade for GCS 15 with a deficit', () => {
-	expect(calculate('15', true)).toEqual({ status: 'not-computable', reason: 'deficitAtGcs15' })
+	expect(classifyFindings('15', true)).toEqual({ status: 'not-computable', reason: 'deficitAtGcs15' })
 })
 
 test('explains the grade by the answers and the criteria of every grade', () => {
-	expect(calculate('13-14', true).breakdown).toEqual([
+	expect(classifyFindings('13-14', true).breakdown).toEqual([
 		{ input: 'gcsRange' },
 		{ input: 'motorDeficit' },
 		{ term: 'i', isMet: false },

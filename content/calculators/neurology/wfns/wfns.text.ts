@@ -155,9 +155,9 @@ export const text = {
 	},
 	reasons: {
 		deficitAtGcs15: {
-			en: 'The 1988 scale has no grade for GCS 15 with a focal deficit. Record both findings instead; the haemorrhage is still an emergency.',
-			de: 'Die Skala von 1988 hat keinen Grad für GCS 15 mit fokalem Defizit. Dokumentieren Sie stattdessen beide Befunde; die Blutung bleibt ein Notfall.',
-			ar: 'لا درجة في مقياس 1988 لحالة GCS 15 مع عجز بؤري. سجّل الموجودتين بدلًا من ذلك، ويبقى النزف حالة طارئة.',
+			en: 'The 1988 scale has no grade for GCS 15 with a focal deficit. Record both findings instead; the haemorrhage is still an emergency. Get medical help now.',
+			de: 'Die Skala von 1988 hat keinen Grad für GCS 15 mit fokalem Defizit. Dokumentieren Sie stattdessen beide Befunde; die Blutung bleibt ein Notfall. Holen Sie sofort ärztliche Hilfe.',
+			ar: 'لا درجة في مقياس 1988 لحالة GCS 15 مع عجز بؤري. سجّل النتيجتين بدلًا من ذلك، ويبقى النزف حالة طارئة. اطلب المساعدة الطبية الآن.',
 		},
 	},
 }

@@ -11,13 +11,13 @@ const SIGNS = {
 	skinColor: ['blue-or-pale', 'blue-extremities', 'pink'],
 }
 
-function calculate(signPoints, timeSinceBirth?) {
+function calculateScore(signPoints, timeSinceBirth?) {
 	const answers = Object.entries(SIGNS).map(([key, options], index) => [key, options[signPoints[index]]])
 	return runCalculator(apgar, { ...Object.fromEntries(answers), timeSinceBirth })
 }
 
 test.each([0, 1, 2])('scores each sign at the level of %d points', (points) => {
-	expect(calculate(Array(5).fill(points)).breakdown).toEqual(
+	expect(calculateScore(Array(5).fill(points)).breakdown).toEqual(
 		Object.keys(SIGNS).map((input) => ({ input, points })),
 	)
 })
@@ -30,7 +30,7 @@ test.each([
 	[[2, 2, 1, 1, 1], 7, 'reassuring'],
 	[[2, 2, 2, 2, 2], 10, 'reassuring'],
 ])('labels %j, a total of %d, as %s', (signPoints, value, labelKey) => {
-	expect(calculate(signPoints)).toMatchObject({ value, labelKey })
+	expect(calculateScore(signPoints)).toMatchObject({ value, labelKey })
 })
 
 test('declares the range 0 to 10', () => {
@@ -38,13 +38,23 @@ test('declares the range 0 to 10', () => {
 })
 
 test.each([1, 60])('records a time since birth of %d min', (minutes) => {
-	expect(findRow(calculate([2, 2, 2, 2, 1], minutes), 'timeSinceBirth').amount).toBe(minutes)
+	expect(findRow(calculateScore([2, 2, 2, 2, 1], minutes), 'timeSinceBirth').amount).toBe(minutes)
 })
 
 test.each([0, 1.5, 61])('refuses a time since birth of %d min', (minutes) => {
-	expect(calculate([2, 2, 2, 2, 1], minutes).status).toBe('invalid')
+	expect(calculateScore([2, 2, 2, 2, 1], minutes).status).toBe('invalid')
 })
 
 test('shows no time since birth when none is entered', () => {
-	expect(calculate([2, 2, 2, 2, 1]).secondaryValues).toEqual([])
+	expect(calculateScore([2, 2, 2, 2, 1]).secondaryValues).toEqual([])
+})
+
+test.each([
+	['a heart rate below 100/min', 4, 'moderately-abnormal', [1, 1, 1, 1, 0]],
+	['a heart rate below 100/min', 6, 'moderately-abnormal', [1, 2, 1, 1, 1]],
+	['a heart rate below 100/min', 7, 'abnormal-vital-sign', [1, 2, 2, 1, 1]],
+	['apnea', 7, 'abnormal-vital-sign', [2, 0, 2, 2, 1]],
+	['weak breathing', 7, 'reassuring', [2, 1, 2, 1, 1]],
+])('labels %s at a total of %d as %s', (_finding, value, labelKey, signPoints) => {
+	expect(calculateScore(signPoints)).toMatchObject({ value, labelKey })
 })

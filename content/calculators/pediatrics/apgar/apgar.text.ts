@@ -68,7 +68,7 @@ export const text = {
 			options: {
 				absent: { label: { en: 'Absent', de: 'Fehlt', ar: 'غائب' } },
 				'weak-or-irregular': {
-					label: { en: 'Weak or irregular', de: 'Flach oder unregelmäßig', ar: 'ضعيف أو غير منتظم' },
+					label: { en: 'Weak or irregular', de: 'Schwach oder unregelmäßig', ar: 'ضعيف أو غير منتظم' },
 				},
 				good: {
 					label: { en: 'Regular, strong cry', de: 'Regelmäßig, schreit kräftig', ar: 'منتظم مع بكاء قوي' },
@@ -128,6 +128,13 @@ export const text = {
 		},
 	},
 	terms: { timeSinceBirth },
+	bandGroups: {
+		bradycardiaOrApnea: {
+			en: 'With a heart rate below 100/min or no breathing',
+			de: 'Mit Herzfrequenz unter 100/min oder fehlender Atmung',
+			ar: 'مع نبض أقل من 100 في الدقيقة أو غياب التنفس',
+		},
+	},
 	bands: {
 		low: {
 			label: { en: 'Severely abnormal', de: 'Stark auffällig', ar: 'اضطراب شديد' },
@@ -153,6 +160,23 @@ export const text = {
 				en: 'The baby is slow to adjust and may need help with breathing. If the birth has just happened and no midwife or doctor is there, get medical help now.',
 				de: 'Das Baby stellt sich nur langsam um und braucht vielleicht Hilfe beim Atmen. Ist es gerade geboren und keine Hebamme oder Ärztin dabei, holen Sie sofort ärztliche Hilfe.',
 				ar: 'يتكيف المولود ببطء وقد يحتاج إلى مساعدة في التنفس. إن كانت الولادة قد حدثت للتو ولا توجد قابلة أو طبيب، اطلب المساعدة الطبية الآن.',
+			},
+		},
+		'abnormal-vital-sign': {
+			label: {
+				en: 'Pulse or breathing abnormal',
+				de: 'Puls oder Atmung auffällig',
+				ar: 'النبض أو التنفس غير طبيعي',
+			},
+			physician: {
+				en: 'A total of 7 or more is not reassuring with apnoea or a heart rate below 100/min. Your local newborn life support algorithm depends on these two signs, not on the total.',
+				de: 'Bei Apnoe oder einer Herzfrequenz unter 100/min geben auch Summen ab 7 keine Entwarnung. Ihr lokaler Algorithmus zur Neugeborenenreanimation richtet sich nach diesen beiden Zeichen, nicht nach der Summe.',
+				ar: 'المجموع 7 فأكثر غير مطمئن مع انقطاع النفس أو نبض أقل من 100 في الدقيقة. تعتمد الخوارزمية المحلية لإنعاش الوليد على هاتين العلامتين لا على المجموع.',
+			},
+			patient: {
+				en: 'Despite the high total, the baby’s heartbeat or breathing is not normal. If that is still so, get medical help now.',
+				de: 'Trotz der hohen Summe ist der Herzschlag oder die Atmung des Babys nicht normal. Ist das noch immer so, holen Sie sofort ärztliche Hilfe.',
+				ar: 'نبض المولود أو تنفسه غير طبيعي رغم ارتفاع المجموع. إن كان ذلك مستمرًا، اطلب المساعدة الطبية الآن.',
 			},
 		},
 		reassuring: {

@@ -59,8 +59,11 @@ const inputs = {
 } as const satisfies Inputs
 
 function computeScore(values: Values<typeof inputs>): Outcome<typeof text> {
+	const hasBradycardiaOrApnea =
+		values.heartRateRange !== '100-or-over' || values.respiratoryEffort === 'absent'
 	return {
 		...sumPoints(inputs, values),
+		bandGroup: hasBradycardiaOrApnea ? 'bradycardiaOrApnea' : undefined,
 		secondaryValues:
 			values.timeSinceBirth === undefined
 				? []
@@ -77,6 +80,9 @@ export const apgar = defineCalculator({
 		{ key: 'low', severity: 'critical' },
 		{ key: 'moderately-abnormal', from: 4, severity: 'high' },
 		{ key: 'reassuring', from: 7, severity: 'low' },
+		{ key: 'low', group: 'bradycardiaOrApnea', severity: 'critical' },
+		{ key: 'moderately-abnormal', group: 'bradycardiaOrApnea', from: 4, severity: 'high' },
+		{ key: 'abnormal-vital-sign', group: 'bradycardiaOrApnea', from: 7, severity: 'high' },
 	],
 	sources: [
 		{

@@ -2,7 +2,7 @@ import { runCalculator } from '@/test/run-calculator'
 import { bedsideSchwartz } from './bedside-schwartz'
 
 // Expected values: the bedside equation of Schwartz 2009, evaluated separately from this implementation.
-const calculate = (height, creatinineMgDl) =>
+const calculateEgfr = (height, creatinineMgDl) =>
 	runCalculator(bedsideSchwartz, { height, creatinine: { value: creatinineMgDl, unit: 'mg/dL' } })
 
 test.each([
@@ -10,7 +10,7 @@ test.each([
 	[20, 50, 0.165],
 	[275, 0.1, 1135.75],
 ])('estimates %d cm with %d mg/dL as %d', (height, creatinine, expected) => {
-	expect(calculate(height, creatinine).value).toBeCloseTo(expected, 2)
+	expect(calculateEgfr(height, creatinine).value).toBeCloseTo(expected, 2)
 })
 
 test.each([
@@ -25,7 +25,7 @@ test.each([
 	[2.75, 15.02, 'g4'],
 	[2.95, 14, 'g5'],
 ])('labels a child of 100 cm with %d mg/dL (eGFR %d) as %s', (creatinine, egfr, labelKey) => {
-	expect(calculate(100, creatinine)).toMatchObject({ value: expect.closeTo(egfr, 2), labelKey })
+	expect(calculateEgfr(100, creatinine)).toMatchObject({ value: expect.closeTo(egfr, 2), labelKey })
 })
 
 test.each(['infant', 'adult'])('gives no estimate for an %s', (key) => {

@@ -68,7 +68,7 @@ export const text = {
 	},
 	inputs: {
 		fever: {
-			label: { en: 'History of fever', de: 'Fieber in der Anamnese', ar: 'قصة حمى' },
+			label: { en: 'History of fever', de: 'Fieber in der Anamnese', ar: 'سوابق حمى' },
 			hint: {
 				en: 'Above 38.5 °C (101.3 °F) in the past week',
 				de: 'Über 38.5 °C (101.3 °F) in der letzten Woche',

@@ -60,13 +60,13 @@ export const text = {
 	pitfalls: [
 		{
 			en: 'Clinically important means death, neurosurgery, intubation for over 24 hours, or at least two nights in hospital with an injury on CT.',
-			de: 'Klinisch relevant heißt Tod, neurochirurgischer Eingriff, Intubation über 24 Stunden oder mindestens zwei Kliniknächte bei Verletzung im CT.',
+			de: 'Klinisch relevant heißt Tod, neurochirurgischer Eingriff, Intubation für mehr als 24 Stunden oder mindestens zwei Kliniknächte bei Verletzung im CT.',
 			ar: 'الأذية المهمة سريريًا تعني الوفاة أو الجراحة العصبية أو التنبيب أكثر من 24 ساعة أو المبيت ليلتين على الأقل مع أذية في التصوير المقطعي.',
 		},
 		{
-			en: 'The rule relies on a true history and is not meant for suspected abuse.',
-			de: 'Die Regel setzt eine wahre Anamnese voraus und ist nicht für Misshandlungsverdacht gedacht.',
-			ar: 'تعتمد القاعدة على قصة صادقة وليست معدّة لحالات الاشتباه بإساءة المعاملة.',
+			en: 'The rule depends on a reliable history and is not meant for suspected abuse.',
+			de: 'Die Regel setzt eine verlässliche Anamnese voraus und ist nicht für Misshandlungsverdacht gedacht.',
+			ar: 'تعتمد القاعدة على قصة مرضية موثوقة وليست معدّة لحالات الاشتباه بإساءة المعاملة.',
 		},
 	],
 	formNote: {
@@ -92,6 +92,18 @@ export const text = {
 			},
 		},
 		gcsUnder14: { label: { en: 'GCS below 14', de: 'GCS unter 14', ar: 'GCS أقل من 14' } },
+		unscoredWarningSign: {
+			label: {
+				en: 'Warning sign outside the rule',
+				de: 'Warnzeichen außerhalb der Regel',
+				ar: 'علامة إنذار لا تشملها القاعدة',
+			},
+			hint: {
+				en: 'Seizure, focal deficit or bulging fontanelle; a sign of basal skull fracture under age two; a palpable skull fracture from age two',
+				de: 'Krampfanfall, fokales Defizit oder vorgewölbte Fontanelle; Zeichen einer Schädelbasisfraktur unter zwei Jahren; tastbare Schädelfraktur ab zwei Jahren',
+				ar: 'اختلاج أو عجز بؤري أو انتفاخ اليافوخ؛ علامة كسر قاعدة الجمجمة دون عمر السنتين؛ كسر مجسوس في الجمجمة بعمر سنتين فأكثر',
+			},
+		},
 		otherExclusion: {
 			label: {
 				en: 'Outside the rule’s scope',
@@ -133,7 +145,7 @@ export const text = {
 			hint: {
 				en: 'Bruising around the eyes or behind the ear, haemotympanum, or CSF from the ear or nose',
 				de: 'Brillen- oder Mastoidhämatom, Hämatotympanon, Liquor aus Ohr oder Nase',
-				ar: 'كدمة حول العينين أو خلف الأذن، أو دم خلف الطبلة، أو سيلان السائل الدماغي من الأذن أو الأنف',
+				ar: 'كدمة حول العينين أو خلف الأذن، أو دم خلف الطبلة، أو سيلان السائل الدماغي الشوكي من الأذن أو الأنف',
 			},
 		},
 		nonFrontalHematoma: {
@@ -226,10 +238,15 @@ export const text = {
 			de: 'Ein GCS unter 14 geht über den Bereich dieser Regel für leichte Kopfverletzungen hinaus. Holen Sie sofort ärztliche Hilfe.',
 			ar: 'GCS الأقل من 14 يتجاوز إصابة الرأس البسيطة ويقع خارج هذه القاعدة. اطلب المساعدة الطبية الآن.',
 		},
+		unscoredWarningSign: {
+			en: 'The rule does not weigh this sign, so its result could understate the risk. Get medical help now.',
+			de: 'Die Regel berücksichtigt dieses Zeichen nicht und könnte das Risiko daher unterschätzen. Holen Sie sofort ärztliche Hilfe.',
+			ar: 'لا تراعي القاعدة هذه العلامة، فقد تقلّل نتيجتها من تقدير الخطر. اطلب المساعدة الطبية الآن.',
+		},
 		otherExclusion: {
-			en: 'The PECARN risk figures do not hold for this child, who needs an individual medical assessment.',
-			de: 'Die PECARN-Risikozahlen gelten für dieses Kind nicht; es braucht eine individuelle ärztliche Beurteilung.',
-			ar: 'لا تنطبق أرقام الخطر في PECARN على هذا الطفل، وهو يحتاج إلى تقييم طبي فردي.',
+			en: 'The PECARN risk figures do not hold for this child, who needs an individual medical assessment. Get medical help now.',
+			de: 'Die PECARN-Risikozahlen gelten für dieses Kind nicht; es braucht eine individuelle ärztliche Beurteilung. Holen Sie sofort ärztliche Hilfe.',
+			ar: 'لا تنطبق أرقام الخطر في PECARN على هذا الطفل، وهو يحتاج إلى تقييم طبي فردي. اطلب المساعدة الطبية الآن.',
 		},
 	},
 	bands: {

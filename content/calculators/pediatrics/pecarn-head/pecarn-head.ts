@@ -9,6 +9,7 @@ const isTwoOrOver = ({ ageGroup }: InputValues): boolean => ageGroup === '2-17'
 const inputs = {
 	ageGroup: { kind: 'choice', options: [{ value: 'under-2' }, { value: '2-17' }] },
 	gcsUnder14: { kind: 'boolean', section: 'exclusions' },
+	unscoredWarningSign: { kind: 'boolean', section: 'exclusions' },
 	otherExclusion: { kind: 'boolean', section: 'exclusions' },
 	alteredMentalStatus: { kind: 'boolean', section: 'highRisk' },
 	palpableSkullFracture: { kind: 'boolean', section: 'highRisk', isVisible: isUnderTwo },
@@ -57,6 +58,8 @@ function selectBand(isHighRisk: boolean, isIntermediateRisk: boolean): keyof typ
 
 function classifyRisk(values: Values<typeof inputs>): Outcome<typeof text> {
 	if (values.gcsUnder14) return { reason: 'gcsUnder14' }
+	// Not an exclusion of the study: without it, a child with only such a sign would be very low risk.
+	if (values.unscoredWarningSign) return { reason: 'unscoredWarningSign' }
 	if (values.otherExclusion) return { reason: 'otherExclusion' }
 
 	const highRiskRows = listPredictorRows(values, HIGH_RISK_PREDICTORS)

@@ -12,15 +12,15 @@ const ONE_POINT_ITEMS = [
 	'neutrophilia',
 ]
 
-const calculate = (items) =>
+const calculateScore = (items) =>
 	runCalculator(pediatricAppendicitisScore, Object.fromEntries(items.map((item) => [item, true])))
 
 test.each(TWO_POINT_ITEMS)('scores 2 points for %s', (item) => {
-	expect(calculate([item]).value).toBe(2)
+	expect(calculateScore([item]).value).toBe(2)
 })
 
 test.each(ONE_POINT_ITEMS)('scores 1 point for %s', (item) => {
-	expect(calculate([item]).value).toBe(1)
+	expect(calculateScore([item]).value).toBe(1)
 })
 
 test.each([
@@ -31,14 +31,14 @@ test.each([
 	[7, 'high', [...TWO_POINT_ITEMS, ...ONE_POINT_ITEMS.slice(0, 3)]],
 	[10, 'high', [...TWO_POINT_ITEMS, ...ONE_POINT_ITEMS]],
 ])('labels a total of %d as %s', (value, labelKey, items) => {
-	expect(calculate(items)).toMatchObject({ value, labelKey })
+	expect(calculateScore(items)).toMatchObject({ value, labelKey })
 })
 
 test.each([
 	[5, false],
 	[6, true],
 ])('reports whether a total of %d reaches the original threshold: %s', (total, isMet) => {
-	expect(findRow(calculate(ONE_POINT_ITEMS.slice(0, total)), 'originalThreshold').isMet).toBe(isMet)
+	expect(findRow(calculateScore(ONE_POINT_ITEMS.slice(0, total)), 'originalThreshold').isMet).toBe(isMet)
 })
 
 test('declares the range 0 to 10', () => {

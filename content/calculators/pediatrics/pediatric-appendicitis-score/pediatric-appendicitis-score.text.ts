@@ -62,9 +62,9 @@ export const text = {
 			ar: 'بخلاف مقياس ألفارادو، تنال كثرة الكريات البيض نقطة واحدة فقط.',
 		},
 		{
-			en: 'Studies define fever and neutrophilia differently; some use a neutrophil share of 75%.',
-			de: 'Studien definieren Fieber und Neutrophilie unterschiedlich; manche verwenden einen Neutrophilenanteil von 75%.',
-			ar: 'تختلف الدراسات في تعريف الحمى وكثرة العدلات، ويعتمد بعضها نسبة عدلات 75%.',
+			en: 'The cut-offs for fever and the blood count follow Goldman’s validation of 2008. Other studies differ; some use a neutrophil share of 75%.',
+			de: 'Die Grenzwerte für Fieber und Blutbild folgen Goldmans Validierung von 2008. Andere Studien weichen ab; manche verwenden einen Neutrophilenanteil von 75%.',
+			ar: 'تتبع حدود الحمى وتعداد الدم دراسة تحقق Goldman لعام 2008. تختلف عنها دراسات أخرى، ويعتمد بعضها نسبة عدلات 75%.',
 		},
 		{
 			en: 'It is less accurate in preschool children and adolescent girls, and does not cover ovarian or testicular torsion.',
@@ -114,14 +114,14 @@ export const text = {
 		},
 		fever: {
 			label: { en: 'Fever', de: 'Fieber', ar: 'حمى' },
-			hint: { en: '38 °C (100.4 °F) or more', de: 'Ab 38 °C (100.4 °F)', ar: '38 °C (100.4 °F) فأكثر' },
+			hint: { en: 'Above 38 °C (100.4 °F)', de: 'Über 38 °C (100.4 °F)', ar: 'أعلى من 38 °C (100.4 °F)' },
 		},
 		leukocytosis: {
 			label: { en: 'Leucocytosis', de: 'Leukozytose', ar: 'كثرة الكريات البيض' },
 			hint: {
-				en: 'White cells 10 ×10⁹/L (10000/µL) or more',
-				de: 'Leukozyten ab 10 ×10⁹/L (10000/µL)',
-				ar: 'الكريات البيض 10 ×10⁹/L (10000/µL) فأكثر',
+				en: 'White cells above 10 ×10⁹/L (10000/µL)',
+				de: 'Leukozyten über 10 ×10⁹/L (10000/µL)',
+				ar: 'الكريات البيض أعلى من 10 ×10⁹/L (10000/µL)',
 			},
 		},
 		neutrophilia: {
@@ -144,9 +144,9 @@ export const text = {
 		low: {
 			label: { en: 'Low likelihood', de: 'Geringe Wahrscheinlichkeit', ar: 'احتمال منخفض' },
 			physician: {
-				en: 'Appendicitis was uncommon at 3 points or fewer in validation studies, but did occur. A child seen early can score higher within hours; reassess as your local pathway describes.',
-				de: 'Bei höchstens 3 Punkten war eine Appendizitis in Validierungsstudien selten, kam aber vor. Früh untersuchte Kinder können binnen Stunden höhere Werte erreichen; kontrollieren Sie nach Ihrem lokalen Standard.',
-				ar: 'كان التهاب الزائدة قليل الحدوث عند 3 نقاط فأقل في دراسات التحقق، لكنه حدث. قد يرتفع مجموع الطفل المفحوص مبكرًا خلال ساعات، فأعد التقييم وفق البروتوكول المحلي.',
+				en: 'The limit of 3 points is a later convention; in Goldman’s validation, 2.4% of children with appendicitis scored 2 or less. A child seen early can score higher within hours; reassess as your local pathway describes.',
+				de: 'Die Grenze von 3 Punkten ist eine spätere Konvention; in Goldmans Validierung hatten 2.4% der Kinder mit Appendizitis höchstens 2 Punkte. Früh untersuchte Kinder können binnen Stunden höhere Werte erreichen; kontrollieren Sie nach Ihrem lokalen Standard.',
+				ar: 'حدّ 3 نقاط اصطلاح لاحق، وفي دراسة تحقق Goldman كان المجموع 2 فأقل لدى 2.4% من الأطفال المصابين بالتهاب الزائدة. قد يرتفع مجموع الطفل المفحوص مبكرًا خلال ساعات، فأعد التقييم وفق البروتوكول المحلي.',
 			},
 			patient: {
 				en: 'The child has few signs of an inflamed appendix at present. See a doctor promptly if the pain lasts, grows or moves to the lower right of the tummy.',
@@ -164,7 +164,7 @@ export const text = {
 			patient: {
 				en: 'These signs could come from the appendix or from something harmless. A doctor should examine the child today.',
 				de: 'Diese Zeichen können vom Blinddarm oder von etwas Harmlosem kommen. Das Kind sollte noch heute ärztlich untersucht werden.',
-				ar: 'قد تكون هذه العلامات من الزائدة أو من سبب بسيط. ينبغي أن يفحص طبيب الطفل اليوم.',
+				ar: 'قد تكون هذه العلامات من الزائدة أو من سبب بسيط. ينبغي عرض الطفل على طبيب اليوم.',
 			},
 		},
 		high: {

@@ -42,6 +42,11 @@ export const pediatricAppendicitisScore = defineCalculator({
 			citation: 'Samuel M. Pediatric appendicitis score. J Pediatr Surg. 2002;37(6):877-881.',
 			doi: '10.1053/jpsu.2002.32893',
 		},
+		{
+			citation:
+				'Goldman RD, et al. Prospective validation of the pediatric appendicitis score. J Pediatr. 2008;153(2):278-282.',
+			doi: '10.1016/j.jpeds.2008.01.033',
+		},
 	],
 	relatedIds: ['alvarado', 'absolute-neutrophil-count'],
 	text,

@@ -113,20 +113,6 @@ export const text = {
 		},
 	},
 	reasons: gcsText.reasons,
-	alerts: {
-		notFullyResponsive: {
-			physician: {
-				en: 'An infant who stays below 15 after being comforted has an altered mental status.',
-				de: 'Bleibt ein Säugling auch nach dem Trösten unter 15 Punkten, ist sein Bewusstsein verändert.',
-				ar: 'بقاء مجموع الرضيع دون 15 بعد تهدئته يعني تبدّلًا في حالته الذهنية.',
-			},
-			patient: {
-				en: 'The child is not reacting as a fully awake baby would. If this follows a fall or comes with an illness, get medical help now.',
-				de: 'Das Kind reagiert nicht wie ein ganz waches Baby. Tritt das nach einem Sturz oder bei einer Erkrankung auf, holen Sie sofort ärztliche Hilfe.',
-				ar: 'لا يستجيب الطفل كما يستجيب رضيع تام اليقظة. إذا حدث ذلك بعد سقوط أو أثناء مرض، اطلب المساعدة الطبية الآن.',
-			},
-		},
-	},
 	bands: {
 		severe: {
 			label: gcsText.bands.severe.label,
@@ -145,7 +131,7 @@ export const text = {
 			label: gcsText.bands.moderate.label,
 			physician: {
 				en: 'The range of 9 to 12 is borrowed from adult head injury grading. In an infant, infection, hypoglycaemia, seizures and unreported trauma can all produce it; your local pathway applies.',
-				de: 'Der Bereich 9 bis 12 ist aus der SHT-Einteilung Erwachsener übernommen. Beim Säugling können auch Infektion, Hypoglykämie, Anfälle oder ein verschwiegenes Trauma dahinterstehen; es gilt Ihr lokaler Standard.',
+				de: 'Der Bereich 9 bis 12 ist aus der SHT-Einteilung Erwachsener übernommen. Beim Säugling können auch Infektion, Hypoglykämie, Anfälle oder ein nicht berichtetes Trauma dahinterstehen; es gilt Ihr lokaler Standard.',
 				ar: 'المجال من 9 إلى 12 مأخوذ من تصنيف إصابات الرأس لدى البالغين. قد ينجم لدى الرضيع عن عدوى أو نقص سكر أو اختلاجات أو رض لم يُذكر، والمرجع هو البروتوكول المحلي.',
 			},
 			patient: {
@@ -157,14 +143,27 @@ export const text = {
 		mild: {
 			label: gcsText.bands.mild.label,
 			physician: {
-				en: 'An infant with open sutures can score 13 to 15 despite an intracranial injury. Serial scores and the parents’ view of behaviour add to one total, as do your local head injury criteria.',
-				de: 'Ein Säugling mit offenen Schädelnähten kann trotz intrakranieller Verletzung 13 bis 15 Punkte erreichen. Verlaufswerte, das Urteil der Eltern und Ihre lokalen SHT-Kriterien ergänzen die einzelne Summe.',
-				ar: 'قد ينال رضيع مفتوح الدروز من 13 إلى 15 رغم وجود أذية داخل القحف. يكمّل المجموعَ الواحد تكرارُ التقييم ورأي الوالدين في سلوكه والمعايير المحلية لإصابات الرأس.',
+				en: 'A total of 13 or 14 that persists after comforting counts as altered mental status in an infant. Your local pathway for a child with reduced consciousness applies.',
+				de: 'Bleibt es auch nach dem Trösten bei 13 oder 14 Punkten, gilt das beim Säugling als Bewusstseinsveränderung. Es gilt Ihr lokaler Standard für das bewusstseinsgestörte Kind.',
+				ar: 'بقاء المجموع 13 أو 14 بعد تهدئة الرضيع يُعدّ تبدّلًا في حالته الذهنية. المرجع هو البروتوكول المحلي لنقص الوعي لدى الأطفال.',
 			},
 			patient: {
-				en: 'The child reacts normally or almost normally. If they become floppy, unusually sleepy or refuse to feed, get medical help now.',
-				de: 'Das Kind reagiert normal oder fast normal. Wird es schlaff oder ungewöhnlich schläfrig oder trinkt es nicht mehr, holen Sie sofort ärztliche Hilfe.',
-				ar: 'يستجيب الطفل بشكل طبيعي أو شبه طبيعي. إذا أصبح رخوًا أو كثير النعاس على غير عادته أو رفض الرضاعة، اطلب المساعدة الطبية الآن.',
+				en: 'The child is not reacting as a fully awake baby would. If this follows a fall, comes with an illness or does not pass with comforting, get medical help now.',
+				de: 'Das Kind reagiert nicht wie ein ganz waches Baby. Tritt das nach einem Sturz oder bei einer Erkrankung auf oder hilft Trösten nicht, holen Sie sofort ärztliche Hilfe.',
+				ar: 'لا يستجيب الطفل كما يستجيب رضيع تام اليقظة. إذا حدث ذلك بعد سقوط أو أثناء مرض أو لم يزُل بالتهدئة، اطلب المساعدة الطبية الآن.',
+			},
+		},
+		normal: {
+			label: gcsText.bands.normal.label,
+			physician: {
+				en: 'An infant with open sutures can score 15 despite an intracranial injury. Serial scores and the parents’ view of behaviour add to one total, as do your local head injury criteria.',
+				de: 'Ein Säugling mit offenen Schädelnähten kann trotz intrakranieller Verletzung 15 Punkte erreichen. Verlaufswerte, das Urteil der Eltern und Ihre lokalen SHT-Kriterien ergänzen die einzelne Summe.',
+				ar: 'قد ينال رضيع مفتوح الدروز 15 نقطة رغم وجود أذية داخل القحف. يكمّل المجموعَ الواحد تكرارُ التقييم ورأي الوالدين في سلوكه والمعايير المحلية لإصابات الرأس.',
+			},
+			patient: {
+				en: 'The child reacts normally at present. If they become floppy, unusually sleepy or refuse to feed, get medical help now.',
+				de: 'Das Kind reagiert derzeit normal. Wird es schlaff oder ungewöhnlich schläfrig oder trinkt es nicht mehr, holen Sie sofort ärztliche Hilfe.',
+				ar: 'يستجيب الطفل بشكل طبيعي حاليًا. إذا أصبح رخوًا أو كثير النعاس على غير عادته أو رفض الرضاعة، اطلب المساعدة الطبية الآن.',
 			},
 		},
 	},

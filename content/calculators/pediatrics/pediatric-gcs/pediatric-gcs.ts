@@ -1,18 +1,16 @@
 import { defineCalculator } from '@/lib/calculation/calculator'
-import { joinSymbols, listAnswers } from '@/lib/calculation/classes'
-import type { Inputs, Values } from '@/lib/calculation/input'
-import type { Outcome } from '@/lib/calculation/outcome'
-import { sumPoints } from '@/lib/calculation/points'
-import { requireValue } from '@/lib/calculation/require-value'
-import { gcs } from '../../neurology/gcs/gcs'
+import type { Inputs } from '@/lib/calculation/input'
+import {
+	computeGcs,
+	eyeOpeningInput,
+	gcsBands,
+	gcsResult,
+	notTestableOption,
+} from '../../neurology/gcs/gcs-scoring'
 import { text } from './pediatric-gcs.text'
 
-const ABNORMAL_TOTALS_IN_MILD_BAND = [13, 14]
-
-const notTestableOption = { value: 'not-testable', symbol: 'NT' } as const
-
 const inputs = {
-	eyeOpening: requireValue(gcs.inputs.eyeOpening),
+	eyeOpening: eyeOpeningInput,
 	verbalResponse: {
 		kind: 'choice',
 		options: [
@@ -38,23 +36,12 @@ const inputs = {
 	},
 } as const satisfies Inputs
 
-function computeScore(values: Values<typeof inputs>): Outcome<typeof text> {
-	if (Object.values(values).includes(notTestableOption.value)) return { reason: 'notTestable' }
-
-	const score = sumPoints(inputs, values)
-	return {
-		...score,
-		notation: joinSymbols(listAnswers(inputs, values)),
-		alerts: ABNORMAL_TOTALS_IN_MILD_BAND.includes(score.value) ? ['notFullyResponsive'] : [],
-	}
-}
-
 export const pediatricGcs = defineCalculator({
 	id: 'pediatric-gcs',
 	inputs,
-	compute: computeScore,
-	result: gcs.result,
-	bands: gcs.bands,
+	compute: (values) => computeGcs(inputs, values),
+	result: gcsResult,
+	bands: gcsBands,
 	sources: [
 		{
 			citation:

@@ -167,7 +167,7 @@ export const text = {
 			patient: {
 				en: 'The break passes from the growth zone into the joint, so the pieces need to sit exactly. A bone specialist should see the child today if none has yet.',
 				de: 'Der Bruch zieht von der Wachstumszone ins Gelenk, daher müssen die Teile genau stehen. Falls noch nicht geschehen, sollte das Kind heute unfallchirurgisch untersucht werden.',
-				ar: 'يمر الكسر من منطقة النمو إلى المفصل، لذا يجب أن تكون القطع في موضعها بدقة. ينبغي أن يرى طبيب عظام الطفل اليوم إن لم يحدث ذلك بعد.',
+				ar: 'يمر الكسر من منطقة النمو إلى المفصل، لذا يجب أن تكون القطع في موضعها بدقة. ينبغي عرض الطفل على طبيب عظام اليوم إن لم يحدث ذلك بعد.',
 			},
 		},
 		iv: {

@@ -11,7 +11,7 @@ const NO_FINDINGS = {
 }
 const OBSTRUCTION = { stridor: 'at-rest', airEntry: 'markedly-decreased', retractions: 'severe' }
 
-const calculate = (findings) => runCalculator(westleyCroup, { ...NO_FINDINGS, ...findings })
+const calculateScore = (findings) => runCalculator(westleyCroup, { ...NO_FINDINGS, ...findings })
 
 test.each([
 	['levelOfConsciousness', 'disoriented', 5],
@@ -25,20 +25,29 @@ test.each([
 	['retractions', 'moderate', 2],
 	['retractions', 'severe', 3],
 ])('scores %s %s as %d', (key, option, expected) => {
-	expect(calculate({ [key]: option }).value).toBe(expected)
+	expect(calculateScore({ [key]: option }).value).toBe(expected)
 })
 
 test.each([
 	[0, 'mild', {}],
 	[2, 'mild', { stridor: 'with-agitation', retractions: 'mild' }],
 	[3, 'moderate', { stridor: 'at-rest', retractions: 'mild' }],
+	[3, 'moderate', { retractions: 'severe' }],
 	[7, 'moderate', OBSTRUCTION],
+	[7, 'moderate', { cyanosis: 'with-agitation', retractions: 'severe' }],
+	[8, 'severe', { cyanosis: 'at-rest', stridor: 'at-rest', retractions: 'mild' }],
 	[8, 'severe', { cyanosis: 'at-rest', retractions: 'severe' }],
 	[11, 'severe', { ...OBSTRUCTION, cyanosis: 'with-agitation' }],
+	[11, 'severe', { levelOfConsciousness: 'disoriented', cyanosis: 'at-rest', retractions: 'mild' }],
+	[
+		12,
+		'impending-failure',
+		{ levelOfConsciousness: 'disoriented', cyanosis: 'at-rest', retractions: 'moderate' },
+	],
 	[12, 'impending-failure', { ...OBSTRUCTION, cyanosis: 'at-rest' }],
 	[17, 'impending-failure', { ...OBSTRUCTION, cyanosis: 'at-rest', levelOfConsciousness: 'disoriented' }],
 ])('labels a total of %d as %s', (value, labelKey, findings) => {
-	expect(calculate(findings)).toMatchObject({ value, labelKey })
+	expect(calculateScore(findings)).toMatchObject({ value, labelKey })
 })
 
 test('declares the range 0 to 17', () => {
@@ -48,10 +57,17 @@ test('declares the range 0 to 17', () => {
 test.each([{ levelOfConsciousness: 'disoriented' }, { cyanosis: 'with-agitation' }, { cyanosis: 'at-rest' }])(
 	'raises an alert for %j alone',
 	(findings) => {
-		expect(calculate(findings).alerts).toEqual(['lateSign'])
+		expect(calculateScore(findings).alerts).toEqual(['lateSign'])
 	},
 )
 
 test('raises no alert without cyanosis or disorientation', () => {
-	expect(calculate(OBSTRUCTION).alerts).toEqual([])
+	expect(calculateScore(OBSTRUCTION).alerts).toEqual([])
+})
+
+test.each([
+	['with-agitation', 'low'],
+	['at-rest', 'moderate'],
+])('shows a mild total with stridor %s in %s severity', (stridor, severity) => {
+	expect(calculateScore({ stridor }).band).toMatchObject({ key: 'mild', severity })
 })

@@ -137,6 +137,9 @@ export const text = {
 			},
 		},
 	},
+	bandGroups: {
+		stridorAtRest: { en: 'With stridor at rest', de: 'Mit Ruhestridor', ar: 'مع صرير في الراحة' },
+	},
 	bands: {
 		mild: {
 			label: { en: 'Mild', de: 'Leicht', ar: 'خفيف' },

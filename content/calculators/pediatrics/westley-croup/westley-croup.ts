@@ -49,7 +49,11 @@ const inputs = {
 
 function computeScore(values: Values<typeof inputs>): Outcome<typeof text> {
 	const hasLateSign = values.levelOfConsciousness === 'disoriented' || values.cyanosis !== 'none'
-	return { ...sumPoints(inputs, values), alerts: hasLateSign ? ['lateSign'] : [] }
+	return {
+		...sumPoints(inputs, values),
+		bandGroup: values.stridor === 'at-rest' ? 'stridorAtRest' : undefined,
+		alerts: hasLateSign ? ['lateSign'] : [],
+	}
 }
 
 export const westleyCroup = defineCalculator({
@@ -59,9 +63,13 @@ export const westleyCroup = defineCalculator({
 	result: { kind: 'points', min: 0, max: 17 },
 	bands: [
 		{ key: 'mild', severity: 'low' },
-		{ key: 'moderate', from: 3, severity: 'moderate' },
+		{ key: 'moderate', from: 3, severity: 'high' },
 		{ key: 'severe', from: 8, severity: 'critical' },
 		{ key: 'impending-failure', from: 12, severity: 'critical' },
+		{ key: 'mild', group: 'stridorAtRest', severity: 'moderate' },
+		{ key: 'moderate', group: 'stridorAtRest', from: 3, severity: 'high' },
+		{ key: 'severe', group: 'stridorAtRest', from: 8, severity: 'critical' },
+		{ key: 'impending-failure', group: 'stridorAtRest', from: 12, severity: 'critical' },
 	],
 	sources: [
 		{

@@ -127,9 +127,9 @@ export const text = {
 	},
 	reasons: {
 		child: {
-			en: 'The rule of nines is wrong for children, whose head is relatively larger and legs smaller. A Lund and Browder chart allows for age.',
-			de: 'Die Neunerregel stimmt für Kinder nicht, da ihr Kopf relativ größer und die Beine kleiner sind. Die Lund-Browder-Tabelle berücksichtigt das Alter.',
-			ar: 'لا تصح قاعدة التسعات للأطفال، فالرأس لديهم أكبر نسبيًا والساقان أصغر. مخطط لوند وبراودر يراعي العمر.',
+			en: 'The rule of nines is wrong for children, whose head is relatively larger and legs smaller. A Lund and Browder chart allows for age. For a child with a blistered or deep burn, get medical help now.',
+			de: 'Die Neunerregel stimmt für Kinder nicht, da ihr Kopf relativ größer und die Beine kleiner sind. Die Lund-Browder-Tabelle berücksichtigt das Alter. Hat ein Kind Brandblasen oder eine tiefe Verbrennung, holen Sie sofort ärztliche Hilfe.',
+			ar: 'لا تصح قاعدة التسعات للأطفال، فالرأس لديهم أكبر نسبيًا والساقان أصغر. مخطط لوند وبراودر يراعي العمر. إن كان حرق الطفل عميقًا أو فيه فقاعات، اطلب المساعدة الطبية الآن.',
 		},
 	},
 }

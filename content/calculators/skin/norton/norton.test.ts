@@ -18,7 +18,7 @@ const HEALTHY = {
 }
 const IMMOBILE = { activity: 'bedbound', mobility: 'immobile' }
 
-const calculate = (findings) => runCalculator(norton, { ...HEALTHY, ...findings })
+const calculateScore = (findings) => runCalculator(norton, { ...HEALTHY, ...findings })
 
 test('declares the range 5 to 20', () => {
 	expect(norton.result).toMatchObject({ min: 5, max: 20 })
@@ -26,7 +26,7 @@ test('declares the range 5 to 20', () => {
 
 describe.each(Object.keys(POINTS))('%s', (key) => {
 	test.each(Object.entries(POINTS[key]))('scores "%s" as %d', (option, points) => {
-		expect(findRow(calculate({ [key]: option }), key).points).toBe(points)
+		expect(findRow(calculateScore({ [key]: option }), key).points).toBe(points)
 	})
 })
 
@@ -45,5 +45,5 @@ test.each([
 	[15, 'lower-risk', { ...IMMOBILE, activity: 'chairbound' }],
 	[20, 'lower-risk', {}],
 ])('labels a total of %d as %s', (value, labelKey, findings) => {
-	expect(calculate(findings)).toMatchObject({ value, labelKey })
+	expect(calculateScore(findings)).toMatchObject({ value, labelKey })
 })

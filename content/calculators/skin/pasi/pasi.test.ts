@@ -12,24 +12,24 @@ const rateRegion = (region, area, [erythema, induration, desquamation]) => ({
 	[`${region}Induration`]: induration,
 	[`${region}Desquamation`]: desquamation,
 })
-const calculate = (...ratings) => runCalculator(pasi, Object.assign({}, CLEAR, ...ratings))
+const calculateScore = (...ratings) => runCalculator(pasi, Object.assign({}, CLEAR, ...ratings))
 
 test('shows one decimal', () => {
 	expect(pasi.result).toMatchObject({ kind: 'number', decimals: 1 })
 })
 
 test('gives 0 for clear skin without asking for the signs', () => {
-	expect(calculate()).toMatchObject({ value: 0, labelKey: 'mild' })
+	expect(calculateScore()).toMatchObject({ value: 0, labelKey: 'mild' })
 })
 
 test.each(REGIONS)('requires the signs of %s when it is affected', (region) => {
-	const { errors } = calculate({ [`${region}Area`]: 'under-10' })
+	const { errors } = calculateScore({ [`${region}Area`]: 'under-10' })
 	expect(Object.keys(errors)).toEqual([`${region}Erythema`, `${region}Induration`, `${region}Desquamation`])
 })
 
 test('gives the maximum of 72', () => {
 	const ratings = REGIONS.map((region) => rateRegion(region, '90-100', Array(3).fill('very-severe')))
-	expect(calculate(...ratings).value).toBeCloseTo(72, 9)
+	expect(calculateScore(...ratings).value).toBeCloseTo(72, 9)
 })
 
 test.each([
@@ -38,7 +38,7 @@ test.each([
 	['trunk', 0.3],
 	['lowerLimbs', 0.4],
 ])('weights %s by %d', (region, expected) => {
-	expect(calculate(rateRegion(region, 'under-10', SLIGHT_ERYTHEMA)).value).toBeCloseTo(expected, 9)
+	expect(calculateScore(rateRegion(region, 'under-10', SLIGHT_ERYTHEMA)).value).toBeCloseTo(expected, 9)
 })
 
 test.each([
@@ -50,7 +50,7 @@ test.each([
 	['70-89', 0.5],
 	['90-100', 0.6],
 ])('scores slight erythema on head area "%s" as %d', (area, expected) => {
-	expect(calculate(rateRegion('head', area, SLIGHT_ERYTHEMA)).value).toBeCloseTo(expected, 9)
+	expect(calculateScore(rateRegion('head', area, SLIGHT_ERYTHEMA)).value).toBeCloseTo(expected, 9)
 })
 
 test.each([
@@ -60,18 +60,18 @@ test.each([
 	['severe', 0.9],
 	['very-severe', 1.2],
 ])('scores a small head plaque with all signs "%s" as %d', (sign, expected) => {
-	expect(calculate(rateRegion('head', 'under-10', [sign, sign, sign])).value).toBeCloseTo(expected, 9)
+	expect(calculateScore(rateRegion('head', 'under-10', [sign, sign, sign])).value).toBeCloseTo(expected, 9)
 })
 
 describe('the cut-off', () => {
 	const ratingOf10 = rateRegion('lowerLimbs', '70-89', ['moderate', 'moderate', 'slight'])
 
 	test('labels 10.0 as mild', () => {
-		expect(calculate(ratingOf10).labelKey).toBe('mild')
+		expect(calculateScore(ratingOf10).labelKey).toBe('mild')
 	})
 
 	test('labels 10.1 as moderate to severe', () => {
-		expect(calculate(ratingOf10, rateRegion('head', 'under-10', SLIGHT_ERYTHEMA)).labelKey).toBe(
+		expect(calculateScore(ratingOf10, rateRegion('head', 'under-10', SLIGHT_ERYTHEMA)).labelKey).toBe(
 			'moderate-to-severe',
 		)
 	})
@@ -79,7 +79,7 @@ describe('the cut-off', () => {
 
 test('shows the arithmetic of every region', () => {
 	const note = 'regionFormula'
-	expect(calculate(rateRegion('trunk', '50-69', ['severe', 'moderate', 'slight'])).breakdown).toEqual([
+	expect(calculateScore(rateRegion('trunk', '50-69', ['severe', 'moderate', 'slight'])).breakdown).toEqual([
 		{ term: 'head', note, formula: '0.1 × 0 × (0 + 0 + 0)', amount: 0 },
 		{ term: 'upperLimbs', note, formula: '0.2 × 0 × (0 + 0 + 0)', amount: 0 },
 		{ term: 'trunk', note, formula: '0.3 × 4 × (3 + 2 + 1)', amount: expect.closeTo(7.2, 9) },

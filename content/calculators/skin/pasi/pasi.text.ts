@@ -76,7 +76,7 @@ export const text = {
 	pitfalls: [
 		{
 			en: 'It is insensitive at small areas, and it ignores nails, joints and quality of life.',
-			de: 'Bei kleinen Flächen ist der Index unempfindlich; Nägel, Gelenke und Lebensqualität erfasst er nicht.',
+			de: 'Bei kleinen Flächen ist der Index wenig sensitiv; Nägel, Gelenke und Lebensqualität erfasst er nicht.',
 			ar: 'حساسيته ضعيفة في المساحات الصغيرة، ولا يراعي الأظافر والمفاصل وجودة الحياة.',
 		},
 		{
@@ -165,8 +165,8 @@ export const text = {
 		lowerLimbs: { en: 'Legs', de: 'Beine', ar: 'الساقان' },
 		regionFormula: {
 			en: 'Weight × area score × sum of signs',
-			de: 'Gewicht × Flächenwert × Summe der Zeichen',
-			ar: 'الوزن × درجة المساحة × مجموع العلامات',
+			de: 'Gewichtung × Flächenwert × Summe der Zeichen',
+			ar: 'معامل المنطقة × درجة المساحة × مجموع العلامات',
 		},
 	},
 	bands: {

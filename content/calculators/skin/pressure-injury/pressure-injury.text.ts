@@ -36,7 +36,7 @@ export const text = {
 	},
 	pitfalls: [
 		{
-			en: 'The categories are no sequence, and a healing injury keeps its deepest stage.',
+			en: 'The categories are not a sequence, and a healing injury keeps its deepest stage.',
 			de: 'Die Kategorien sind keine Abfolge, und ein heilender Dekubitus behält sein tiefstes Stadium.',
 			ar: 'الفئات ليست تسلسلًا، وتحتفظ القرحة أثناء التئامها بأعمق مرحلة بلغتها.',
 		},
