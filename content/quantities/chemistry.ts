@@ -1,5 +1,6 @@
 import { defineQuantity } from '@/lib/units/quantity'
 
+/** `max` is 50 mg/dL, so that a normal value in µmol/L is refused when it is typed as mg/dL. */
 export const creatinine = defineQuantity({
 	id: 'creatinine',
 	name: { en: 'Creatinine', de: 'Kreatinin', ar: 'الكرياتينين' },

@@ -33,7 +33,7 @@ export const chloride = defineQuantity({
 	],
 	usUnit: 'mEq/L',
 	min: 40,
-	max: 200,
+	max: 250,
 })
 
 export const bicarbonate = defineQuantity({
@@ -114,7 +114,7 @@ export const osmolality = defineQuantity({
 	name: { en: 'Osmolality', de: 'Osmolalität', ar: 'الأسمولالية' },
 	units: [{ id: 'mOsm/kg', factor: 1, decimals: 0 }],
 	min: 150,
-	max: 600,
+	max: 800,
 })
 
 export const ph = defineQuantity({
@@ -125,6 +125,10 @@ export const ph = defineQuantity({
 	max: 8,
 })
 
+/**
+ * Uses the clinical 7.5 mmHg per kPa (exactly 7.5006), so that the published pairs are equal:
+ * 6, 8 and 40 kPa are 45, 60 and 300 mmHg.
+ */
 export const gasPressure = defineQuantity({
 	id: 'gasPressure',
 	name: {
@@ -134,7 +138,7 @@ export const gasPressure = defineQuantity({
 	},
 	units: [
 		{ id: 'kPa', factor: 1, decimals: 1 },
-		{ id: 'mmHg', factor: 101.325 / 760, decimals: 0 },
+		{ id: 'mmHg', factor: 1 / 7.5, decimals: 0 },
 	],
 	usUnit: 'mmHg',
 	min: 0.6,

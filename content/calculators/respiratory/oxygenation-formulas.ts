@@ -2,15 +2,18 @@ import * as quantities from '@/content/quantities'
 import type { Band } from '@/lib/calculation/calculator'
 import type { Inputs, Values } from '@/lib/calculation/input'
 import type { Row } from '@/lib/calculation/outcome'
-import { isAbove, isAtMost } from '@/lib/numbers/compare'
+import { isAbove, isAtMost, isBelow } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { convertFromSi, convertToSi } from '@/lib/units/convert'
 import { defineQuantity } from '@/lib/units/quantity'
+import { ADULT_AGE } from '../common-inputs'
 import { oxygenationText } from './oxygenation-formulas.text'
 
 /** In mmHg. */
 const SEA_LEVEL_PRESSURE = 760
 const WATER_VAPOR_PRESSURE = 47
+const MAX_IMPAIRED_PF_RATIO = 300
+
 const RESPIRATORY_QUOTIENT = 0.8
 /** In percent. */
 const ROOM_AIR_FIO2 = 21
@@ -28,6 +31,7 @@ const atmosphericPressure = defineQuantity({
 
 export const gasInputs = {
 	pao2: { kind: 'number', quantity: quantities.gasPressure, min: 1, max: 95 },
+	// `max` is 255 mmHg, so that a normal value in mmHg is refused when it is typed as kPa.
 	paco2: { kind: 'number', quantity: quantities.gasPressure, max: 34 },
 	fio2: { kind: 'number', quantity: quantities.inspiredOxygen },
 	atmosphericPressure: { kind: 'number', quantity: atmosphericPressure, isOptional: true },
@@ -38,7 +42,7 @@ export const pfRatioBands: (Band & { key: 'severe' | 'moderate' | 'mild' | 'abov
 	{ key: 'severe', severity: 'critical' },
 	{ key: 'moderate', above: 100, severity: 'critical' },
 	{ key: 'mild', above: 200, severity: 'high' },
-	{ key: 'aboveThreshold', above: 300, severity: 'low' },
+	{ key: 'aboveThreshold', above: MAX_IMPAIRED_PF_RATIO, severity: 'low' },
 ]
 
 interface PressureCalculation {
@@ -60,6 +64,11 @@ export function computePfRatio({ pao2, fio2 }: { pao2: number; fio2: number }): 
 	const value = pao2 / oxygenFraction
 	const formula = formatFormula`${convertToMmHg(pao2)} mmHg ÷ ${oxygenFraction}`
 	return { value, breakdown: [{ term: 'pfRatio', formula, amount: value, quantity: quantities.gasPressure }] }
+}
+
+/** Includes every PaO₂ below 60 mmHg, since FiO₂ is at least 21%. */
+export function isOxygenationImpaired(values: { pao2: number; fio2: number }): boolean {
+	return isAtMost(convertToMmHg(computePfRatio(values).value), MAX_IMPAIRED_PF_RATIO)
 }
 
 export function computeAaGradient(
@@ -96,9 +105,9 @@ export function computeAaGradient(
 	}
 }
 
-/** Returns `undefined` on supplemental oxygen, where the convention does not hold. */
+/** Returns `undefined` for a child or on supplemental oxygen, where the convention does not hold. */
 export function computeExpectedGradient(age: number, fio2: number): PressureCalculation | undefined {
-	if (isAbove(fio2, ROOM_AIR_FIO2)) return undefined
+	if (isBelow(age, ADULT_AGE) || isAbove(fio2, ROOM_AIR_FIO2)) return undefined
 
 	const { ageDivisor, intercept } = EXPECTED_GRADIENT
 	const value = convertToKpa(age / ageDivisor + intercept)

@@ -38,3 +38,13 @@ test('shows the gap before and after the correction', () => {
 		{ term: 'correctedGap', formula: '12 + 0.25 × (40 − 20 g/L)', amount: 17 },
 	])
 })
+
+test.each([
+	[11, ['criticalBicarbonate']],
+	[11.1, []],
+])('gives a normal gap with bicarbonate %d the alerts %j', (bicarbonate, alerts) => {
+	expect(runCalculator(anionGap, { sodium: 140, chloride: 119, bicarbonate })).toMatchObject({
+		labelKey: 'normal',
+		alerts,
+	})
+})

@@ -46,7 +46,7 @@ export const text = {
 		{
 			en: 'The bands follow the textbook ranges of 8 to 12 and 8 to 16 mmol/L. Many analysers read lower, so your laboratory’s range comes first.',
 			de: 'Die Bereiche folgen den Lehrbuchwerten 8 bis 12 und 8 bis 16 mmol/L. Viele Geräte messen niedriger, daher hat der Bereich Ihres Labors Vorrang.',
-			ar: 'تتبع الفئات المجالين المدرسيين من 8 إلى 12 ومن 8 إلى 16 mmol/L. تعطي أجهزة كثيرة قيمًا أدنى، فالأولوية لمجال مختبرك.',
+			ar: 'تتبع الفئات المجالين الواردين في المراجع، من 8 إلى 12 ومن 8 إلى 16 mmol/L. تعطي أجهزة كثيرة قيمًا أدنى، فالأولوية لمجال مختبرك.',
 		},
 		{
 			en: 'Without the correction, low albumin can hide a raised gap.',
@@ -56,6 +56,20 @@ export const text = {
 	],
 	inputs: gapText.inputs,
 	terms: gapText.terms,
+	alerts: {
+		criticalBicarbonate: {
+			physician: {
+				en: 'A bicarbonate of 11 mmol/L or less is a common laboratory critical value, whatever the gap.',
+				de: 'Ein Bikarbonat von höchstens 11 mmol/L ist ein üblicher Laboralarmwert, unabhängig von der Lücke.',
+				ar: 'البيكربونات 11 mmol/L فأقل قيمة مخبرية حرجة شائعة، أيًا كانت الفجوة.',
+			},
+			patient: {
+				en: 'The blood has dangerously little of the substance that neutralises acid. Get medical help now.',
+				de: 'Das Blut hat gefährlich wenig von dem Stoff, der Säure neutralisiert. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'في الدم نقص خطير في المادة التي تعادل الحمض. اطلب المساعدة الطبية الآن.',
+			},
+		},
+	},
 	bands: {
 		low: {
 			label: {
@@ -70,7 +84,7 @@ export const text = {
 			},
 			patient: {
 				en: 'The difference between these blood salts is small, which often reflects the laboratory’s method or low blood protein. Ask your doctor whether it matters in your case.',
-				de: 'Der Abstand zwischen diesen Blutsalzen ist klein, was oft an der Labormethode oder an wenig Bluteiweiß liegt. Fragen Sie ärztlich nach, ob das bei Ihnen eine Rolle spielt.',
+				de: 'Der Abstand zwischen diesen Blutsalzen ist klein, was oft an der Labormethode oder an wenig Bluteiweiß liegt. Fragen Sie in Ihrer Arztpraxis, ob das bei Ihnen eine Rolle spielt.',
 				ar: 'الفرق بين أملاح الدم هذه صغير، وكثيرًا ما يعود ذلك إلى طريقة المختبر أو نقص بروتين الدم. اسأل طبيبك إن كان لذلك أهمية في حالتك.',
 			},
 		},

@@ -1,12 +1,13 @@
 import * as quantities from '@/content/quantities'
 import { defineCalculator } from '@/lib/calculation/calculator'
 import { anionGapBands, computeAnionGap, gapInputs } from '../anion-gap-formulas'
+import { listBicarbonateAlerts } from '../critical-values'
 import { text } from './anion-gap.text'
 
 export const anionGap = defineCalculator({
 	id: 'anion-gap',
 	inputs: gapInputs,
-	compute: computeAnionGap,
+	compute: (values) => ({ ...computeAnionGap(values), alerts: listBicarbonateAlerts(values.bicarbonate) }),
 	result: { kind: 'number', quantity: quantities.anionGap },
 	bands: anionGapBands,
 	sources: [

@@ -54,3 +54,18 @@ test('lists the factors of the product', () => {
 		{ input: 'sex', factor: 0.963 },
 	])
 })
+
+// Expected values: the documented examples of another implementation, the R package JMLuther/tabletools.
+// Its example for a man with 1.0 mg/dL and 1.5 mg/L is omitted, since it repeats the value for a woman.
+test.each([
+	['female', 1, 1.5, 54],
+	['female', 0.6, 0.7, 115],
+	['male', 0.6, 0.7, 123],
+	['female', 0.6, 0.8, 111],
+	['male', 0.6, 0.8, 118],
+])(
+	'agrees with tabletools for a %s of 50 with %d mg/dL and %d mg/L',
+	(sex, creatinine, cystatinC, expected) => {
+		expect(calculate(sex, creatinine, cystatinC, 50).value).toBeCloseTo(expected, 0)
+	},
+)

@@ -103,9 +103,9 @@ export const text = {
 		g3a: {
 			label: gfrLabels.g3a,
 			physician: {
-				en: 'An eGFR below 60 meets the KDIGO filtration criterion if it lasts at least 3 months. Creatinine alone often misclassifies in this range; confirm as your local guideline describes.',
-				de: 'Eine eGFR unter 60 erfüllt das KDIGO-Filtrationskriterium, wenn sie mindestens 3 Monate besteht. Kreatinin allein stuft in diesem Bereich oft falsch ein; bestätigen Sie den Wert nach Ihrer lokalen Leitlinie.',
-				ar: 'يحقق المعدل الأقل من 60 معيار الترشيح لدى KDIGO إذا استمر 3 أشهر على الأقل. كثيرًا ما يخطئ الكرياتينين وحده في التصنيف ضمن هذا المجال، فتحقق وفق الإرشادات المحلية.',
+				en: 'An eGFR below 60 meets the KDIGO filtration criterion if it lasts at least 3 months. Creatinine alone can misclassify in this range; your local guideline says when the value counts as confirmed.',
+				de: 'Eine eGFR unter 60 erfüllt das KDIGO-Filtrationskriterium, wenn sie mindestens 3 Monate besteht. Kreatinin allein kann in diesem Bereich falsch einstufen; wann der Wert als bestätigt gilt, regelt Ihre lokale Leitlinie.',
+				ar: 'يحقق المعدل الأقل من 60 معيار الترشيح لدى KDIGO إذا استمر 3 أشهر على الأقل. قد يخطئ الكرياتينين وحده في التصنيف ضمن هذا المجال، وتحدد الإرشادات المحلية متى تُعد القيمة مؤكدة.',
 			},
 			patient: {
 				en: 'This estimate suggests that the kidneys filter more slowly than usual. One test cannot show whether that lasts, so ask your care team what it means for you.',

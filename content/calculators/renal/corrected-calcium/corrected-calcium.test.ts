@@ -32,3 +32,13 @@ test('shows the correction', () => {
 		{ term: 'correction', formula: '0.8 mg/dL × (4 − 2.5 g/dL)', amount: expect.closeTo(0.2994, 4) },
 	])
 })
+
+test.each([
+	[1.89, 40, ['criticalCalcium']],
+	[1.9, 40, []],
+	[3.5, 40, []],
+	[3.51, 40, ['criticalCalcium']],
+	[3.3, 20, ['criticalCalcium']],
+])('gives %d mmol/L at an albumin of %d g/L the alerts %j', (calcium, albumin, alerts) => {
+	expect(runCalculator(correctedCalcium, { calcium, albumin }).alerts).toEqual(alerts)
+})

@@ -66,6 +66,20 @@ export const text = {
 	terms: {
 		correction: { en: 'Correction for albumin', de: 'Korrektur für Albumin', ar: 'التصحيح بحسب الألبومين' },
 	},
+	alerts: {
+		criticalCalcium: {
+			physician: {
+				en: 'Adjusted calcium below 1.9 mmol/L (7.6 mg/dL) or above 3.5 mmol/L (14 mg/dL) carries a risk of arrhythmia and is urgent in Society for Endocrinology guidance.',
+				de: 'Korrigiertes Calcium unter 1.9 mmol/L (7.6 mg/dL) oder über 3.5 mmol/L (14 mg/dL) birgt ein Arrhythmierisiko und gilt nach der Society for Endocrinology als dringlich.',
+				ar: 'الكالسيوم المصحح الأقل من 1.9 mmol/L (7.6 mg/dL) أو الأعلى من 3.5 mmol/L (14 mg/dL) يحمل خطر اضطراب النظم، وهو عاجل وفق إرشادات جمعية الغدد الصماء البريطانية.',
+			},
+			patient: {
+				en: 'Calcium this far from the usual range can disturb the heartbeat. Get medical help now.',
+				de: 'Ein so stark abweichendes Calcium kann den Herzschlag stören. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'قد يخلّ الكالسيوم بنبض القلب حين يبتعد عن المعتاد بهذا القدر. اطلب المساعدة الطبية الآن.',
+			},
+		},
+	},
 	bands: {
 		low: {
 			label: { en: 'Below the usual range', de: 'Unter dem üblichen Bereich', ar: 'دون المجال المعتاد' },

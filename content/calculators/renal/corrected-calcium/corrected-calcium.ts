@@ -2,6 +2,7 @@ import * as quantities from '@/content/quantities'
 import { defineCalculator } from '@/lib/calculation/calculator'
 import type { Inputs, Values } from '@/lib/calculation/input'
 import type { Outcome } from '@/lib/calculation/outcome'
+import { isWithin } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { convertFromSi, convertToSi } from '@/lib/units/convert'
 import { text } from './corrected-calcium.text'
@@ -10,6 +11,8 @@ import { text } from './corrected-calcium.text'
 const NORMAL_ALBUMIN = 4
 /** Calcium in mg/dL per g/dL of albumin. */
 const ALBUMIN_COEFFICIENT = 0.8
+/** In mmol/L, from the Society for Endocrinology emergency guidance of 2016. */
+const NON_EMERGENCY_RANGE = { min: 1.9, max: 3.5 }
 
 const inputs = {
 	calcium: { kind: 'number', quantity: quantities.calcium },
@@ -20,8 +23,10 @@ function correctCalcium({ calcium, albumin }: Values<typeof inputs>): Outcome<ty
 	const albuminGDl = convertFromSi(albumin, quantities.albumin, 'g/dL')
 	const correctionMgDl = ALBUMIN_COEFFICIENT * (NORMAL_ALBUMIN - albuminGDl)
 	const correction = convertToSi(correctionMgDl, quantities.calcium, 'mg/dL')
+	const value = calcium + correction
 	return {
-		value: calcium + correction,
+		value,
+		alerts: isWithin(value, NON_EMERGENCY_RANGE) ? [] : ['criticalCalcium'],
 		breakdown: [
 			{ input: 'calcium' },
 			{

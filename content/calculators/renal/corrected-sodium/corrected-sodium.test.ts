@@ -42,3 +42,13 @@ test('shows glucose in mg/dL when it is entered in mmol/L', () => {
 test('declares one decimal', () => {
 	expect(correctedSodium.result.decimals).toBe(1)
 })
+
+test.each([
+	[134, 399, []],
+	[134, 400, ['criticalGlucose']],
+	[116, 300, ['criticalSodium']],
+	[118, 300, []],
+	[157, 300, ['criticalSodium']],
+])('gives sodium %d at %d mg/dL the alerts %j', (sodium, glucose, alerts) => {
+	expect(calculate('katz', sodium, glucose).alerts).toEqual(alerts)
+})

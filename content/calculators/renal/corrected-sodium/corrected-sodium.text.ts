@@ -44,7 +44,7 @@ export const text = {
 	purpose: {
 		en: 'Sodium without the diluting effect of high glucose',
 		de: 'Natrium ohne den Verdünnungseffekt hoher Glukose',
-		ar: 'الصوديوم بعد استبعاد التمديد الناتج عن ارتفاع الغلوكوز',
+		ar: 'الصوديوم بعد استبعاد أثر التخفيف الناتج عن ارتفاع الغلوكوز',
 	},
 	variant: {
 		en: 'Katz 1973 or Hillier 1999, as selected',
@@ -66,6 +66,11 @@ export const text = {
 			en: 'It does not correct pseudohyponatraemia caused by lipids or proteins.',
 			de: 'Eine Pseudohyponatriämie durch Lipide oder Proteine wird nicht korrigiert.',
 			ar: 'لا يصحّح نقص الصوديوم الكاذب الناتج عن الشحوم أو البروتينات.',
+		},
+		{
+			en: 'The bands use the usual laboratory range of 135 to 145 mmol/L, which is not from the cited papers.',
+			de: 'Die Bereiche folgen dem üblichen Laborbereich von 135 bis 145 mmol/L, der nicht aus den zitierten Arbeiten stammt.',
+			ar: 'تعتمد الفئات المجال المخبري المعتاد من 135 إلى 145 mmol/L، وهو ليس من الدراستين المذكورتين.',
 		},
 	],
 	inputs: {
@@ -89,7 +94,33 @@ export const text = {
 		noHyperglycemia: {
 			en: 'Glucose below 100 mg/dL (5.6 mmol/L) does not dilute sodium. The measured value stands.',
 			de: 'Glukose unter 100 mg/dL (5.6 mmol/L) verdünnt das Natrium nicht. Es gilt der gemessene Wert.',
-			ar: 'الغلوكوز الأقل من 100 mg/dL (5.6 mmol/L) لا يمدّد الصوديوم. تبقى القيمة المقيسة هي المعتمدة.',
+			ar: 'الغلوكوز الأقل من 100 mg/dL (5.6 mmol/L) لا يخفّف تركيز الصوديوم. تبقى القيمة المقيسة هي المعتمدة.',
+		},
+	},
+	alerts: {
+		criticalSodium: {
+			physician: {
+				en: 'The corrected sodium reaches a common laboratory critical limit: 120 mmol/L or less, or 160 or more.',
+				de: 'Das korrigierte Natrium erreicht eine übliche Laboralarmgrenze: höchstens 120 mmol/L oder mindestens 160.',
+				ar: 'يبلغ الصوديوم المصحح حدًا مخبريًا حرجًا شائعًا: 120 mmol/L فأقل، أو 160 فأكثر.',
+			},
+			patient: {
+				en: 'Even allowing for sugar, the blood’s salt level is dangerously far from normal. Get medical help now.',
+				de: 'Auch unter Berücksichtigung des Zuckers weicht der Salzgehalt des Blutes gefährlich vom Normalen ab. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'حتى بعد احتساب السكر، يبتعد ملح الدم عن الطبيعي إلى حد خطير. اطلب المساعدة الطبية الآن.',
+			},
+		},
+		criticalGlucose: {
+			physician: {
+				en: 'Glucose of 22.2 mmol/L (400 mg/dL) or more is a common laboratory critical value at any sodium.',
+				de: 'Glukose ab 22.2 mmol/L (400 mg/dL) ist bei jedem Natrium ein üblicher Laboralarmwert.',
+				ar: 'الغلوكوز 22.2 mmol/L (400 mg/dL) فأكثر قيمة مخبرية حرجة شائعة أيًا كان الصوديوم.',
+			},
+			patient: {
+				en: 'The blood sugar is dangerously high. Get medical help now.',
+				de: 'Der Blutzucker ist gefährlich hoch. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'سكر الدم مرتفع إلى حد خطير. اطلب المساعدة الطبية الآن.',
+			},
 		},
 	},
 	bands: {

@@ -5,6 +5,7 @@ import type { Outcome } from '@/lib/calculation/outcome'
 import { isBelow } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { convertFromSi } from '@/lib/units/convert'
+import { isCriticalValue } from '../critical-values'
 import { text } from './corrected-sodium.text'
 
 /** In mg/dL. */
@@ -25,8 +26,15 @@ function correctSodium({ sodium, glucose, formula }: Values<typeof inputs>): Out
 
 	const factor = CORRECTION_FACTORS[formula]
 	const correction = (factor * (glucoseMgDl - NORMAL_GLUCOSE)) / GLUCOSE_STEP
+	const value = sodium + correction
+
+	const alerts: (keyof typeof text.alerts)[] = []
+	if (isCriticalValue('sodium', value)) alerts.push('criticalSodium')
+	if (isCriticalValue('glucose', glucose)) alerts.push('criticalGlucose')
+
 	return {
-		value: sodium + correction,
+		value,
+		alerts,
 		breakdown: [
 			{ input: 'sodium' },
 			{

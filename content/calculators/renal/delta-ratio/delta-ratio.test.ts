@@ -40,3 +40,7 @@ test('shows the gap, the numerator and the denominator', () => {
 		{ term: 'bicarbonateFall', formula: '24 − 14', amount: 10 },
 	])
 })
+
+test('alerts to a critical bicarbonate in the normal-gap band', () => {
+	expect(calculate(120, 5)).toMatchObject({ labelKey: 'normalGap', alerts: ['criticalBicarbonate'] })
+})

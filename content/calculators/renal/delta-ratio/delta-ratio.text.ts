@@ -74,12 +74,26 @@ export const text = {
 			ar: 'لا قيمة للنسبة عند بيكربونات 24 mmol/L فأكثر. تقيّم أداة تفسير غازات الدم هذه الفجوة بالبيكربونات المصححة.',
 		},
 	},
+	alerts: {
+		criticalBicarbonate: {
+			physician: {
+				en: 'The ratio does not grade severity, and many laboratories report a bicarbonate of 11 mmol/L or less as critical.',
+				de: 'Der Quotient misst keinen Schweregrad, und viele Labore melden ein Bikarbonat von höchstens 11 mmol/L als kritisch.',
+				ar: 'لا تقيس النسبة الشدة، وتعدّ مختبرات كثيرة البيكربونات 11 mmol/L فأقل قيمة حرجة.',
+			},
+			patient: {
+				en: 'Whatever the pattern, the blood may be dangerously acidic. Get medical help now.',
+				de: 'Unabhängig vom Muster kann das Blut gefährlich übersäuert sein. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'أيًا كان النمط، قد تكون حموضة الدم مرتفعة إلى حد خطير. اطلب المساعدة الطبية الآن.',
+			},
+		},
+	},
 	bands: {
 		normalGap: {
 			label: {
 				en: 'Mainly normal-gap acidosis',
 				de: 'Vorwiegend normale Lücke',
-				ar: 'حماض طبيعي الفجوة غالبًا',
+				ar: 'حماض طبيعي الفجوة في معظمه',
 			},
 			physician: {
 				en: 'The gap accounts for little of the fall in bicarbonate. This fits hyperchloraemic acidosis, as with diarrhoea, saline or renal tubular acidosis.',
@@ -87,15 +101,15 @@ export const text = {
 				ar: 'لا تفسّر الفجوة إلا قليلًا من انخفاض البيكربونات. يتوافق ذلك مع حماض مفرط الكلور، كما في الإسهال أو تسريب المحلول الملحي أو الحماض الأنبوبي الكلوي.',
 			},
 			patient: {
-				en: 'The blood seems short of its natural acid buffer, which can be lost through the gut or kidneys. Have a doctor review this today.',
-				de: 'Dem Blut scheint natürlicher Säurepuffer zu fehlen, der über Darm oder Nieren verloren gehen kann. Lassen Sie diesen Mangel heute ärztlich einordnen.',
+				en: 'The blood seems short of what neutralises its acids, which can be lost through the gut or kidneys. Have a doctor review this today.',
+				de: 'Dem Blut scheint der Stoff zu fehlen, der Säuren neutralisiert und über Darm oder Nieren verloren gehen kann. Lassen Sie diesen Mangel heute ärztlich einordnen.',
 				ar: 'يبدو أن الدم تنقصه المادة التي تعادل الأحماض، وقد تُفقد عبر الأمعاء أو الكلى. اعرض هذا النقص على طبيب اليوم.',
 			},
 		},
 		combined: {
 			label: {
 				en: 'High- and normal-gap acidosis',
-				de: 'Kombinierte Azidose',
+				de: 'Azidose mit großer und normaler Lücke',
 				ar: 'حماض مرتفع وطبيعي الفجوة',
 			},
 			physician: {
@@ -104,22 +118,26 @@ export const text = {
 				ar: 'انخفضت البيكربونات أكثر مما ارتفعت الفجوة، ما يوحي بنوعي الحماض معًا. قد يعطي فقد الكيتونات في البول والفشل الكلوي هذه النسبة أيضًا.',
 			},
 			patient: {
-				en: 'Two things may be making the blood acidic at once: extra acid and a loss of buffer. This needs a doctor’s assessment without delay.',
-				de: 'Zwei Dinge könnten das Blut zugleich übersäuern: zusätzliche Säure und ein Verlust an Puffer. Beides sollte unverzüglich ärztlich beurteilt werden.',
-				ar: 'ربما يزيد أمران حموضة الدم معًا: حمض زائد وفقد لما يعادله. يحتاج الأمران إلى تقييم طبيب دون تأخير.',
+				en: 'Two things may be making the blood acidic at once: extra acid and a loss of what neutralises it. Get medical help now.',
+				de: 'Zwei Dinge könnten das Blut zugleich übersäuern: zusätzliche Säure und ein Verlust des Stoffes, der sie neutralisiert. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'ربما يزيد أمران حموضة الدم معًا: حمض زائد وفقد لما يعادله. اطلب المساعدة الطبية الآن.',
 			},
 		},
 		highGap: {
-			label: { en: 'High-gap acidosis alone', de: 'Azidose mit großer Lücke', ar: 'حماض مرتفع الفجوة وحده' },
+			label: {
+				en: 'High-gap acidosis alone',
+				de: 'Reine Azidose mit großer Lücke',
+				ar: 'حماض مرتفع الفجوة وحده',
+			},
 			physician: {
 				en: 'Gap and bicarbonate have moved in proportion, as in an uncomplicated high-gap acidosis. Ketoacidosis tends to the lower end of the range and lactic acidosis higher.',
 				de: 'Lücke und Bikarbonat haben sich proportional verändert, wie bei einer reinen Azidose mit großer Lücke. Ketoazidosen liegen eher am unteren Ende, Laktatazidosen höher.',
 				ar: 'تغيّرت الفجوة والبيكربونات بتناسب، كما في حماض مرتفع الفجوة غير مختلط. يميل الحماض الكيتوني إلى أدنى المجال واللبني إلى أعلى منه.',
 			},
 			patient: {
-				en: 'The pattern fits a build-up of acid in the blood. Its cause can be serious, so contact a doctor straight away.',
-				de: 'Das Muster passt zu einer Ansammlung von Säure im Blut. Die Ursache kann ernst sein, wenden Sie sich daher umgehend an eine Ärztin oder einen Arzt.',
-				ar: 'يتوافق النمط مع تراكم حمض في الدم. قد يكون سببه خطيرًا، فتواصل مع طبيب فورًا.',
+				en: 'The pattern fits a build-up of acid in the blood. Its cause can be serious, so get medical help now.',
+				de: 'Das Muster passt zu einer Ansammlung von Säure im Blut. Die Ursache kann ernst sein; holen Sie daher sofort ärztliche Hilfe.',
+				ar: 'يتوافق النمط مع تراكم حمض في الدم. قد يكون سببه خطيرًا، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		withAlkalosis: {

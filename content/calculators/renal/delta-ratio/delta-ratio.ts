@@ -3,13 +3,18 @@ import { defineCalculator } from '@/lib/calculation/calculator'
 import type { Values } from '@/lib/calculation/input'
 import type { Outcome } from '@/lib/calculation/outcome'
 import { computeAnionGap, computeDeltaRatio, deltaRatioBands, gapInputs } from '../anion-gap-formulas'
+import { listBicarbonateAlerts } from '../critical-values'
 import { text } from './delta-ratio.text'
 
 function computeRatio(values: Values<typeof gapInputs>): Outcome<typeof text> {
 	const gap = computeAnionGap(values)
 	const ratio = computeDeltaRatio(gap.value, values.bicarbonate)
 	if ('reason' in ratio) return ratio
-	return { value: ratio.value, breakdown: [...gap.breakdown, ...ratio.breakdown] }
+	return {
+		value: ratio.value,
+		breakdown: [...gap.breakdown, ...ratio.breakdown],
+		alerts: listBicarbonateAlerts(values.bicarbonate),
+	}
 }
 
 export const deltaRatio = defineCalculator({

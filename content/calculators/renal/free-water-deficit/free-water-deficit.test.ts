@@ -43,3 +43,10 @@ test('declares the result in liters', () => {
 		quantity: { units: [{ id: 'L', factor: 1, decimals: 1 }], min: 0, max: 400 },
 	})
 })
+
+test.each([
+	[159, []],
+	[160, ['criticalSodium']],
+])('gives sodium %d the alerts %j', (sodium, alerts) => {
+	expect(calculate('adult', 'male', sodium).alerts).toEqual(alerts)
+})

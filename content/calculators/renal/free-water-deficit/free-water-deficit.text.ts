@@ -80,6 +80,20 @@ export const text = {
 			ar: 'لا تعطي المعادلة عوزًا إلا عند صوديوم أعلى من 140 mmol/L. نقص الحجم ممكن عند أي قيمة للصوديوم.',
 		},
 	},
+	alerts: {
+		criticalSodium: {
+			physician: {
+				en: 'Sodium of 160 mmol/L or more is a common laboratory critical value, however small the deficit in litres.',
+				de: 'Natrium ab 160 mmol/L ist ein üblicher Laboralarmwert, auch wenn das Defizit in Litern klein ist.',
+				ar: 'الصوديوم 160 mmol/L فأكثر قيمة مخبرية حرجة شائعة، مهما صغر العوز باللترات.',
+			},
+			patient: {
+				en: 'The salt level in the blood is dangerously high. Get medical help now.',
+				de: 'Der Salzgehalt im Blut ist gefährlich hoch. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'ملح الدم مرتفع إلى حد خطير. اطلب المساعدة الطبية الآن.',
+			},
+		},
+	},
 	bands: {
 		estimate: {
 			label: { en: 'Estimated deficit', de: 'Geschätztes Defizit', ar: 'العوز المقدّر' },

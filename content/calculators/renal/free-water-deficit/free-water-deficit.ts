@@ -6,6 +6,7 @@ import { isAtMost } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { defineQuantity } from '@/lib/units/quantity'
 import { sexInput } from '../../common-inputs'
+import { isCriticalValue } from '../critical-values'
 import { text } from './free-water-deficit.text'
 
 /** In mmol/L. */
@@ -40,6 +41,7 @@ function computeDeficit({ sodium, weight, ageGroup, sex }: Values<typeof inputs>
 	const sodiumExcess = sodium / NORMAL_SODIUM - 1
 	return {
 		value: bodyWater * sodiumExcess,
+		alerts: isCriticalValue('sodium', sodium) ? ['criticalSodium'] : [],
 		breakdown: [
 			{
 				term: 'bodyWater',

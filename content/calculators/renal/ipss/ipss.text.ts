@@ -3,18 +3,18 @@ const frequencyOptions = {
 	'less-than-1-in-5': {
 		label: {
 			en: 'Under a fifth of occasions',
-			de: 'Bei unter einem Fünftel der Male',
+			de: 'In unter einem Fünftel der Fälle',
 			ar: 'في أقل من خُمس المرات',
 		},
 	},
 	'less-than-half': {
-		label: { en: 'Under half of occasions', de: 'Bei unter der Hälfte der Male', ar: 'في أقل من نصف المرات' },
+		label: { en: 'Under half of occasions', de: 'In unter der Hälfte der Fälle', ar: 'في أقل من نصف المرات' },
 	},
 	'about-half': {
 		label: { en: 'Roughly every other occasion', de: 'Etwa jedes zweite Mal', ar: 'في نحو نصف المرات' },
 	},
 	'more-than-half': {
-		label: { en: 'Over half of occasions', de: 'Bei über der Hälfte der Male', ar: 'في أكثر من نصف المرات' },
+		label: { en: 'Over half of occasions', de: 'In über der Hälfte der Fälle', ar: 'في أكثر من نصف المرات' },
 	},
 	'almost-always': { label: { en: 'Nearly every occasion', de: 'Fast jedes Mal', ar: 'في كل مرة تقريبًا' } },
 }

@@ -23,6 +23,9 @@ test.each([
 	[1, 2.99, 'within-7-days', '2'],
 	[1, 3, 'within-7-days', '3'],
 	[1, 3, 'over-7-days', '0'],
+	[1, 1.2, 'over-7-days-after-acute-onset', '1'],
+	[1, 2, 'over-7-days-after-acute-onset', '2'],
+	[1, 3, 'over-7-days-after-acute-onset', '3'],
 	[3.6, 3.99, 'within-48-hours', '1'],
 	[3.7, 4, 'within-48-hours', '3'],
 	[4, 4.2, 'within-48-hours', '0'],
@@ -81,7 +84,8 @@ test.each([
 	[1.3, 'within-48-hours', []],
 	[1.3, 'within-7-days', ['riseOutsideWindow']],
 	[2, 'within-7-days', []],
-	[3, 'over-7-days', ['riseOutsideWindow']],
+	[2.9, 'over-7-days', ['riseOutsideWindow']],
+	[3, 'over-7-days', ['severeImpairment', 'riseOutsideWindow']],
 	[1.1, 'over-7-days', []],
 ])('gives 1 to %d mg/dL %s the alerts %j', (current, interval, alerts) => {
 	expect(calculate(1, current, { interval }).alerts).toEqual(alerts)
@@ -101,6 +105,7 @@ test('lists each criterion', () => {
 		{ term: 'riseCriterion', isMet: true },
 		{ term: 'ratio', formula: '123.76 µmol/L ÷ 88.4 µmol/L', amount: expect.closeTo(1.4, 6) },
 		{ term: 'ratioCriterion', note: 'ratioStages', isMet: false },
+		{ input: 'interval', note: 'timeWindows' },
 		{ input: 'urineOutput', note: 'urineStages', isMet: false },
 		{ term: 'levelCriterion', note: 'stage3WithDefinition', isMet: false },
 		{ input: 'pediatricEgfrUnder35', note: 'stage3WithDefinition', isMet: false },
@@ -116,4 +121,40 @@ test.each([
 ])('marks %s as %s for a doubling to 4 mg/dL in 7 days with oliguria', (key, isMet) => {
 	const result = calculate(2, 4, { interval: 'within-7-days', urineOutput: 'oliguria-6-hours' })
 	expect(findRow(result, key).isMet).toBe(isMet)
+})
+
+test('stages a slow tripling as 3 once oliguria meets the definition', () => {
+	expect(calculate(1, 3, { interval: 'over-7-days', urineOutput: 'oliguria-6-hours' }).value).toBe('3')
+})
+
+test('stages anuria as 3 without a baseline creatinine', () => {
+	expect(runCalculator(kdigoAki, { creatinine: 400, urineOutput: 'anuria-12-hours' }).value).toBe('3')
+})
+
+test.each([
+	[3.99, {}, []],
+	[4, {}, ['severeImpairment']],
+	[1.5, { pediatricEgfrUnder35: true }, ['severeImpairment']],
+])('gives a stable %d mg/dL with %j the alerts %j', (creatinine, overrides, alerts) => {
+	expect(calculate(creatinine, creatinine, overrides).alerts).toEqual(alerts)
+})
+
+describe('published case reports', () => {
+	// These reports do not date the rise, so it is entered as presumed within 7 days.
+	test.each([
+		['PMC4370301', 150, 276, '1'],
+		['PMC6993319', 97, 439, '3'],
+	])('stages %s, %d to %d µmol/L, as %s', (_source, baselineCreatinine, creatinine, expected) => {
+		const inputs = { baselineCreatinine, creatinine, interval: 'within-7-days', urineOutput: 'not-measured' }
+		expect(runCalculator(kdigoAki, inputs).value).toBe(expected)
+	})
+
+	test('stages PMC6235430, dialysis at 4.3 mg/dL without a baseline, as 3', () => {
+		const inputs = {
+			creatinine: { value: 4.3, unit: 'mg/dL' },
+			urineOutput: 'not-measured',
+			renalReplacementTherapy: true,
+		}
+		expect(runCalculator(kdigoAki, inputs).value).toBe('3')
+	})
 })

@@ -80,7 +80,25 @@ export const text = {
 					},
 					hint: { en: 'Known or presumed', de: 'Bekannt oder anzunehmen', ar: 'معلوم أو مفترض' },
 				},
-				'over-7-days': { label: { en: 'More than 7 days', de: 'Mehr als 7 Tage', ar: 'أكثر من 7 أيام' } },
+				'over-7-days-after-acute-onset': {
+					label: {
+						en: 'More than 7 days, after an acute start',
+						de: 'Mehr als 7 Tage, nach akutem Beginn',
+						ar: 'أكثر من 7 أيام، بعد بدء حاد',
+					},
+					hint: {
+						en: 'The AKI definition was met earlier in this episode',
+						de: 'Die AKI-Definition war in dieser Episode bereits erfüllt',
+						ar: 'تحقق تعريف الأذية الحادة سابقًا في هذه النوبة',
+					},
+				},
+				'over-7-days': {
+					label: {
+						en: 'More than 7 days, gradually',
+						de: 'Mehr als 7 Tage, allmählich',
+						ar: 'أكثر من 7 أيام، تدريجيًا',
+					},
+				},
 			},
 		},
 		urineOutput: {
@@ -96,7 +114,7 @@ export const text = {
 					label: { en: '0.5 mL/kg/h or more', de: 'Ab 0.5 mL/kg/h', ar: '0.5 mL/kg/h فأكثر' },
 					hint: {
 						en: 'Or lower for less than 6 hours',
-						de: 'Oder weniger für unter 6 Stunden',
+						de: 'Oder darunter, aber kürzer als 6 Stunden',
 						ar: 'أو أدنى من ذلك لأقل من 6 ساعات',
 					},
 				},
@@ -173,6 +191,11 @@ export const text = {
 			de: 'Stadium 2 ab dem 2-Fachen, Stadium 3 ab dem 3-Fachen',
 			ar: 'المرحلة 2 من النسبة 2، والمرحلة 3 من النسبة 3',
 		},
+		timeWindows: {
+			en: 'The time limits define AKI. Once it is present, the whole rise counts for the stage.',
+			de: 'Die Zeitgrenzen definieren die akute Nierenschädigung. Liegt sie vor, zählt der gesamte Anstieg für das Stadium.',
+			ar: 'الحدود الزمنية تخص تعريف الأذية الحادة. متى تحققت الأذية احتُسب الارتفاع كله في المرحلة.',
+		},
 		urineStages: {
 			en: 'Below 0.5 mL/kg/h: stage 1 from 6 hours, stage 2 from 12. Stage 3: below 0.3 for 24 hours, or anuria for 12.',
 			de: 'Unter 0.5 mL/kg/h: Stadium 1 ab 6 Stunden, Stadium 2 ab 12. Stadium 3: unter 0.3 für 24 Stunden oder Anurie für 12.',
@@ -207,6 +230,18 @@ export const text = {
 		},
 	},
 	alerts: {
+		severeImpairment: {
+			physician: {
+				en: 'These values would be stage 3 if the onset were acute. The absence of a stage does not make the impairment mild.',
+				de: 'Bei akutem Beginn entsprächen diese Werte Stadium 3. Dass kein Stadium vorliegt, macht die Einschränkung nicht leicht.',
+				ar: 'لو كان البدء حادًا لوافقت هذه القيم المرحلة 3. غياب المرحلة لا يعني أن القصور خفيف.',
+			},
+			patient: {
+				en: 'The kidneys appear to work poorly, even without a sudden change. If no doctor knows of these kidney values yet, get medical help now.',
+				de: 'Die Nieren scheinen schlecht zu arbeiten, auch ohne plötzliche Änderung. Sind diese Nierenwerte noch nicht ärztlich bekannt, holen Sie sofort ärztliche Hilfe.',
+				ar: 'يبدو عمل الكليتين ضعيفًا حتى دون تغيّر مفاجئ. إن لم يعلم طبيب بقيم الكلى هذه بعد، اطلب المساعدة الطبية الآن.',
+			},
+		},
 		riseOutsideWindow: {
 			physician: {
 				en: 'Creatinine has risen, but too slowly to count for the stage. Subacute kidney disease or a missed acute rise remains possible.',
@@ -214,9 +249,9 @@ export const text = {
 				ar: 'ارتفع الكرياتينين لكن أبطأ من أن يُحتسب في المرحلة. يبقى المرض الكلوي تحت الحاد أو ارتفاع حاد لم يُرصد ممكنًا.',
 			},
 			patient: {
-				en: 'The kidney value has worsened, although not suddenly. Tell your doctor about this change today.',
-				de: 'Der Nierenwert hat sich verschlechtert, wenn auch nicht plötzlich. Informieren Sie noch heute Ihre Arztpraxis über diese Änderung.',
-				ar: 'ساءت قيمة الكلى وإن لم يكن ذلك فجأة. أخبر طبيبك بهذا التغيّر اليوم.',
+				en: 'The kidney value has worsened, although not suddenly. Tell your doctor about this change without delay.',
+				de: 'Der Nierenwert hat sich verschlechtert, wenn auch nicht plötzlich. Informieren Sie umgehend Ihre Arztpraxis über diese Änderung.',
+				ar: 'ساءت قيمة الكلى وإن لم يكن ذلك فجأة. أخبر طبيبك بهذا التغيّر دون تأخير.',
 			},
 		},
 	},

@@ -27,8 +27,14 @@ const inputs = {
 	creatinine: { kind: 'number', quantity: quantities.creatinine, isOptional: true },
 	interval: {
 		kind: 'choice',
-		options: [{ value: 'within-48-hours' }, { value: 'within-7-days' }, { value: 'over-7-days' }],
-		isVisible: ({ creatinine }) => creatinine !== undefined,
+		options: [
+			{ value: 'within-48-hours' },
+			{ value: 'within-7-days' },
+			{ value: 'over-7-days-after-acute-onset' },
+			{ value: 'over-7-days' },
+		],
+		isVisible: ({ baselineCreatinine, creatinine }) =>
+			baselineCreatinine !== undefined && creatinine !== undefined,
 	},
 	urineOutput: {
 		kind: 'choice',
@@ -46,11 +52,15 @@ const inputs = {
 } as const satisfies Inputs
 
 interface CreatinineAssessment {
+	/** The stage that the size of the rise gives, however long it took. */
 	readonly stage: number
+	/** Whether the rise was fast enough to define AKI. */
+	readonly isAcute?: boolean
 	readonly hasRisenToStage3Level?: boolean
-	readonly hasRisenOutsideWindow?: boolean
 	readonly rows: Row<typeof text>[]
 }
+
+type Alert = keyof typeof text.alerts
 
 function assessCreatinine({
 	baselineCreatinine,
@@ -63,46 +73,62 @@ function assessCreatinine({
 	const ratio = creatinine / baselineCreatinine
 	const riseStage = isAtLeast(rise, ABSOLUTE_RISE) ? 1 : 0
 	const ratioStage = findRange(RATIO_STAGES, ratio).stage
-	const acuteRiseStage = interval === 'within-48-hours' ? riseStage : 0
-	const acuteRatioStage = interval === 'over-7-days' ? 0 : ratioStage
-	const stage = Math.max(acuteRiseStage, acuteRatioStage)
+	const meetsRiseCriterion = riseStage > 0 && interval === 'within-48-hours'
+	const meetsRatioCriterion =
+		ratioStage > 0 && (interval === 'within-48-hours' || interval === 'within-7-days')
 
 	return {
-		stage,
+		stage: Math.max(riseStage, ratioStage),
+		isAcute: meetsRiseCriterion || meetsRatioCriterion || interval === 'over-7-days-after-acute-onset',
 		hasRisenToStage3Level: isAbove(rise, 0) && isAtLeast(creatinine, STAGE_3_CREATININE),
-		hasRisenOutsideWindow: Math.max(riseStage, ratioStage) > stage,
 		rows: [
 			{ term: 'change', amount: rise, quantity: quantities.creatinine },
-			{ term: 'riseCriterion', isMet: acuteRiseStage > 0 },
+			{ term: 'riseCriterion', isMet: meetsRiseCriterion },
 			{
 				term: 'ratio',
 				formula: formatFormula`${creatinine} µmol/L ÷ ${baselineCreatinine} µmol/L`,
 				amount: ratio,
 			},
-			{ term: 'ratioCriterion', note: 'ratioStages', isMet: acuteRatioStage > 0 },
+			{ term: 'ratioCriterion', note: 'ratioStages', isMet: meetsRatioCriterion },
+			{ input: 'interval', note: 'timeWindows' },
 		],
 	}
 }
 
+/** Returns the warnings for a patient who does not meet the definition of AKI. */
+function listUnstagedAlerts(
+	{ creatinine = 0, pediatricEgfrUnder35 }: Values<typeof inputs>,
+	{ stage }: CreatinineAssessment,
+): Alert[] {
+	const alerts: Alert[] = []
+	if (stage === 3 || isAtLeast(creatinine, STAGE_3_CREATININE) || pediatricEgfrUnder35) {
+		alerts.push('severeImpairment')
+	}
+	if (stage > 0) alerts.push('riseOutsideWindow')
+	return alerts
+}
+
 function computeStage(values: Values<typeof inputs>): Outcome<typeof text> {
 	const { urineOutput, renalReplacementTherapy } = values
+	const urineStage = URINE_STAGES[urineOutput]
 	const hasCreatinine = values.creatinine !== undefined
 	const hasBaseline = values.baselineCreatinine !== undefined
-	if (hasCreatinine !== hasBaseline) return { reason: 'unpairedCreatinine' }
-	if (!hasCreatinine && urineOutput === 'not-measured' && !renalReplacementTherapy) {
-		return { reason: 'noMeasurement' }
+	const isStage3AtAnyCreatinine = renalReplacementTherapy || urineStage === 3
+	if (!isStage3AtAnyCreatinine) {
+		if (hasCreatinine !== hasBaseline) return { reason: 'unpairedCreatinine' }
+		if (!hasCreatinine && urineOutput === 'not-measured') return { reason: 'noMeasurement' }
 	}
 
+	// The time windows belong to the definition. Once it is met, KDIGO stages the whole episode.
 	const assessment = assessCreatinine(values)
-	const urineStage = URINE_STAGES[urineOutput]
-	const measuredStage = Math.max(assessment.stage, urineStage)
-	const meetsDefinition = measuredStage > 0
+	const meetsDefinition = assessment.isAcute === true || urineStage > 0
+	const measuredStage = meetsDefinition ? Math.max(1, assessment.stage, urineStage) : 0
 	const meetsLevelCriterion = meetsDefinition && assessment.hasRisenToStage3Level === true
 	const meetsPediatricCriterion = meetsDefinition && values.pediatricEgfrUnder35
-	const isStage3 = renalReplacementTherapy || meetsLevelCriterion || meetsPediatricCriterion
+	const stage = renalReplacementTherapy || meetsLevelCriterion || meetsPediatricCriterion ? 3 : measuredStage
 
 	return {
-		value: isStage3 ? '3' : String(measuredStage),
+		value: String(stage),
 		breakdown: [
 			...assessment.rows,
 			{ input: 'urineOutput', note: 'urineStages', isMet: urineStage > 0 },
@@ -110,7 +136,7 @@ function computeStage(values: Values<typeof inputs>): Outcome<typeof text> {
 			{ input: 'pediatricEgfrUnder35', note: 'stage3WithDefinition', isMet: meetsPediatricCriterion },
 			{ input: 'renalReplacementTherapy', note: 'alwaysStage3', isMet: renalReplacementTherapy },
 		],
-		alerts: assessment.hasRisenOutsideWindow ? ['riseOutsideWindow'] : [],
+		alerts: stage === 0 ? listUnstagedAlerts(values, assessment) : [],
 	}
 }
 

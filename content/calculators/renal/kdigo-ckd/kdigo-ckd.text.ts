@@ -162,7 +162,7 @@ export const text = {
 			},
 		},
 		'moderately-increased': {
-			label: { en: 'Moderately increased risk', de: 'Mäßig erhöhtes Risiko', ar: 'خطر مرتفع باعتدال' },
+			label: { en: 'Moderately increased risk', de: 'Mäßig erhöhtes Risiko', ar: 'زيادة متوسطة في الخطر' },
 			physician: {
 				en: 'Either GFR or albuminuria has crossed the KDIGO threshold for CKD. Progression and cardiovascular events are more frequent than in the reference class; your local guideline sets the monitoring interval.',
 				de: 'GFR oder Albuminurie hat die KDIGO-Schwelle zur CKD überschritten. Progression und kardiovaskuläre Ereignisse sind häufiger als in der Referenzklasse; das Kontrollintervall regelt Ihre lokale Leitlinie.',

@@ -53,3 +53,16 @@ test('lists the contribution of each solute', () => {
 test('lists ethanol when it is entered', () => {
 	expect(findRow(calculate({ ethanol: 20 }), 'ethanol').amount).toBe(20)
 })
+
+test.each([
+	[{ sodium: 120 }, ['criticalSolute']],
+	[{ sodium: 121 }, []],
+	[{ sodium: 159 }, []],
+	[{ sodium: 160 }, ['criticalSolute']],
+	[{ glucose: 2.8 }, ['criticalSolute']],
+	[{ glucose: 2.9 }, []],
+	[{ glucose: 22.1 }, []],
+	[{ glucose: 22.2 }, ['criticalSolute']],
+])('gives %j the alerts %j', (overrides, alerts) => {
+	expect(calculate(overrides).alerts).toEqual(alerts)
+})

@@ -65,6 +65,11 @@ export const text = {
 			de: 'Manche Labore teilen Ethanol durch 3.7, was eine kleinere Lücke ergibt.',
 			ar: 'تقسم بعض المختبرات الإيثانول على 3.7، فتنتج فجوة أصغر.',
 		},
+		{
+			en: 'The range of 275 to 295 mOsm/kg and the gap limit of 10 are laboratory conventions.',
+			de: 'Der Bereich von 275 bis 295 mOsm/kg und die Lückengrenze von 10 sind Laborkonventionen.',
+			ar: 'المجال من 275 إلى 295 mOsm/kg وحد الفجوة 10 من الأعراف المخبرية.',
+		},
 	],
 	inputs: {
 		sodium: { label: quantities.sodium.name },
@@ -96,6 +101,18 @@ export const text = {
 	},
 	terms: { osmolalGap: { en: 'Osmolal gap', de: 'Osmotische Lücke', ar: 'الفجوة الأسمولية' } },
 	alerts: {
+		criticalSolute: {
+			physician: {
+				en: 'The entered sodium or glucose is at a level that laboratories commonly report as critical, whatever the sum.',
+				de: 'Das eingegebene Natrium oder die Glukose liegt unabhängig von der Summe in einem Bereich, den Labore üblicherweise als kritisch melden.',
+				ar: 'الصوديوم أو الغلوكوز المُدخل عند مستوى تعدّه المختبرات عادةً حرجًا، أيًا كان المجموع.',
+			},
+			patient: {
+				en: 'The salt or the sugar in the blood is at a dangerous level. Get medical help now.',
+				de: 'Der Salz- oder Zuckergehalt des Blutes liegt in einem gefährlichen Bereich. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'ملح الدم أو سكره عند مستوى خطير. اطلب المساعدة الطبية الآن.',
+			},
+		},
 		raisedGap: {
 			physician: {
 				en: 'The gap exceeds 10 mOsm/kg. Methanol, glycols, mannitol, ketoacidosis or ethanol that was not entered can cause this; your poison centre can advise.',
@@ -119,7 +136,7 @@ export const text = {
 			},
 			patient: {
 				en: 'The blood appears more dilute than usual, so ask a doctor about it today. With a bad headache, confusion or a seizure, get medical help now.',
-				de: 'Das Blut erscheint stärker verdünnt als üblich; fragen Sie heute ärztlich nach. Bei starkem Kopfschmerz, Verwirrtheit oder Krampfanfall holen Sie sofort ärztliche Hilfe.',
+				de: 'Das Blut erscheint stärker verdünnt als üblich; holen Sie dazu heute ärztlichen Rat ein. Bei starkem Kopfschmerz, Verwirrtheit oder Krampfanfall holen Sie sofort ärztliche Hilfe.',
 				ar: 'يبدو الدم أقل تركيزًا من المعتاد، فاسأل طبيبًا عن ذلك اليوم. عند الصداع الشديد أو التشوش أو التشنج، اطلب المساعدة الطبية الآن.',
 			},
 		},

@@ -4,6 +4,7 @@ import type { Inputs, Values } from '@/lib/calculation/input'
 import type { Outcome, Row } from '@/lib/calculation/outcome'
 import { isAbove } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
+import { isCriticalValue } from '../critical-values'
 import { text } from './serum-osmolality.text'
 
 const SODIUM_COEFFICIENT = 2
@@ -35,9 +36,13 @@ function computeOsmolality(values: Values<typeof inputs>): Outcome<typeof text> 
 		{ input: 'urea', amount: urea, ...display },
 	]
 	if (ethanol !== undefined) breakdown.push({ input: 'ethanol', amount: ethanol, ...display })
-	if (measuredOsmolality === undefined) return { value, breakdown }
+
+	const alerts: (keyof typeof text.alerts)[] = []
+	if (isCriticalValue('sodium', sodium) || isCriticalValue('glucose', glucose)) alerts.push('criticalSolute')
+	if (measuredOsmolality === undefined) return { value, breakdown, alerts }
 
 	const gap = measuredOsmolality - value
+	if (isAbove(gap, MAX_NORMAL_GAP)) alerts.push('raisedGap')
 	return {
 		value,
 		breakdown,
@@ -49,7 +54,7 @@ function computeOsmolality(values: Values<typeof inputs>): Outcome<typeof text> 
 				...display,
 			},
 		],
-		alerts: isAbove(gap, MAX_NORMAL_GAP) ? ['raisedGap'] : [],
+		alerts,
 	}
 }
 

@@ -67,7 +67,7 @@ test('shows the alveolar gas equation', () => {
 		{
 			term: 'alveolarOxygen',
 			formula: '0.21 × (760 − 47) mmHg − 40 mmHg ÷ 0.8',
-			amount: expect.closeTo(13.296, 3),
+			amount: expect.closeTo(13.297, 3),
 		},
 		{ term: 'aaGradient', formula: '99.73 mmHg − 90 mmHg' },
 	])
@@ -75,6 +75,26 @@ test('shows the alveolar gas equation', () => {
 
 test('reports the gradient expected for age', () => {
 	expect(calculate(90, 40).secondaryValues).toMatchObject([
-		{ term: 'expectedGradient', formula: '(40 ÷ 4 + 4) mmHg', amount: expect.closeTo(1.8665, 4) },
+		{ term: 'expectedGradient', formula: '(40 ÷ 4 + 4) mmHg', amount: expect.closeTo(1.8667, 4) },
 	])
+})
+
+test.each([
+	[45, 80, 21, 'expected'],
+	[52, 80, 21, 'negative'],
+	[63, 40, 21, 'raised'],
+	[50, 40, 100, 'onOxygen'],
+])('alerts to PaO₂ %d with PaCO₂ %d at %d percent, labelled %s', (pao2, paco2, fio2, labelKey) => {
+	expect(calculate(pao2, paco2, { fio2 })).toMatchObject({ labelKey, alerts: ['impairedOxygenation'] })
+})
+
+test('gives no alert just above a PaO₂/FiO₂ of 300 mmHg', () => {
+	expect(calculate(63.1, 40).alerts).toEqual([])
+})
+
+test.each([
+	[17, 'child'],
+	[18, undefined],
+])('gives age %d the reason %s', (age, reason) => {
+	expect(calculate(90, 40, { age }).reason).toBe(reason)
 })

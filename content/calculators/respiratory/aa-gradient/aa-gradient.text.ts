@@ -69,7 +69,14 @@ export const text = {
 	],
 	inputs: { ...oxygenationText.inputs, age: { label: quantities.age.name } },
 	terms: oxygenationText.terms,
-	reasons: oxygenationText.reasons,
+	reasons: {
+		...oxygenationText.reasons,
+		child: {
+			en: 'The gradient expected for age applies from 18 years and would misclassify a child.',
+			de: 'Der Alterssollwert der Differenz gilt ab 18 Jahren und würde ein Kind falsch einstufen.',
+			ar: 'ينطبق المدروج المتوقع للعمر من 18 سنة، وسيخطئ في تصنيف الطفل.',
+		},
+	},
 	bandGroups: {
 		negative: { en: 'Below 0', de: 'Unter 0', ar: 'أقل من 0' },
 		expected: {
@@ -83,6 +90,20 @@ export const text = {
 			ar: 'هواء الغرفة، فوق قيمة العمر',
 		},
 		onOxygen: { en: 'FiO₂ above 21%', de: 'FiO₂ über 21%', ar: 'FiO₂ أعلى من 21%' },
+	},
+	alerts: {
+		impairedOxygenation: {
+			physician: {
+				en: 'Whatever the gradient, this PaO₂ is low for the inspired oxygen: their ratio is 300 mmHg (40 kPa) or less.',
+				de: 'Unabhängig von der Differenz ist dieser PaO₂ für den eingeatmeten Sauerstoff niedrig: Der Quotient beträgt höchstens 300 mmHg (40 kPa).',
+				ar: 'أيًا كان المدروج، فإن PaO₂ منخفض قياسًا بالأكسجين المستنشق: نسبتهما 300 mmHg (40 kPa) فأقل.',
+			},
+			patient: {
+				en: 'The blood holds too little oxygen for the amount breathed in. Get medical help now.',
+				de: 'Das Blut enthält für die eingeatmete Menge zu wenig Sauerstoff. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'أكسجين الدم أقل من اللازم قياسًا بالكمية المستنشقة. اطلب المساعدة الطبية الآن.',
+			},
+		},
 	},
 	bands: {
 		negative: {
@@ -102,8 +123,8 @@ export const text = {
 			label: { en: 'As expected for age', de: 'Altersentsprechend', ar: 'ضمن المتوقع للعمر' },
 			physician: {
 				en: 'Hypoxaemia with this gradient points to hypoventilation or altitude. A normal gradient does not exclude pulmonary embolism.',
-				de: 'Eine Hypoxämie bei dieser Differenz spricht für Hypoventilation oder Höhe. Eine normale Differenz schließt eine Lungenembolie nicht aus.',
-				ar: 'يشير نقص الأكسجة مع هذا المدروج إلى نقص التهوية أو الارتفاع. لا ينفي المدروج الطبيعي الانصمام الرئوي.',
+				de: 'Eine Hypoxämie bei dieser Differenz spricht für Hypoventilation oder Höhenaufenthalt. Eine normale Differenz schließt eine Lungenembolie nicht aus.',
+				ar: 'يشير نقص الأكسجة مع هذا المدروج إلى نقص التهوية أو الارتفاع عن سطح البحر. لا ينفي المدروج الطبيعي الانصمام الرئوي.',
 			},
 			patient: {
 				en: 'Oxygen passes from the lungs into the blood as expected at your age. The oxygen level itself can still be low, so do not ignore breathlessness.',

@@ -3,7 +3,13 @@ import { defineCalculator } from '@/lib/calculation/calculator'
 import type { Inputs, Values } from '@/lib/calculation/input'
 import type { Outcome } from '@/lib/calculation/outcome'
 import { isAbove, isBelow } from '@/lib/numbers/compare'
-import { computeAaGradient, computeExpectedGradient, gasInputs } from '../oxygenation-formulas'
+import { ADULT_AGE } from '../../common-inputs'
+import {
+	computeAaGradient,
+	computeExpectedGradient,
+	gasInputs,
+	isOxygenationImpaired,
+} from '../oxygenation-formulas'
 import { text } from './aa-gradient.text'
 
 const inputs = {
@@ -15,14 +21,19 @@ const inputs = {
 } as const satisfies Inputs
 
 function compareGradient(values: Values<typeof inputs>): Outcome<typeof text> {
+	if (isBelow(values.age, ADULT_AGE)) return { reason: 'child' }
+
 	const gradient = computeAaGradient(values)
 	if ('reason' in gradient) return gradient
-	if (isBelow(gradient.value, 0)) return { ...gradient, bandGroup: 'negative' }
+
+	const alerts = isOxygenationImpaired(values) ? (['impairedOxygenation'] as const) : []
+	if (isBelow(gradient.value, 0)) return { ...gradient, alerts, bandGroup: 'negative' }
 
 	const expected = computeExpectedGradient(values.age, values.fio2)
-	if (!expected) return { ...gradient, bandGroup: 'onOxygen' }
+	if (!expected) return { ...gradient, alerts, bandGroup: 'onOxygen' }
 	return {
 		...gradient,
+		alerts,
 		bandGroup: isAbove(gradient.value, expected.value) ? 'raised' : 'expected',
 		secondaryValues: expected.breakdown,
 	}

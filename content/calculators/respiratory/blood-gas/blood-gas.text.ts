@@ -93,6 +93,11 @@ export const text = {
 			de: 'Eine Anionenlücke über 16 mmol/L zählt immer als vergrößert, eine über 12 nur bei metabolischer Azidose. Die Grenze Ihres Geräts kann niedriger liegen.',
 			ar: 'تُعد الفجوة الأعلى من 16 mmol/L مرتفعة دائمًا، والأعلى من 12 عند الحماض الاستقلابي فقط. قد يكون حد جهازك أدنى.',
 		},
+		{
+			en: 'The margin of 2 mmol/L around the expected bicarbonate and the delta ratio bands are conventions, not from the cited papers.',
+			de: 'Die Spanne von 2 mmol/L um das erwartete Bikarbonat und die Bereiche der Delta-Ratio sind Konventionen und stammen nicht aus den zitierten Arbeiten.',
+			ar: 'هامش 2 mmol/L حول البيكربونات المتوقعة وفئات نسبة دلتا أعراف متبعة، وليست من المراجع المذكورة.',
+		},
 	],
 	sections: {
 		sample: { en: 'Arterial sample', de: 'Arterielle Probe', ar: 'العينة الشريانية' },
@@ -179,7 +184,7 @@ export const text = {
 		},
 		acuteOrChronic: {
 			en: 'Fits an acute or a chronic disorder',
-			de: 'Passt zu einer akuten wie chronischen Störung',
+			de: 'Passt zu einer akuten oder chronischen Störung',
 			ar: 'يتوافق مع اضطراب حاد أو مزمن',
 		},
 		betweenAcuteAndChronic: {
@@ -256,9 +261,9 @@ export const text = {
 			ar: 'نقص أكسجة: PaO₂ أقل من 60 mmHg (8 kPa)',
 		},
 		lowPfRatio: {
-			en: 'Impaired: PaO₂/FiO₂ of 300 mmHg or less',
-			de: 'Eingeschränkt: PaO₂/FiO₂ höchstens 300 mmHg',
-			ar: 'خلل في الأكسجة: النسبة 300 mmHg فأقل',
+			en: 'Impaired: PaO₂/FiO₂ of 300 mmHg (40 kPa) or less',
+			de: 'Eingeschränkt: PaO₂/FiO₂ höchstens 300 mmHg (40 kPa)',
+			ar: 'خلل في الأكسجة: النسبة 300 mmHg (40 kPa) فأقل',
 		},
 		raisedGradient: {
 			en: 'A–a gradient raised for age',
@@ -268,7 +273,7 @@ export const text = {
 		noOxygenationFailure: {
 			en: 'No marked impairment of oxygenation',
 			de: 'Keine ausgeprägte Oxygenierungsstörung',
-			ar: 'لا خلل واضح في الأكسجة',
+			ar: 'لا خلل كبير في الأكسجة',
 		},
 	},
 	reasons: {
@@ -280,6 +285,18 @@ export const text = {
 		},
 	},
 	alerts: {
+		borderlineGap: {
+			physician: {
+				en: 'The anion gap is borderline, so a mild high-gap acidosis is possible although the result does not name it.',
+				de: 'Die Anionenlücke ist grenzwertig; eine leichte Azidose mit großer Lücke ist daher möglich, obwohl das Ergebnis sie nicht nennt.',
+				ar: 'الفجوة الأنيونية حدّية، فقد يوجد حماض خفيف مرتفع الفجوة وإن لم تذكره النتيجة.',
+			},
+			patient: {
+				en: 'The blood salts leave open whether a little extra acid is present. Ask the doctor who reviews this blood gas about it.',
+				de: 'Die Blutsalze lassen offen, ob etwas zusätzliche Säure vorliegt. Sprechen Sie das an, wenn diese Blutgase mit Ihnen besprochen werden.',
+				ar: 'لا تحسم أملاح الدم وجود قدر قليل من الحمض الزائد. اسأل عن ذلك الطبيب الذي يراجع تحليل الغازات هذا.',
+			},
+		},
 		severeAcidemia: {
 			physician: {
 				en: 'A pH below 7.20 is severe acidaemia and is urgent whatever the pattern.',
@@ -306,9 +323,9 @@ export const text = {
 		},
 		impairedOxygenation: {
 			physician: {
-				en: 'Oxygenation is impaired: PaO₂ is below 60 mmHg (8 kPa), or PaO₂/FiO₂ is 300 mmHg or less.',
-				de: 'Die Oxygenierung ist gestört: PaO₂ unter 60 mmHg (8 kPa) oder PaO₂/FiO₂ höchstens 300 mmHg.',
-				ar: 'الأكسجة مختلة: PaO₂ أقل من 60 mmHg (8 kPa)، أو نسبة PaO₂/FiO₂ تبلغ 300 mmHg فأقل.',
+				en: 'Oxygenation is impaired: PaO₂ is below 60 mmHg (8 kPa), or PaO₂/FiO₂ is 300 mmHg (40 kPa) or less.',
+				de: 'Die Oxygenierung ist gestört: PaO₂ unter 60 mmHg (8 kPa) oder PaO₂/FiO₂ höchstens 300 mmHg (40 kPa).',
+				ar: 'الأكسجة مختلة: PaO₂ أقل من 60 mmHg (8 kPa)، أو نسبة PaO₂/FiO₂ تبلغ 300 mmHg (40 kPa) فأقل.',
 			},
 			patient: {
 				en: 'Too little oxygen passes from the lungs into the blood. Get medical help now.',
@@ -351,7 +368,7 @@ export const text = {
 			label: disorders.metabolicAcidosis,
 			physician: {
 				en: 'Bicarbonate has fallen, and PaCO₂ matches the Winters formula. Sodium and chloride would separate acid gain from bicarbonate loss.',
-				de: 'Das Bikarbonat ist gefallen, und der PaCO₂ entspricht der Winters-Formel. Natrium und Chlorid würden Säurezufuhr von Bikarbonatverlust trennen.',
+				de: 'Das Bikarbonat ist gefallen, und der PaCO₂ entspricht der Winters-Formel. Natrium und Chlorid würden Säureanhäufung von Bikarbonatverlust trennen.',
 				ar: 'انخفضت البيكربونات، ويطابق PaCO₂ معادلة وينترز. يفرّق الصوديوم والكلوريد بين اكتساب الحمض وفقد البيكربونات.',
 			},
 			patient: {
@@ -383,7 +400,7 @@ export const text = {
 			patient: {
 				en: 'The blood has too little of the substance that neutralises acid, for example after diarrhoea. A doctor should go through this blood gas with you today.',
 				de: 'Das Blut hat zu wenig von dem Stoff, der Säure neutralisiert, etwa nach Durchfall. Diese Blutgase sollten noch heute ärztlich mit Ihnen besprochen werden.',
-				ar: 'في الدم قليل من المادة التي تعادل الحمض، كما يحدث بعد الإسهال. ينبغي أن يراجع طبيب تحليل الغازات هذا معك اليوم.',
+				ar: 'في الدم نقص في المادة التي تعادل الحمض، كما يحدث بعد الإسهال. ينبغي أن يراجع طبيب تحليل الغازات هذا معك اليوم.',
 			},
 		},
 		metabolicAlkalosis: {
@@ -395,7 +412,7 @@ export const text = {
 			},
 			patient: {
 				en: 'The blood tends to the alkaline side, as it can after vomiting or with water tablets. Ask a doctor today what is behind it.',
-				de: 'Das Blut neigt zur basischen Seite, wie es nach Erbrechen oder mit Wassertabletten vorkommt. Fragen Sie heute ärztlich nach, was dahintersteckt.',
+				de: 'Das Blut neigt zur basischen Seite, wie es nach Erbrechen oder mit Wassertabletten vorkommt. Fragen Sie heute in Ihrer Arztpraxis, was dahintersteckt.',
 				ar: 'يميل الدم إلى القلوية، كما قد يحدث بعد القيء أو مع مدرات البول. اسأل طبيبًا اليوم عما وراء ذلك.',
 			},
 		},

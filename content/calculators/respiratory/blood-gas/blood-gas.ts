@@ -9,7 +9,7 @@ import { convertToMmHg, gasInputs } from '../oxygenation-formulas'
 import { assessPattern, checkConsistency, type Finding, type Sample } from './acid-base'
 import { text } from './blood-gas.text'
 import { assessCompensation } from './compensation'
-import { assessAnionGap, assessDelta, hasExcessAnions, listDisorders } from './gap-analysis'
+import { assessAnionGap, assessDelta, hasExcessAnions, listDisorders, type Disorder } from './gap-analysis'
 import { assessOxygenation } from './oxygenation'
 
 const SEVERE_ACIDEMIA_PH = 7.2
@@ -61,13 +61,13 @@ function findOxygenation(values: StepValues): StepOutcome<typeof text> | undefin
 	)
 }
 
-function listAlerts({ ph }: Sample, findings: Finding[]): Alert[] {
+function listAlerts({ ph }: Sample, findings: Finding[], disorders: Disorder[]): Alert[] {
+	const hasFinding = (key: Finding['finding']): boolean => findings.some(({ finding }) => finding === key)
 	const alerts: Alert[] = []
 	if (isBelow(ph, SEVERE_ACIDEMIA_PH)) alerts.push('severeAcidemia')
 	if (isAbove(ph, SEVERE_ALKALEMIA_PH)) alerts.push('severeAlkalemia')
-	if (findings.some(({ finding }) => finding === 'hypoxemia' || finding === 'lowPfRatio')) {
-		alerts.push('impairedOxygenation')
-	}
+	if (hasFinding('hypoxemia') || hasFinding('lowPfRatio')) alerts.push('impairedOxygenation')
+	if (hasFinding('gapBorderline') && !disorders.includes('highGapAcidosis')) alerts.push('borderlineGap')
 	return alerts
 }
 
@@ -88,10 +88,10 @@ function summarizeSteps(values: StepValues): Outcome<typeof text> {
 		oxygenation,
 	].filter((finding) => finding !== undefined)
 	const breakdown = findings.flatMap(({ rows, finding }) => [...rows, { term: finding }])
-	const alerts = listAlerts(sample, findings)
+	const disorders = listDisorders(sample, gap?.value)
+	const alerts = listAlerts(sample, findings, disorders)
 	if (!gap) alerts.push('gapSkipped')
 
-	const disorders = listDisorders(sample, gap?.value)
 	if (disorders.length <= 1) return { value: disorders[0] ?? 'none', breakdown, alerts }
 	return { value: 'mixed', secondaryValues: disorders.map((term) => ({ term })), breakdown, alerts }
 }

@@ -80,9 +80,9 @@ export const text = {
 		high: {
 			label: { en: 'High risk', de: 'Hohes Risiko', ar: 'خطر مرتفع' },
 			physician: {
-				en: 'Of the study patients with 3 or 4 points, 31% died within 30 days. Local pathways treat this group as an emergency.',
-				de: 'Von den Personen mit 3 oder 4 Punkten starben in der Studie 31% binnen 30 Tagen. Lokale Standards werten diese Gruppe als Notfall.',
-				ar: 'توفي خلال 30 يومًا 31% من مرضى الدراسة ذوي المجموع 3 أو 4. تعدّ البروتوكولات المحلية هذه الفئة حالة طارئة.',
+				en: 'Of the study patients with 3 or 4 points, 31% died within 30 days. Your local emergency pathway for pneumonia applies.',
+				de: 'Von den Personen mit 3 oder 4 Punkten starben in der Studie 31% binnen 30 Tagen. Es gilt Ihr lokaler Notfallstandard für die Pneumonie.',
+				ar: 'توفي خلال 30 يومًا 31% من مرضى الدراسة ذوي المجموع 3 أو 4. المرجع هو بروتوكول الطوارئ المحلي للالتهاب الرئوي.',
 			},
 			patient: {
 				en: 'Most of the warning signs of dangerous pneumonia are present. Get medical help now.',

@@ -51,9 +51,9 @@ export const text = {
 				ar: 'كانت الوفيات خلال 30 يومًا في الدراسة أقل من 2% عند المجموع 0 أو 1. قد يكون نقص الأكسجة أو عدم استقرار مرض مرافق أهم من المجموع المنخفض، فاتبع البروتوكول المحلي للالتهاب الرئوي.',
 			},
 			patient: {
-				en: 'Few of the signs of a severe lung infection are present. It can still get worse, so seek help if breathing becomes harder or you feel more unwell.',
-				de: 'Es liegen kaum Zeichen einer schweren Lungenentzündung vor. Sie kann sich dennoch verschlimmern: Holen Sie Hilfe, wenn das Atmen schwerer fällt oder es Ihnen schlechter geht.',
-				ar: 'علامات الالتهاب الرئوي الشديد قليلة لديك. قد تسوء الحالة رغم ذلك، فاطلب المساعدة إذا ازدادت صعوبة التنفس أو شعرت بتدهور.',
+				en: 'Few of the signs of a severe lung infection are present. It can still get worse, so seek help if breathing becomes harder or you feel more unwell. Even at this total, get medical help now if you are newly confused, faint or breathing very fast.',
+				de: 'Es liegen kaum Zeichen einer schweren Lungenentzündung vor. Sie kann sich dennoch verschlimmern: Holen Sie Hilfe, wenn das Atmen schwerer fällt oder es Ihnen schlechter geht. Holen Sie auch bei diesem Punktwert sofort ärztliche Hilfe, wenn Verwirrtheit, Kreislaufschwäche oder sehr schnelle Atmung neu auftreten.',
+				ar: 'علامات الالتهاب الرئوي الشديد قليلة لديك. قد تسوء الحالة رغم ذلك، فاطلب المساعدة إذا ازدادت صعوبة التنفس أو شعرت بتدهور. حتى عند هذا المجموع، اطلب المساعدة الطبية الآن إن أصابك تشوش حديث أو دوار أو تنفس سريع جدًا.',
 			},
 		},
 		moderate: {
@@ -64,9 +64,9 @@ export const text = {
 				ar: 'شكّل أصحاب المجموع 2 الفئة المتوسطة في الدراسة، وبلغت وفياتهم خلال 30 يومًا 9.2%. راعِ الأكسجة والأمراض المرافقة وفق البروتوكول المحلي للالتهاب الرئوي.',
 			},
 			patient: {
-				en: 'Some signs suggest that the lung infection is putting the body under strain. A doctor should look at this result with you today.',
-				de: 'Einige Zeichen sprechen dafür, dass die Lungenentzündung den Körper belastet. Besprechen Sie dieses Ergebnis noch heute mit einer Ärztin oder einem Arzt.',
-				ar: 'تشير بعض العلامات إلى أن التهاب الرئة يُجهد الجسم. ينبغي أن يراجع الطبيب هذه النتيجة معك اليوم.',
+				en: 'Some signs suggest that the lung infection is putting the body under strain. A doctor should look at this result with you today. If new confusion, faintness or very fast breathing is among the signs, get medical help now.',
+				de: 'Einige Zeichen sprechen dafür, dass die Lungenentzündung den Körper belastet. Besprechen Sie dieses Ergebnis noch heute mit einer Ärztin oder einem Arzt. Gehören neue Verwirrtheit, Kreislaufschwäche oder sehr schnelle Atmung zu den Zeichen, holen Sie sofort ärztliche Hilfe.',
+				ar: 'تشير بعض العلامات إلى أن التهاب الرئة يُجهد الجسم. ينبغي أن يراجع الطبيب هذه النتيجة معك اليوم. إن كان بين العلامات تشوش حديث أو دوار أو تنفس سريع جدًا، اطلب المساعدة الطبية الآن.',
 			},
 		},
 		high: {

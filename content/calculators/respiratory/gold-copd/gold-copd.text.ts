@@ -123,9 +123,9 @@ export const text = {
 				},
 				'one-or-more-with-admission': {
 					label: {
-						en: 'Any with hospital admission',
-						de: 'Mindestens eine mit stationärer Aufnahme',
-						ar: 'أي تفاقم استلزم دخول المستشفى',
+						en: 'Any with an emergency visit or admission',
+						de: 'Mindestens eine mit Notaufnahme oder Klinikaufenthalt',
+						ar: 'أي تفاقم استلزم مراجعة الطوارئ أو دخول المستشفى',
 					},
 				},
 			},
@@ -192,7 +192,7 @@ export const text = {
 		B: {
 			label: {
 				en: 'Symptomatic, no exacerbation',
-				de: 'Symptome, keine Exazerbation',
+				de: 'Symptomatisch, keine Exazerbation',
 				ar: 'أعراض أكثر دون تفاقم',
 			},
 			physician: {

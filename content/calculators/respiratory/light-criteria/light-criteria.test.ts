@@ -47,3 +47,23 @@ test.each([
 ])('gives %s of %d the status %s', (key, value, status) => {
 	expect(calculate({ [key]: value }).status).toBe(status)
 })
+
+describe('published cases', () => {
+	// Only the first source prints its LDH limit. The other cases have the same result at any usual limit.
+	const ASSUMED_LDH_LIMIT = 250
+
+	// Columns: source, [pleural, serum] protein in g/L, [pleural, serum, limit] LDH in U/L, published class.
+	test.each([
+		['carestandard.com/thoracentesis', [20, 70], [70, 200, 105], 'transudate'],
+		['stepgenie.app, pleural effusion vignette', [18, 70], [90, 300, ASSUMED_LDH_LIMIT], 'transudate'],
+		['stethoprep.com, pulmonology 011', [38, 65], [350, 280, ASSUMED_LDH_LIMIT], 'exudate'],
+		['case report PMC4260105', [44, 57], [7589, 170, ASSUMED_LDH_LIMIT], 'exudate'],
+	])(
+		'classifies %s',
+		(_source, [pleuralProtein, serumProtein], [pleuralLdh, serumLdh, serumLdhUpperLimit], expected) => {
+			expect(
+				calculate({ pleuralProtein, serumProtein, pleuralLdh, serumLdh, serumLdhUpperLimit }).value,
+			).toBe(expected)
+		},
+	)
+})

@@ -83,9 +83,9 @@ export const text = {
 		transudate: {
 			label: { en: 'Transudate', de: 'Transsudat', ar: 'رشحة' },
 			physician: {
-				en: 'None of the three criteria is met; any one would define an exudate. This pattern is typical of heart failure, cirrhosis and nephrotic syndrome, and is occasionally malignant.',
-				de: 'Keines der drei Kriterien ist erfüllt; schon eines ergäbe ein Exsudat. Das Muster ist typisch für Herzinsuffizienz, Leberzirrhose und nephrotisches Syndrom und gelegentlich maligne.',
-				ar: 'لم يتحقق أي من المعايير الثلاثة، ويكفي واحد لتعريف النضحة. هذا النمط معتاد في قصور القلب وتشمع الكبد والمتلازمة الكلائية، ويكون خبيثًا أحيانًا.',
+				en: 'None of the three criteria is met; any one would define an exudate. This pattern is typical of heart failure, cirrhosis and nephrotic syndrome, but does not exclude a malignant effusion.',
+				de: 'Keines der drei Kriterien ist erfüllt; schon eines ergäbe ein Exsudat. Das Muster ist typisch für Herzinsuffizienz, Leberzirrhose und nephrotisches Syndrom, schließt einen malignen Erguss aber nicht aus.',
+				ar: 'لم يتحقق أي من المعايير الثلاثة، ويكفي واحد لتعريف النضحة. هذا النمط معتاد في قصور القلب وتشمع الكبد والمتلازمة الكلائية، لكنه لا ينفي الانصباب الخبيث.',
 			},
 			patient: {
 				en: 'The fluid around the lung is of the watery kind, often linked to the heart, liver or kidneys. Your doctor can explain which cause fits you.',
@@ -102,8 +102,8 @@ export const text = {
 			},
 			patient: {
 				en: 'The fluid around the lung is of the kind that forms when its lining is irritated. This has many possible causes, so ask your doctor soon about the next step.',
-				de: 'Die Flüssigkeit um die Lunge ist von der Art, die bei gereiztem Rippenfell entsteht. Dafür gibt es viele Ursachen; fragen Sie bald ärztlich nach dem nächsten Schritt.',
-				ar: 'السائل حول الرئة من النوع الذي يتكوّن عند تهيّج غشائها. لذلك أسباب محتملة كثيرة، فاسأل طبيبك قريبًا عن الخطوة التالية.',
+				de: 'Die Flüssigkeit um die Lunge ist von der Art, die bei gereiztem Rippenfell entsteht. Dafür gibt es viele Ursachen; fragen Sie Ihr Behandlungsteam bald nach dem nächsten Schritt.',
+				ar: 'السائل حول الرئة من النوع الذي يتكوّن عند تهيّج غشائها. أسبابه المحتملة كثيرة، فاسأل طبيبك قريبًا عن الخطوة التالية.',
 			},
 		},
 	},

@@ -82,7 +82,7 @@ export const text = {
 				'4': {
 					label: {
 						en: 'Prevents going out, or occurs on dressing',
-						de: 'Verhindert das Ausgehen oder tritt beim Ankleiden auf',
+						de: 'Verhindert das Verlassen des Hauses oder tritt beim Ankleiden auf',
 						ar: 'يمنع الخروج من المنزل أو يحدث عند ارتداء الملابس',
 					},
 				},

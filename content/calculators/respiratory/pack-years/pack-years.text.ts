@@ -28,9 +28,9 @@ export const text = {
 	},
 	pitfalls: [
 		{
-			en: 'Duration raises risk more than daily amount, so equal totals need not mean equal risk.',
-			de: 'Die Dauer erhöht das Risiko stärker als die Tagesmenge; gleiche Summen bedeuten daher nicht gleiches Risiko.',
-			ar: 'تزيد المدة الخطر أكثر من الكمية اليومية، فلا يعني تساوي المجموع تساوي الخطر.',
+			en: 'Duration raises lung cancer risk more than daily amount, so equal totals need not mean equal risk.',
+			de: 'Die Dauer erhöht das Lungenkrebsrisiko stärker als die Tagesmenge; gleiche Summen bedeuten daher nicht gleiches Risiko.',
+			ar: 'تزيد المدة خطر سرطان الرئة أكثر من الكمية اليومية، فلا يعني تساوي المجموع تساوي الخطر.',
 		},
 		{
 			en: 'Water pipes, cigars, e-cigarettes and second-hand smoke are not counted.',

@@ -32,3 +32,17 @@ test.each([0.9, 95.1])('rejects a PaO₂ of %d kPa', (pao2) => {
 test('shows FiO₂ as a fraction', () => {
 	expect(calculate(80, 40).breakdown).toMatchObject([{ term: 'pfRatio', formula: '80 mmHg ÷ 0.4' }])
 })
+
+// 13.3 and 26.6 kPa: the Berlin table of the Royal College of Physicians (rcpjournals.org).
+// 40 kPa: Crit Care 2023, doi 10.1186/s13054-023-04368-y, table 1.
+test.each([
+	[13.3, 100, 'severe'],
+	[13.4, 100, 'moderate'],
+	[13.3, 50, 'moderate'],
+	[13.4, 50, 'mild'],
+	[12, 30, 'mild'],
+	[8.4, 21, 'mild'],
+	[40.1, 100, 'aboveThreshold'],
+])('labels %d kPa at %d percent as %s', (pao2, fio2, labelKey) => {
+	expect(runCalculator(pfRatio, { pao2, fio2 }).labelKey).toBe(labelKey)
+})

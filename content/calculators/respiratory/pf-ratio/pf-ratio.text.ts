@@ -49,12 +49,12 @@ export const text = {
 		{
 			en: 'It changes with PEEP, FiO₂ and altitude, and FiO₂ through a nasal cannula is only an estimate.',
 			de: 'Er ändert sich mit PEEP, FiO₂ und Höhe, und die FiO₂ über eine Nasenbrille ist nur geschätzt.',
-			ar: 'تتغير مع PEEP وFiO₂ والارتفاع، وقيمة FiO₂ عبر القنية الأنفية تقديرية فقط.',
+			ar: 'تتغير مع PEEP وFiO₂ والارتفاع عن سطح البحر، وقيمة FiO₂ عبر القنية الأنفية تقديرية فقط.',
 		},
 		{
-			en: 'The cut-offs are in mmHg, so a ratio of exactly 40 kPa lies just above 300 mmHg.',
-			de: 'Die Grenzen gelten in mmHg; ein Quotient von genau 40 kPa liegt daher knapp über 300 mmHg.',
-			ar: 'الحدود بوحدة mmHg، لذا تقع النسبة 40 kPa تمامًا فوق 300 mmHg بقليل.',
+			en: 'The cut-offs of 100, 200 and 300 mmHg are 13.33, 26.67 and 40 kPa. A ratio at a cut-off belongs to the more severe range.',
+			de: 'Die Grenzen 100, 200 und 300 mmHg entsprechen 13.33, 26.67 und 40 kPa. Ein Quotient genau auf einer Grenze zählt zum schwereren Bereich.',
+			ar: 'الحدود 100 و200 و300 mmHg تعادل 13.33 و26.67 و40 kPa. النسبة الواقعة على الحد تتبع المجال الأشد.',
 		},
 	],
 	inputs: { pao2: oxygenationText.inputs.pao2, fio2: oxygenationText.inputs.fio2 },

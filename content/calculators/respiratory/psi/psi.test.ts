@@ -11,17 +11,17 @@ describe.each([
 	['heartFailure', 10, 'ii', []],
 	['cerebrovascularDisease', 10, 'ii', []],
 	['renalDisease', 10, 'ii', []],
-	['alteredMentalStatus', 20, 'ii', []],
-	['respiratoryRate30OrOver', 20, 'ii', []],
-	['systolicBloodPressureUnder90', 20, 'ii', []],
+	['alteredMentalStatus', 20, 'ii', ['unstableSigns']],
+	['respiratoryRate30OrOver', 20, 'ii', ['unstableSigns']],
+	['systolicBloodPressureUnder90', 20, 'ii', ['unstableSigns']],
 	['abnormalTemperature', 15, 'ii', []],
 	['heartRate125OrOver', 10, 'ii', []],
-	['lowPh', 30, 'i', ['abnormalInvestigations']],
+	['lowPh', 30, 'i', ['unstableSigns', 'abnormalInvestigations']],
 	['elevatedUrea', 20, 'i', ['abnormalInvestigations']],
 	['sodiumUnder130', 20, 'i', ['abnormalInvestigations']],
 	['elevatedGlucose', 10, 'i', ['abnormalInvestigations']],
 	['hematocritUnder30', 10, 'i', ['abnormalInvestigations']],
-	['hypoxemia', 10, 'i', ['abnormalInvestigations']],
+	['hypoxemia', 10, 'i', ['unstableSigns', 'abnormalInvestigations']],
 	['pleuralEffusion', 10, 'i', ['abnormalInvestigations']],
 ])('%s in a man of 30', (item, points, labelKey, alerts) => {
 	test(`adds ${points} points`, () => {
@@ -49,7 +49,7 @@ test.each([
 	[100, 130, 'iv'],
 	[101, 131, 'v'],
 ])('scores a man of %d with a low pH as %d, class %s', (age, value, labelKey) => {
-	expect(calculate(age, { lowPh: true })).toMatchObject({ value, labelKey, alerts: [] })
+	expect(calculate(age, { lowPh: true })).toMatchObject({ value, labelKey, alerts: ['unstableSigns'] })
 })
 
 test('scores a woman of 18 as age minus 10', () => {

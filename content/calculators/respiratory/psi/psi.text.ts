@@ -114,7 +114,7 @@ export const text = {
 			label: { en: 'Kidney disease', de: 'Nierenerkrankung', ar: 'مرض كلوي' },
 			hint: {
 				en: 'Chronic disease, or abnormal urea and creatinine on record',
-				de: 'Chronische Erkrankung oder dokumentiert auffälliger Harnstoff und Kreatinin',
+				de: 'Chronische Erkrankung oder dokumentierte auffällige Harnstoff- und Kreatininwerte',
 				ar: 'مرض مزمن، أو قيم يوريا وكرياتينين غير طبيعية في السجل',
 			},
 		},
@@ -202,6 +202,18 @@ export const text = {
 		},
 	},
 	alerts: {
+		unstableSigns: {
+			physician: {
+				en: 'Altered mental status, marked tachypnoea, hypotension, acidaemia or hypoxaemia can mean severe pneumonia in any class.',
+				de: 'Bewusstseinsstörung, ausgeprägte Tachypnoe, Hypotonie, Azidämie oder Hypoxämie können in jeder Klasse eine schwere Pneumonie anzeigen.',
+				ar: 'قد يعني تغيّر الوعي أو تسرّع التنفس الشديد أو هبوط الضغط أو احمضاض الدم أو نقص الأكسجة التهابًا رئويًا شديدًا في أي فئة.',
+			},
+			patient: {
+				en: 'At least one of your findings can be dangerous with pneumonia, whatever the class. Get medical help now.',
+				de: 'Mindestens einer Ihrer Befunde kann bei einer Lungenentzündung gefährlich sein, unabhängig von der Klasse. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'إحدى نتائجك على الأقل قد تكون خطيرة مع الالتهاب الرئوي، أيًا كانت الفئة. اطلب المساعدة الطبية الآن.',
+			},
+		},
 		abnormalInvestigations: {
 			physician: {
 				en: 'Class I is assigned before laboratory and X-ray findings, so it ignores the abnormal ones entered here and may understate the risk.',
@@ -236,13 +248,13 @@ export const text = {
 		ii: {
 			label: { en: 'Class II · Low risk', de: 'Klasse II · Niedriges Risiko', ar: 'الفئة II · خطر منخفض' },
 			physician: {
-				en: 'In class II, 0.6% to 0.7% of patients died within 30 days. Oxygen need, oral intake and social circumstances lie outside this estimate.',
-				de: 'In Klasse II starben 0.6% bis 0.7% binnen 30 Tagen. Sauerstoffbedarf, orale Aufnahme und soziale Umstände bildet diese Schätzung nicht ab.',
-				ar: 'توفي من مرضى الفئة II ما بين 0.6% و0.7% خلال 30 يومًا. لا يعكس هذا التقدير الحاجة إلى الأكسجين ولا التناول الفموي ولا الظروف الاجتماعية.',
+				en: 'In class II, 0.6% to 0.7% of patients died within 30 days. Hypoxaemia adds few points, and oral intake and social circumstances add none.',
+				de: 'In Klasse II starben 0.6% bis 0.7% binnen 30 Tagen. Hypoxämie ergibt nur wenige Punkte, orale Aufnahme und soziale Umstände gar keine.',
+				ar: 'توفي من مرضى الفئة II ما بين 0.6% و0.7% خلال 30 يومًا. لا يضيف نقص الأكسجة إلا نقاطًا قليلة، ولا يُحتسب التناول الفموي ولا الظروف الاجتماعية.',
 			},
 			patient: {
 				en: 'Nearly everyone with this result recovers from pneumonia. Contact your doctor if you cannot drink, get more breathless or stay feverish.',
-				de: 'Fast alle mit diesem Ergebnis überstehen die Lungenentzündung. Melden Sie sich ärztlich, wenn Sie nicht trinken können, kurzatmiger werden oder weiter fiebern.',
+				de: 'Fast alle mit diesem Ergebnis überstehen die Lungenentzündung. Melden Sie sich in Ihrer Arztpraxis, wenn Sie nicht trinken können, kurzatmiger werden oder weiter fiebern.',
 				ar: 'يتعافى من الالتهاب الرئوي كل أصحاب هذه النتيجة تقريبًا. تواصل مع طبيبك إن عجزت عن الشرب أو ازداد ضيق نفسك أو استمرت الحمى.',
 			},
 		},
@@ -253,9 +265,9 @@ export const text = {
 				ar: 'الفئة III · خطر منخفض نسبيًا',
 			},
 			physician: {
-				en: 'This is the highest of the study’s three low-risk classes, with a 30-day mortality of 0.9% to 2.8%. Local pathways differ most for this class.',
-				de: 'Dies ist die höchste der drei Niedrigrisikoklassen der Studie, mit einer 30-Tage-Letalität von 0.9% bis 2.8%. Für diese Klasse unterscheiden sich lokale Standards am stärksten.',
-				ar: 'هذه أعلى فئات الخطر المنخفض الثلاث في الدراسة، بوفيات خلال 30 يومًا بين 0.9% و2.8%. تختلف البروتوكولات المحلية أكثر ما تختلف في هذه الفئة.',
+				en: 'This is the highest of the study’s three low-risk classes, with a 30-day mortality of 0.9% to 2.8%. See your local pneumonia pathway for this class.',
+				de: 'Dies ist die höchste der drei Niedrigrisikoklassen der Studie, mit einer 30-Tage-Letalität von 0.9% bis 2.8%. Maßgeblich für diese Klasse ist Ihr lokaler Pneumonie-Standard.',
+				ar: 'هذه أعلى فئات الخطر المنخفض الثلاث في الدراسة، بوفيات خلال 30 يومًا بين 0.9% و2.8%. راجع البروتوكول المحلي للالتهاب الرئوي بشأن هذه الفئة.',
 			},
 			patient: {
 				en: 'Most people in this group recover, but age or other findings add some risk. Agree with a doctor today how your pneumonia will be watched.',

@@ -7,6 +7,14 @@ import { ADULT_AGE } from '../../common-inputs'
 import { text } from './psi.text'
 
 const CLASS_I_MAX_AGE = 50
+/** Findings that are urgent in any class. The list is not part of Fine 1997. */
+const UNSTABLE_SIGNS = [
+	'alteredMentalStatus',
+	'respiratoryRate30OrOver',
+	'systolicBloodPressureUnder90',
+	'lowPh',
+	'hypoxemia',
+] as const
 
 const inputs = {
 	age: { kind: 'number', quantity: quantities.age, section: 'demographics' },
@@ -48,11 +56,15 @@ function computeIndex(values: Values<typeof inputs>): Outcome<typeof text> {
 	const isClassI =
 		completedYears <= CLASS_I_MAX_AGE && !hasFinding('comorbidity') && !hasFinding('examination')
 
+	const alerts: (keyof typeof text.alerts)[] = []
+	if (UNSTABLE_SIGNS.some((key) => values[key])) alerts.push('unstableSigns')
+	if (isClassI && hasFinding('investigations')) alerts.push('abnormalInvestigations')
+
 	return {
 		value,
 		bandGroup: isClassI ? 'step1' : 'step2',
 		breakdown: [{ term: 'classIRule', isMet: isClassI }, ...breakdown],
-		alerts: isClassI && hasFinding('investigations') ? ['abnormalInvestigations'] : [],
+		alerts,
 	}
 }
 
