@@ -30,7 +30,7 @@ export function createBlankEntries(inputs: Inputs, preferences: UnitPreferences)
 function fitsInput(input: Input | undefined, entry: Entry): boolean {
 	if (input?.kind === 'boolean') return typeof entry === 'boolean'
 	if (input?.kind === 'choice') return input.options.some(({ value }) => value === entry)
-	if (!input || !isNumberEntry(entry)) return false
+	if (input?.kind !== 'number' || !isNumberEntry(entry)) return false
 	const unitIds = input.quantity.units.map(({ id }) => id)
 	return unitIds.includes(entry.unit) && unitIds.includes(entry.displayUnit)
 }

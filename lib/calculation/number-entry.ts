@@ -5,6 +5,10 @@ import { parseDecimal } from '@/lib/numbers/parse'
 import { convertFromSi, convertToSi, formatInUnit } from '@/lib/units/convert'
 import { getUnit } from '@/lib/units/quantity'
 import type { NumberInput } from './input'
+import { requireValue } from './require-value'
+
+/** The suffixes that can complete a number. `#` stands for a digit. */
+const COMPLETION_PATTERNS = ['#', '##', '###', '####', '#####', '.####']
 
 /** The text as typed, with its unit. A unit switch changes only `displayUnit`, so nothing is rounded. */
 export interface NumberEntry {
@@ -76,13 +80,17 @@ export function validateNumber(input: NumberInput, { text, unit }: NumberEntry):
 	return { typedValue, siValue: convertToSi(typedValue, input.quantity, unit) }
 }
 
-/** Reports whether more digits can still make an invalid entry valid, as with the `1` of `140`. */
+/** Reports whether more typing can still make an invalid entry valid: the `1` of `140`, the `6` of `6.9`. */
 function isIncomplete(input: NumberInput, { text, unit }: NumberEntry): boolean {
-	const { min, max } = getDisplayLimits(input, unit)
-	const hasSeparator = /[.,٫]/.test(text)
-	return (hasSeparator ? [4] : [1, 2, 3, 4, 5]).some((digitCount) => {
-		const completions = ['0', '9'].flatMap((digit) => parseDecimal(text + digit.repeat(digitCount)))
-		return Math.max(...completions) >= min && Math.min(...completions) <= max
+	const { min, max } = getSiLimits(input)
+	return COMPLETION_PATTERNS.some((pattern) => {
+		const lastValues = parseDecimal(text + pattern.replaceAll('#', '9'))
+		return parseDecimal(text + pattern.replaceAll('#', '0')).some((firstValue, index) => {
+			const bounds = [firstValue, requireValue(lastValues[index])].map((value) =>
+				convertToSi(value, input.quantity, unit),
+			)
+			return Math.max(...bounds) >= min && Math.min(...bounds) <= max
+		})
 	})
 }
 

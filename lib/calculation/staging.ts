@@ -24,7 +24,7 @@ export function createStageBands<Stage extends string>(
 		key: stage,
 		symbol: stage,
 		severity: 'neutral',
-		tier: /^(0|IV|I{1,3})/.exec(stage)?.[0],
+		tier: /^(?:0|IV|I{1,3})/.exec(stage)?.[0],
 	}))
 }
 

@@ -1,4 +1,4 @@
-import { computeSimilarity } from './ratings'
+import { computeSimilarity, RATINGS } from './ratings'
 
 describe('computeSimilarity', () => {
 	it('returns 1 for equal ratings', () => {
@@ -19,5 +19,11 @@ describe('computeSimilarity', () => {
 
 	it('ignores a user rating with an unknown id', () => {
 		expect(computeSimilarity({ a: 5, unknown: 1 }, { a: 5 })).toBe(1)
+	})
+})
+
+describe('RATINGS', () => {
+	it('offers each rating from 1 to 5', () => {
+		expect(RATINGS).toEqual([1, 2, 3, 4, 5])
 	})
 })

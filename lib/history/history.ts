@@ -4,10 +4,11 @@ import { restoreEntries, type Entries } from '@/lib/calculation/entries'
 import type { Mode } from '@/lib/calculation/text'
 import type { Language } from '@/lib/language/language'
 import { isAtMost } from '@/lib/numbers/compare'
-import { formatNumber } from '@/lib/numbers/format'
+import { countDecimalsFor, formatNumber } from '@/lib/numbers/format'
 import { appendUnit, type UnitPreferences } from '@/lib/units/quantity'
 
 export const HISTORY_LIMIT = 20
+const RESULT_DECIMALS = 2
 
 export interface CalculationRecord {
 	id: string
@@ -52,6 +53,7 @@ export function formatStoredResult(
 		const symbol = bands.find(({ key }) => key === resultValue)?.symbol
 		return symbol ?? text.bands[resultValue]?.label[language] ?? resultValue
 	}
-	const value = formatNumber(resultValue, 2)
+	const decimals = Math.max(RESULT_DECIMALS, countDecimalsFor(resultValue, 1))
+	const value = formatNumber(resultValue, decimals)
 	return result.kind === 'number' ? appendUnit(value, result.quantity.units[0], language) : value
 }

@@ -6,9 +6,9 @@ const POP_ISOLATE = '\u2069'
 const RIGHT_TO_LEFT_MARK = '\u200f'
 
 const ARABIC_PATTERN = /[\u0600-\u06ff]/
-const NON_ARABIC_RUN_PATTERN = /[^\u0600-\u06ff\n«»]+/g
+const NON_ARABIC_RUN_PATTERN = /[^\u0600-\u06ff«»]+/g
 /** Punctuation between two expressions, which belongs to the Arabic sentence. */
-const SEPARATOR_PATTERN = /([.:]\s|\s[·—]\s)/
+const SEPARATOR_PATTERN = /([.:•]\s|\s[·—]\s)/
 /** Balanced parentheses stay inside an expression; an unbalanced one ends it. */
 const BALANCED_RUN_PATTERN = /(?:[^()]|\((?:[^()]|\([^()]*\))*\))+/g
 const TRIMMED_RUN_PATTERN = /[^\s.,:;!?](?:.*[^\s.,:;!?])?/
@@ -28,12 +28,17 @@ function isolateRun(run: string): string {
 		.join('')
 }
 
+/** A line break ends every isolate and starts a paragraph with its own direction. */
+function isolateLine(line: string): string {
+	if (!ARABIC_PATTERN.test(line)) return isolateExpression(line)
+	return RIGHT_TO_LEFT_MARK + line.replace(NON_ARABIC_RUN_PATTERN, isolateRun)
+}
+
 /**
  * Keeps values, ranges, units and formulas in their order inside right-to-left text. Unisolated,
  * `65–74` is displayed as `74–65`.
  */
 export function isolateValues(text: string, language: Language): string {
 	if (getDirection(language) === 'ltr') return text
-	if (!ARABIC_PATTERN.test(text)) return isolateExpression(text)
-	return RIGHT_TO_LEFT_MARK + text.replace(NON_ARABIC_RUN_PATTERN, isolateRun)
+	return text.split('\n').map(isolateLine).join('\n')
 }

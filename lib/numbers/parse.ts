@@ -16,7 +16,7 @@ export function normalizeDigits(text: string): string {
  */
 export function parseDecimal(text: string): number[] {
 	// Text pasted from right-to-left documents carries invisible direction marks.
-	const signedText = text.replace(/[\u061c\u200e\u200f\u2066-\u2069]/g, '').trim()
+	const signedText = text.replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '').trim()
 	if (signedText.length > MAX_NUMBER_LENGTH) return []
 
 	const unsignedText = normalizeDigits(signedText).replace(/^[-−+]/, '')

@@ -57,5 +57,8 @@ export function formatDiscreteRange(ranges: readonly Range[], range: Range, scal
 	if (first === undefined) return last === undefined ? '' : `≤${formatNumber(last)}`
 	if (last === undefined) return `≥${formatNumber(first)}`
 	if (isAtLeast(first, last)) return formatNumber(first)
-	return first < 0 ? `≤${formatNumber(last)}` : `${formatNumber(first)}–${formatNumber(last)}`
+	// A minus before a dash is hard to read, and the lowest range needs no lower bound.
+	return first < 0 && range === ranges[0]
+		? `≤${formatNumber(last)}`
+		: `${formatNumber(first)}–${formatNumber(last)}`
 }

@@ -1,6 +1,7 @@
 import { listBands } from '@/lib/calculation/bands'
 import type { Result } from '@/lib/calculation/calculate'
 import type { Band } from '@/lib/calculation/calculator'
+import { requireValue } from '@/lib/calculation/require-value'
 import { formatNumber } from '@/lib/numbers/format'
 import { getUnitLabel } from '@/lib/units/quantity'
 import { formatBandRange } from './band-ranges'
@@ -28,7 +29,8 @@ export function createHeadline(result: Result, context: ReportContext): Headline
 	const { calculator, language, labels } = context
 	const { value, band } = result
 	const definition = calculator.result
-	const headline = { label: calculator.text.bands[band.key]?.label[language] ?? '', severity: band.severity }
+	const { label } = requireValue(calculator.text.bands[band.key])
+	const headline = { label: label[language], severity: band.severity }
 
 	if (definition.kind === 'class') {
 		const scale = definition.isUnordered ? undefined : createScale(result, context)
