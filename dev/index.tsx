@@ -5,6 +5,7 @@ import { useMemo, type ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { App } from '@/App'
 import { deviceServices, type Services } from '@/services/services'
+import { applyFontScale } from './browser-font-scale'
 import { browserServices } from './browser-services'
 import { useDevState } from './dev-state'
 import { DevPanel } from './DevPanel'
@@ -17,6 +18,9 @@ const services: Services = {
 	billing: fakeBilling,
 	clock: shiftedClock,
 }
+
+const fontScale = Platform.OS === 'web' ? Number(sessionStorage.getItem('fontScale')) : 1
+if (fontScale > 1) applyFontScale(fontScale)
 
 function DevRoot(): ReactNode {
 	const { direction, launchCount } = useDevState()

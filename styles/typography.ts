@@ -14,10 +14,12 @@ export const fontFiles = {
 	Rubik_500Medium,
 }
 
+const MAX_SCALED_FONT_SIZE = 36
 const ARABIC_LINE_HEIGHT_FACTOR = 1.2
 
 interface TypeStyle extends TextStyle {
 	fontFamily: keyof typeof fontFiles
+	fontSize: number
 	lineHeight: number
 }
 
@@ -52,12 +54,17 @@ function adaptToArabic({ fontFamily, fontSize, lineHeight }: TypeStyle): TypeSty
 	}
 }
 
-function createTextStyles(direction: Direction): Record<TextVariant, TextStyle> {
+function createTextStyles(direction: Direction): Record<TextVariant, TypeStyle> {
 	const styles = Object.entries<TypeStyle>(latinStyles).map(([variant, style]) => [
 		variant,
 		{ ...(direction === 'rtl' ? adaptToArabic(style) : style), writingDirection: direction },
 	])
 	return StyleSheet.create(Object.fromEntries(styles))
+}
+
+/** Large text grows less with the system's text size, so that its words still fit a phone's width. */
+export function getMaxFontScale(fontSize: number): number {
+	return Math.max(1, MAX_SCALED_FONT_SIZE / fontSize)
 }
 
 export const textStyles = { ltr: createTextStyles('ltr'), rtl: createTextStyles('rtl') }

@@ -33,8 +33,12 @@ export function BandTable({ calculator }: { calculator: Calculator }): ReactNode
 						{listBands(calculator, group).map((band, index) => {
 							const range = formatBandRange(calculator, band)
 							return (
-								<Row key={index} isWrapping isJustified accessible style={styles.row}>
-									{range !== '' && <Text variant="strong">{range}</Text>}
+								<Row key={index} isJustified accessible style={styles.row}>
+									{range !== '' && (
+										<Text variant="strong" style={styles.range}>
+											{range}
+										</Text>
+									)}
 									<Pill tone={band.severity} label={text.bands[band.key]?.label[language] ?? ''} />
 								</Row>
 							)
@@ -47,5 +51,6 @@ export function BandTable({ calculator }: { calculator: Calculator }): ReactNode
 }
 
 const styles = StyleSheet.create({
+	range: { flexShrink: 0, maxWidth: '50%' },
 	row: { paddingHorizontal: spacing.l, paddingVertical: 10 },
 })

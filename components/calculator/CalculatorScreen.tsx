@@ -7,6 +7,7 @@ import { Wizard } from '@/components/wizard/Wizard'
 import { FormContext } from '@/hooks/use-form'
 import { FormNavigationContext, useCreateFormNavigation } from '@/hooks/use-form-navigation'
 import { useCreateForm } from '@/hooks/use-create-form'
+import { useIsResultSettled } from '@/hooks/use-is-result-settled'
 import type { Calculator } from '@/lib/calculation/calculator'
 import { spacing } from '@/styles/tokens'
 import { CalculatorFooter } from './CalculatorFooter'
@@ -23,6 +24,7 @@ export function CalculatorScreen({ calculator, recordId }: CalculatorScreenProps
 	const form = useCreateForm(calculator, recordId)
 	const navigation = useCreateFormNavigation()
 	const { scrollRef, contentRef } = navigation
+	const isResultSettled = useIsResultSettled(form)
 	const isWizard = calculator.steps !== undefined
 
 	return (
@@ -30,7 +32,7 @@ export function CalculatorScreen({ calculator, recordId }: CalculatorScreenProps
 			<FormNavigationContext value={navigation}>
 				<Screen
 					header={<CalculatorHeader calculator={calculator} />}
-					footer={<CalculatorFooter isWizard={isWizard} />}
+					footer={(isWizard || !isResultSettled) && <CalculatorFooter isWizard={isWizard} />}
 					formScrollRef={scrollRef}
 				>
 					<View ref={contentRef} collapsable={false} style={styles.content}>

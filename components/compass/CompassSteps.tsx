@@ -102,5 +102,5 @@ export function TraitStepView({ step: { part }, selection, onChange }: TraitStep
 
 const styles = StyleSheet.create({
 	// The answers stay under the thumb, whatever the length of the prompt.
-	prompt: { minHeight: 170 },
+	prompt: { minHeight: 150 },
 })

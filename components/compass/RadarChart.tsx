@@ -6,10 +6,12 @@ import { usePalette } from '@/hooks/use-theme'
 
 // Lengths are in percent of the chart's width.
 const HEIGHT = 84
-const RADIUS = 25
+const RADIUS = 26
+/** The distance of the value 0, so that a low score still has a corner. */
+const INNER_RADIUS = 6
 const LABEL_RADIUS = 38
-const LABEL_WIDTH = 26
-const GRID_LEVELS = [0.25, 0.5, 0.75, 1]
+const LABEL_WIDTH = 24
+const GRID_LEVELS = [0, 0.25, 0.5, 0.75, 1]
 const COMPARISON_DASHES = '1.4 1.2'
 
 interface RadarChartProps {
@@ -29,7 +31,7 @@ export function RadarChart({ axes, description }: RadarChartProps): ReactNode {
 
 	function formatPolygon(values: readonly number[]): string {
 		return values
-			.map((value, index) => getPoint(index, value * RADIUS))
+			.map((value, index) => getPoint(index, INNER_RADIUS + value * (RADIUS - INNER_RADIUS)))
 			.map(({ x, y }) => `${x},${y}`)
 			.join(' ')
 	}

@@ -52,7 +52,7 @@ export function ConversionCard({ quantity }: { quantity: Quantity }): ReactNode 
 						placeholder={t`Value`}
 						returnKeyType="done"
 						inputAccessoryViewButtonLabel={t`Done`}
-						maxFontSizeMultiplier={1.2}
+						allowFontScaling={false}
 						value={entry.text}
 						onChangeText={conversion.changeText}
 						onFocus={() => setIsTyping(true)}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { SegmentedControl } from '@/components/ui/SegmentedControl'
 import { Text } from '@/components/ui/Text'
 import { useLanguage } from '@/hooks/use-language'
@@ -31,7 +32,7 @@ function SymbolChoices({ options, ...props }: ChoiceControlProps): ReactNode {
 	return (
 		<>
 			<SegmentedControl segments={segments} columnCount={Math.ceil(options.length / rowCount)} {...props} />
-			<Text variant="secondary" tone="accent">
+			<Text variant="secondary" tone="accent" style={styles.caption}>
 				{selected ? [selected.label, selected.hint].filter(Boolean).join(' · ') : '\u00a0'}
 			</Text>
 		</>
@@ -64,3 +65,7 @@ export function ChoiceField({ input, text, selectedValue, onChange }: ChoiceFiel
 	if (fitsSegments(options)) return <SegmentedControl segments={options} {...props} />
 	return <RadioList options={options} {...props} />
 }
+
+const styles = StyleSheet.create({
+	caption: { marginTop: -4, marginBottom: -8 },
+})

@@ -1,18 +1,16 @@
 import { useLingui } from '@lingui/react/macro'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Column, Row } from '@/components/ui/Layout'
-import { Pill } from '@/components/ui/Pill'
 import { Text } from '@/components/ui/Text'
-import { Touchable } from '@/components/ui/Touchable'
 import { useAnnouncement } from '@/hooks/use-announcement'
 import { useLanguage } from '@/hooks/use-language'
 import type { NumberInput } from '@/lib/calculation/input'
 import { getDisplayLimits, type EntryError, type NumberEntry } from '@/lib/calculation/number-entry'
 import { formatNumber } from '@/lib/numbers/format'
 import { appendUnit, getUnit } from '@/lib/units/quantity'
+import { Suggestions } from './Suggestions'
 
 interface NumberErrorProps {
 	input: NumberInput
@@ -44,18 +42,7 @@ export function NumberError({ input, unitId, error, onAccept }: NumberErrorProps
 					{message}
 				</Text>
 			</Row>
-			{error.suggestions?.map((suggestion) => {
-				const value = appendUnit(suggestion.text, getUnit(input.quantity, suggestion.unit), language)
-				return (
-					<Touchable key={value} onPress={() => onAccept(suggestion)} style={styles.suggestion}>
-						<Pill label={t`Did you mean ${value}?`} />
-					</Touchable>
-				)
-			})}
+			<Suggestions input={input} suggestions={error.suggestions ?? []} onAccept={onAccept} />
 		</Column>
 	)
 }
-
-const styles = StyleSheet.create({
-	suggestion: { flexDirection: 'row', alignItems: 'center' },
-})

@@ -18,6 +18,7 @@ import {
 	switchUnit,
 	type NumberEntry,
 } from '@/lib/calculation/number-entry'
+import { listLikelierEntries } from '@/lib/calculation/unit-mismatch'
 import { getUnit, getUnitLabel } from '@/lib/units/quantity'
 import { editEntry, reformatEntry } from '@/stores/form'
 import { selectNextNumberKey } from '@/stores/form-selectors'
@@ -25,6 +26,7 @@ import { rememberUnit } from '@/stores/settings'
 import { spacing } from '@/styles/tokens'
 import { NumberError } from './NumberError'
 import { NumberTextField } from './NumberTextField'
+import { Suggestions } from './Suggestions'
 import { UnitToggle } from './UnitToggle'
 
 interface NumberFieldProps {
@@ -54,9 +56,14 @@ export function NumberField({ inputKey, input, label, entry }: NumberFieldProps)
 		if (focusState === 'focused') setFocusState('typing')
 	}
 
-	function changeUnit(newEntry: NumberEntry): void {
-		reformatEntry(form, inputKey, newEntry)
-		rememberUnit(settings, quantity.id, newEntry.displayUnit)
+	function changeUnit(unitId: string): void {
+		reformatEntry(form, inputKey, switchUnit(input, entry, unitId))
+		rememberUnit(settings, quantity.id, unitId)
+	}
+
+	function acceptSuggestion(suggestion: NumberEntry): void {
+		editEntry(form, inputKey, suggestion)
+		rememberUnit(settings, quantity.id, suggestion.unit)
 	}
 
 	return (
@@ -83,19 +90,21 @@ export function NumberField({ inputKey, input, label, entry }: NumberFieldProps)
 					onSubmitEditing={() => nextKey && textInputs.get(nextKey)?.focus()}
 				/>
 				{quantity.units.length > 1 ? (
-					<UnitToggle
-						name={label}
-						quantity={quantity}
-						unitId={entry.displayUnit}
-						onSelect={(unitId) => changeUnit(switchUnit(input, entry, unitId))}
-					/>
+					<UnitToggle name={label} quantity={quantity} unitId={entry.displayUnit} onSelect={changeUnit} />
 				) : (
 					<Text variant="secondary" tone="neutral" style={styles.unit}>
 						{unitLabel}
 					</Text>
 				)}
 			</FieldFrame>
-			{error && <NumberError input={input} unitId={entry.displayUnit} error={error} onAccept={changeUnit} />}
+			{error && (
+				<NumberError input={input} unitId={entry.displayUnit} error={error} onAccept={acceptSuggestion} />
+			)}
+			<Suggestions
+				input={input}
+				suggestions={listLikelierEntries(input, entry, focusState === 'typing')}
+				onAccept={acceptSuggestion}
+			/>
 		</>
 	)
 }

@@ -12,7 +12,7 @@ const MAX_LABEL_COUNT = 10
 export function BandScale({ scale: { segments, cutoffs } }: { scale: Scale }): ReactNode {
 	const { tones } = usePalette()
 	return (
-		<View aria-hidden>
+		<View aria-hidden testID="band-scale">
 			<View style={styles.row}>
 				{segments.map(({ label, severity, isActive }, index) => (
 					<View

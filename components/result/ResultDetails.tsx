@@ -12,6 +12,7 @@ import { CitationList } from './CitationList'
 import { Interpretation } from './Interpretation'
 import { ResultSummary } from './ResultSummary'
 import { RowList } from './RowList'
+import { UnitMismatchNotices } from './UnitMismatchNotices'
 
 function ResultUnitToggle(): ReactNode {
 	const form = useFormStore()
@@ -40,6 +41,7 @@ export function ResultDetails({ result }: { result: Result }): ReactNode {
 	useAnnouncement([`${report.labels.result}: ${joinHeadline(report)}`, ...report.alerts].join('. '))
 	return (
 		<>
+			<UnitMismatchNotices result={result} />
 			<ResultSummary report={report}>
 				<ResultUnitToggle />
 			</ResultSummary>

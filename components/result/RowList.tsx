@@ -27,7 +27,7 @@ export function RowList({ title, rows }: { title?: string; rows: readonly Report
 									{label}
 								</Text>
 								{answer !== undefined && (
-									<Text variant="secondary" tone={labelTone}>
+									<Text variant="secondary" tone="neutral">
 										{answer}
 									</Text>
 								)}
@@ -51,6 +51,6 @@ export function RowList({ title, rows }: { title?: string; rows: readonly Report
 }
 
 const styles = StyleSheet.create({
-	row: { paddingHorizontal: spacing.l, paddingVertical: 10 },
+	row: { paddingHorizontal: spacing.l, paddingVertical: 9 },
 	value: { maxWidth: '58%' },
 })

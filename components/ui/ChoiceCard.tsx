@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { TouchableCard } from './Card'
 import { Icon } from './Icon'
-import { IconTile } from './IconTile'
 import { Column, Row } from './Layout'
 import { CheckboxMark, RadioMark } from './Marks'
 import { Text } from './Text'
@@ -35,11 +34,7 @@ export function ChoiceCard({
 			onPress={onPress}
 		>
 			<Row>
-				{icon && (
-					<IconTile>
-						<Icon icon={icon} />
-					</IconTile>
-				)}
+				{icon && <Icon icon={icon} size={26} />}
 				<Column isFlexible>
 					<Text variant="label">{label}</Text>
 					{description !== undefined && (

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { goBack } from '@/services/navigation'
-import { spacing } from '@/styles/tokens'
+import { MIN_TOUCH_SIZE, spacing } from '@/styles/tokens'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
 import { Text } from './Text'
@@ -30,7 +30,7 @@ export function Header({ title, children }: HeaderProps): ReactNode {
 export function TabHeader({ title, leading, children }: HeaderProps & { leading?: ReactNode }): ReactNode {
 	return (
 		<Row gap="s" isWrapping isJustified style={styles.tabBar}>
-			<Row>
+			<Row style={styles.tabTitle}>
 				{leading}
 				<Text role="heading" variant="title">
 					{title}
@@ -44,5 +44,6 @@ export function TabHeader({ title, leading, children }: HeaderProps & { leading?
 const styles = StyleSheet.create({
 	bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.m },
 	title: { flex: 1 },
-	tabBar: { minHeight: 60, paddingTop: spacing.m },
+	tabBar: { paddingTop: spacing.m },
+	tabTitle: { minHeight: MIN_TOUCH_SIZE },
 })

@@ -89,7 +89,7 @@ const useStyles = createThemedStyles((palette) => ({
 		alignSelf: 'center',
 		paddingHorizontal: spacing.screen,
 	},
-	header: { gap: spacing.s, paddingBottom: spacing.xs },
+	header: { gap: spacing.s, paddingBottom: spacing.s },
 	content: { gap: spacing.m, paddingTop: spacing.s },
 	footer: { backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.border },
 	footerContent: { gap: spacing.s, paddingVertical: spacing.m },

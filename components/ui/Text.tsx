@@ -5,15 +5,7 @@ import { createThemedStyles } from '@/hooks/use-theme'
 import { isolateValues } from '@/lib/language/bidi'
 import { getDirection } from '@/lib/language/language'
 import type { Tone } from '@/styles/palettes'
-import { textStyles, type TextVariant } from '@/styles/typography'
-
-/** Display sizes are legible already, and would not fit a phone at twice their size. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-	result: 1.2,
-	title: 1.3,
-	heading: 1.5,
-	subheading: 1.5,
-}
+import { getMaxFontScale, textStyles, type TextVariant } from '@/styles/typography'
 
 export type TextTone = Tone | 'default' | 'onAccent'
 
@@ -33,16 +25,11 @@ export function Text({
 }: TextProps): ReactNode {
 	const styles = useStyles()
 	const language = useLanguage()
+	const typeStyle = textStyles[getDirection(language)][variant]
 	return (
 		<NativeText
-			maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-			style={[
-				styles.base,
-				textStyles[getDirection(language)][variant],
-				styles[tone],
-				isCentered && styles.centered,
-				style,
-			]}
+			maxFontSizeMultiplier={getMaxFontScale(typeStyle.fontSize)}
+			style={[styles.base, typeStyle, styles[tone], isCentered && styles.centered, style]}
 			{...props}
 		>
 			{typeof children === 'string' ? isolateValues(children, language) : children}

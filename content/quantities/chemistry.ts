@@ -11,6 +11,7 @@ export const creatinine = defineQuantity({
 	usUnit: 'mg/dL',
 	min: 8.84,
 	max: 4420,
+	commonRange: { min: 25, max: 2200 },
 })
 
 export const urineCreatinine = defineQuantity({
@@ -24,6 +25,7 @@ export const urineCreatinine = defineQuantity({
 	usUnit: 'mg/dL',
 	min: 0.0884,
 	max: 88.4,
+	commonRange: { min: 0.5, max: 40 },
 })
 
 /** `mg/dL` is urea mass (60 g/mol); `mg/dL BUN` is the mass of its nitrogen (28 g/mol). */
@@ -38,6 +40,7 @@ export const urea = defineQuantity({
 	usUnit: 'mg/dL BUN',
 	min: 0.3,
 	max: 150,
+	commonRange: { min: 1, max: 50 },
 })
 
 export const cystatinC = defineQuantity({
@@ -70,6 +73,7 @@ export const glucose = defineQuantity({
 	usUnit: 'mg/dL',
 	min: 0.5,
 	max: 150,
+	commonRange: { min: 1.5, max: 45 },
 })
 
 /** IFCC-NGSP master equation: % = 0.09148 × mmol/mol + 2.152. */
@@ -83,6 +87,7 @@ export const hba1c = defineQuantity({
 	usUnit: '%',
 	min: 15,
 	max: 240,
+	commonRange: { min: 20, max: 180 },
 })
 
 export const cholesterol = defineQuantity({
@@ -99,6 +104,7 @@ export const cholesterol = defineQuantity({
 	usUnit: 'mg/dL',
 	min: 0.05,
 	max: 40,
+	commonRange: { min: 0.4, max: 15 },
 })
 
 export const triglycerides = defineQuantity({
@@ -111,6 +117,7 @@ export const triglycerides = defineQuantity({
 	usUnit: 'mg/dL',
 	min: 0.1,
 	max: 200,
+	commonRange: { min: 0.3, max: 25 },
 })
 
 export const albumin = defineQuantity({

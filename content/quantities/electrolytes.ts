@@ -82,6 +82,7 @@ export const calcium = defineQuantity({
 	usUnit: 'mg/dL',
 	min: 0.4,
 	max: 7,
+	commonRange: { min: 1, max: 4.5 },
 })
 
 export const magnesium = defineQuantity({
@@ -143,6 +144,7 @@ export const gasPressure = defineQuantity({
 	usUnit: 'mmHg',
 	min: 0.6,
 	max: 110,
+	commonRange: { min: 1, max: 35 },
 })
 
 export const lactate = defineQuantity({

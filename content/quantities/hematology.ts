@@ -12,6 +12,7 @@ export const hemoglobin = defineQuantity({
 	usUnit: 'g/dL',
 	min: 10,
 	max: 270,
+	commonRange: { min: 30, max: 220 },
 })
 
 export const hematocrit = defineQuantity({
@@ -36,6 +37,7 @@ export const whiteBloodCellCount = defineQuantity({
 	usUnit: '10^3/uL',
 	min: 0.01,
 	max: 900,
+	commonRange: { min: 0.1, max: 300 },
 })
 
 export const plateletCount = defineQuantity({

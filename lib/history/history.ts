@@ -4,7 +4,7 @@ import { restoreEntries, type Entries } from '@/lib/calculation/entries'
 import type { Mode } from '@/lib/calculation/text'
 import type { Language } from '@/lib/language/language'
 import { isAtMost } from '@/lib/numbers/compare'
-import { countDecimalsFor, formatNumber } from '@/lib/numbers/format'
+import { formatSignificant } from '@/lib/numbers/format'
 import { appendUnit, type UnitPreferences } from '@/lib/units/quantity'
 
 export const HISTORY_LIMIT = 20
@@ -53,7 +53,6 @@ export function formatStoredResult(
 		const symbol = bands.find(({ key }) => key === resultValue)?.symbol
 		return symbol ?? text.bands[resultValue]?.label[language] ?? resultValue
 	}
-	const decimals = Math.max(RESULT_DECIMALS, countDecimalsFor(resultValue, 1))
-	const value = formatNumber(resultValue, decimals)
+	const value = formatSignificant(resultValue, RESULT_DECIMALS)
 	return result.kind === 'number' ? appendUnit(value, result.quantity.units[0], language) : value
 }

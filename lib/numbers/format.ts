@@ -24,6 +24,11 @@ export function countDecimalsFor(value: number, digitCount: number): number {
 	return clampNumber(digitCount - integerDigitCount, 0, MAX_DECIMALS)
 }
 
+/** Formats at `decimals`, or at more where `value` would keep fewer than `minDigitCount` significant digits. */
+export function formatSignificant(value: number, decimals: number, minDigitCount = 1): string {
+	return formatNumber(value, Math.max(decimals, countDecimalsFor(value, minDigitCount)))
+}
+
 /** Template tag for a formula in language-neutral notation. Rounds each number for display. */
 export function formatFormula(parts: TemplateStringsArray, ...operands: number[]): string {
 	const formattedOperands = operands.map((operand) =>

@@ -4,7 +4,7 @@ import { getDisplayText, validateNumber, type NumberEntry } from '@/lib/calculat
 import type { InputRow, Row, RowValue } from '@/lib/calculation/outcome'
 import { requireValue } from '@/lib/calculation/require-value'
 import type { Language } from '@/lib/language/language'
-import { formatNumber, formatSigned } from '@/lib/numbers/format'
+import { formatNumber, formatSigned, formatSignificant } from '@/lib/numbers/format'
 import { convertFromSi } from '@/lib/units/convert'
 import { appendUnit, getUnit } from '@/lib/units/quantity'
 import { getDisplayUnit } from './display-unit'
@@ -31,6 +31,8 @@ function describeInput(row: InputRow, { calculator, entries, language, labels }:
 	const entry = entries[row.input]
 	const label = text.label[language]
 
+	// "Met" already gives the answer.
+	if (row.isMet === entry) return { label }
 	if (input.kind === 'boolean') return { label, answer: entry ? labels.yes : labels.no }
 	if (isBlank(entry)) return { label }
 	if (input.kind === 'number' && isNumberEntry(entry)) {
@@ -40,7 +42,7 @@ function describeInput(row: InputRow, { calculator, entries, language, labels }:
 
 	const option = requireValue(text.options?.[row.neighborOption ?? String(entry)])
 	return {
-		label: row.neighborOption ? labels.comparison : label,
+		label: row.neighborOption ? `${labels.comparison} · ${label}` : label,
 		answer: option.label[language],
 		// The hint of a class option holds its criteria.
 		detail: calculator.result.kind === 'class' ? option.hint?.[language] : undefined,
@@ -49,14 +51,15 @@ function describeInput(row: InputRow, { calculator, entries, language, labels }:
 
 function formatRowValue(row: RowValue, context: ReportContext): string | undefined {
 	if (row.points !== undefined) return formatSigned(row.points, row.decimals ?? FACTOR_DECIMALS)
-	if (row.factor !== undefined) return `×\u00a0${formatNumber(row.factor, row.decimals ?? FACTOR_DECIMALS)}`
+	if (row.factor !== undefined)
+		return `×\u00a0${formatSignificant(row.factor, row.decimals ?? FACTOR_DECIMALS)}`
 	if (row.isMet !== undefined) return row.isMet ? context.labels.met : context.labels.notMet
 	if (row.amount === undefined) return row.symbol
-	if (!row.quantity) return formatNumber(row.amount, row.decimals ?? DEFAULT_DECIMALS)
+	if (!row.quantity) return formatSignificant(row.amount, row.decimals ?? DEFAULT_DECIMALS)
 
 	const unit = getDisplayUnit(row.quantity, context)
 	const amount = convertFromSi(row.amount, row.quantity, unit.id)
-	return appendUnit(formatNumber(amount, row.decimals ?? unit.decimals), unit, context.language)
+	return appendUnit(formatSignificant(amount, row.decimals ?? unit.decimals), unit, context.language)
 }
 
 export function describeRow(row: Row, context: ReportContext): ReportRow {

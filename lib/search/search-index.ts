@@ -1,18 +1,14 @@
-import MiniSearch, { type Query, type SearchOptions } from 'minisearch'
+import MiniSearch, { type SearchOptions } from 'minisearch'
 import { LANGUAGES, type Language, type Translated } from '@/lib/language/language'
 import { compactText, tokenizeText } from './normalize'
 import { MAX_QUERY_LENGTH, parseQuery } from './query'
+import { Vocabulary } from './vocabulary'
 
 const FIELD_WEIGHTS = { names: 3, keywords: 2, purpose: 1.5, category: 0.7 }
 const FIELDS = ['names', 'keywords', 'purpose', 'category'] as const
 const OTHER_LANGUAGE_WEIGHT = 0.3
-const COMPOUND_WEIGHT = 0.4
 /** Multiplies the score where the whole query equals a name or a keyword. */
 const PHRASE_WEIGHTS = { names: 100, keywords: 3, purpose: 1, category: 1 }
-const MIN_COMPOUND_PART_LENGTH = 4
-const MIN_TYPO_TERM_LENGTH = 4
-/** Edit distance as a share of the term's length. */
-const TYPO_TOLERANCE = 0.25
 
 type Field = (typeof FIELDS)[number]
 
@@ -37,7 +33,7 @@ function getFieldBoosts(currentLanguage: Language): Record<string, number> {
 
 /** One index over all languages. The current language only changes the ranking. */
 export class SearchIndex {
-	private readonly vocabulary = new Set<string>()
+	private readonly vocabulary = new Vocabulary()
 	/** The weight and words of each phrase, keyed by document id and compact phrase. */
 	private readonly phrases = new Map<string, { weight: number; terms: string[] }>()
 	private readonly engine = new MiniSearch({
@@ -60,7 +56,7 @@ export class SearchIndex {
 
 	findHits(query: string, language: Language): SearchHit[] {
 		const phrase = compactText(query.slice(0, MAX_QUERY_LENGTH))
-		const termQueries = parseQuery(query).map((term) => this.expandTerm(term))
+		const termQueries = parseQuery(query).map((term) => this.vocabulary.createTermQuery(term))
 		const options: SearchOptions = { boost: getFieldBoosts(language), bm25: { k: 1.2, b: 0.3, d: 0.5 } }
 
 		const completeMatches = this.engine.search(
@@ -83,23 +79,7 @@ export class SearchIndex {
 		const compactPhrase = terms.join('')
 		const key = `${documentId} ${compactPhrase}`
 		if (!this.phrases.has(key)) this.phrases.set(key, { weight: PHRASE_WEIGHTS[field], terms })
-		for (const term of terms) this.vocabulary.add(term)
+		this.vocabulary.addWords(terms)
 		return field === 'names' ? [...terms, compactPhrase] : terms
-	}
-
-	/** Matches `term` as a prefix and inside compounds or, if no word contains it, as a typo. */
-	private expandTerm(term: string): Query {
-		if (term.length < MIN_COMPOUND_PART_LENGTH) return { queries: [term], prefix: true }
-
-		const containingWords = [...this.vocabulary].filter((word) => word.includes(term))
-		const compounds = containingWords.filter((word) => !word.startsWith(term))
-		const isTypo = containingWords.length === 0 && term.length >= MIN_TYPO_TERM_LENGTH
-		return {
-			combineWith: 'OR',
-			queries: [
-				{ queries: [term], prefix: true, fuzzy: isTypo && TYPO_TOLERANCE },
-				{ queries: compounds, boostTerm: () => COMPOUND_WEIGHT },
-			],
-		}
 	}
 }

@@ -1,4 +1,4 @@
-import { countDecimalsFor, formatNumber } from '@/lib/numbers/format'
+import { formatSignificant } from '@/lib/numbers/format'
 import { getUnit, type Quantity } from './quantity'
 
 const MIN_SIGNIFICANT_DIGITS = 2
@@ -30,5 +30,5 @@ export function formatInUnit(
 ): string {
 	const value = convertFromSi(siValue, quantity, unitId)
 	const { decimals } = getUnit(quantity, unitId)
-	return formatNumber(value, Math.max(decimals, countDecimalsFor(value, minDigitCount)))
+	return formatSignificant(value, decimals, minDigitCount)
 }

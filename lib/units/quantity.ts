@@ -25,6 +25,8 @@ export interface Quantity<UnitId extends string = string> {
 	/** The limits refuse the impossible and accept the very ill. */
 	readonly min: number
 	readonly max: number
+	/** Where most patients' values lie. Outside it, a number that would lie inside in another unit is queried. */
+	readonly commonRange?: { readonly min: number; readonly max: number }
 	readonly isInteger?: boolean
 }
 

@@ -1,0 +1,45 @@
+import { subDays } from 'date-fns/subDays'
+import { findCalculator } from '@/content/calculators/registry'
+import { calculateResult } from '@/lib/calculation/calculate'
+import { formatDateKey } from '@/lib/quota/quota'
+import { createEntries } from '@/scripts/case-inputs'
+
+export const sampleInputs = {
+	'curb-65': { confusion: true, elevatedUrea: true, age65OrOver: true },
+	'ckd-epi-creatinine': { creatinine: { value: '1.2', unit: 'mg/dL' }, age: '60', sex: 'female' },
+	'wells-pe': { heartRateOver100: true },
+	'tnm-colorectal': { tumor: 't3', nodes: 'n1a', metastasis: 'm0' },
+	'salter-harris': { fracturePath: 'ii' },
+}
+
+function createRecord([calculatorId, inputs], index) {
+	const calculator = findCalculator(calculatorId)
+	const entries = createEntries(calculator, inputs)
+	const { value, labelKey } = calculateResult(calculator, entries)
+	const createdAt = subDays(new Date(), Math.floor(index / 2)).toISOString()
+	return {
+		id: calculatorId,
+		calculatorId,
+		entries,
+		resultValue: value,
+		resultLabelKey: labelKey,
+		mode: 'physician',
+		createdAt,
+	}
+}
+
+export const proRecords = { entitlement: { proActive: true } }
+
+export const savedRecords = {
+	history: { records: Object.entries(sampleInputs).map(createRecord) },
+	favorites: {
+		favorites: ['curb-65', 'cha2ds2-va', 'ckd-epi-creatinine', 'news2'].map((calculatorId) => ({
+			calculatorId,
+			addedAt: new Date().toISOString(),
+		})),
+	},
+}
+
+export const limitRecords = {
+	'daily-usage': { days: [{ date: formatDateKey(new Date()), completedCount: 5, emergencyActive: false }] },
+}
