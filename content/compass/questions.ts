@@ -70,7 +70,7 @@ const QUESTION_DEFINITIONS = [
 		id: 'longConversations',
 		dimension: 'psychosocial',
 		statement: {
-			en: "I would gladly spend 50 minutes listening to one person's story.",
+			en: 'I would gladly spend 50 minutes listening to one person’s story.',
 			de: 'Ich nehme mir gern 50 Minuten Zeit, um einem einzigen Menschen zuzuhören.',
 			ar: 'يسعدني أن أقضي 50 دقيقة في الإصغاء إلى قصة شخص واحد.',
 		},
@@ -104,7 +104,7 @@ const QUESTION_DEFINITIONS = [
 			de: 'Ich möchte dieselben Menschen über viele Jahre begleiten.',
 			ar: 'أريد أن أتابع المرضى أنفسهم لسنوات طويلة.',
 		},
-		topic: { en: 'long-term care', de: 'langjährige Betreuung', ar: 'المتابعة طويلة الأمد' },
+		topic: { en: 'continuity of care', de: 'langjährige Betreuung', ar: 'المتابعة طويلة الأمد' },
 	},
 	{
 		id: 'fineMotorWork',
@@ -114,14 +114,14 @@ const QUESTION_DEFINITIONS = [
 			de: 'Ich arbeite gern mit den Händen, wenn es auf jeden Millimeter ankommt.',
 			ar: 'أستمتع بالعمل اليدوي الذي يُحسب فيه كل مليمتر.',
 		},
-		topic: { en: 'delicate manual work', de: 'feine Handarbeit', ar: 'العمل اليدوي الدقيق' },
+		topic: { en: 'delicate manual work', de: 'feinmotorisches Arbeiten', ar: 'العمل اليدوي الدقيق' },
 	},
 	{
 		id: 'physicalExamination',
 		dimension: 'diagnostics',
 		statement: {
 			en: 'I like reaching a diagnosis at the bedside by looking, listening and feeling.',
-			de: 'Ich stelle Diagnosen gern durch Hinsehen, Abhören und Abtasten.',
+			de: 'Ich stelle Diagnosen gern am Krankenbett durch Hinsehen, Abhören und Abtasten.',
 			ar: 'أحب الوصول إلى التشخيص بالمعاينة والتسمّع والجسّ.',
 		},
 		topic: { en: 'physical examination', de: 'körperliche Untersuchung', ar: 'الفحص السريري' },
@@ -195,7 +195,7 @@ const QUESTION_DEFINITIONS = [
 		dimension: 'procedures',
 		statement: {
 			en: 'I want to do small procedures every day, such as suturing, injections or biopsies.',
-			de: 'Ich möchte täglich kleine Eingriffe machen, etwa Nähte, Punktionen oder Biopsien.',
+			de: 'Ich möchte täglich kleine Eingriffe machen, etwa Nähte, Injektionen oder Biopsien.',
 			ar: 'أريد أن أقوم يوميًا بإجراءات صغيرة، كخياطة الجروح والحقن وأخذ الخزعات.',
 		},
 		topic: { en: 'small procedures', de: 'kleine Eingriffe', ar: 'الإجراءات الصغيرة' },
@@ -338,7 +338,7 @@ const QUESTION_DEFINITIONS = [
 		statement: {
 			en: 'I would like to restore body functions with implants, prostheses or pacemakers.',
 			de: 'Ich würde gern Körperfunktionen mit Implantaten, Prothesen oder Schrittmachern wiederherstellen.',
-			ar: 'أود أن أعيد للجسم وظائفه بالغرسات أو الأطراف الاصطناعية أو منظمات ضربات القلب.',
+			ar: 'أود أن أعيد للجسم وظائفه بالغرسات أو الأجهزة التعويضية أو منظمات ضربات القلب.',
 		},
 		topic: {
 			en: 'implants and prostheses',
@@ -419,7 +419,7 @@ const QUESTION_DEFINITIONS = [
 			ar: 'أحب البحث عن حلول بالتعاون مع الأسرة أو المدرسة أو جهة العمل.',
 		},
 		topic: {
-			en: "patients' social circumstances",
+			en: 'patients’ social circumstances',
 			de: 'Arbeit mit dem sozialen Umfeld',
 			ar: 'ظروف المرضى الاجتماعية',
 		},
@@ -449,7 +449,7 @@ const QUESTION_DEFINITIONS = [
 		dimension: 'patientContact',
 		statement: {
 			en: 'I want to run a ward and see my patients on rounds until they go home.',
-			de: 'Ich möchte eine Station führen und alle dort bis zur Entlassung täglich bei der Visite sehen.',
+			de: 'Ich möchte eine Station führen und meine Patientinnen und Patienten bis zur Entlassung bei der Visite sehen.',
 			ar: 'أريد أن أدير جناحًا في المستشفى وأمرّ على مرضاي يوميًا حتى خروجهم.',
 		},
 		topic: { en: 'ward rounds', de: 'Visiten auf Station', ar: 'الجولات على المرضى في الأجنحة' },
@@ -534,7 +534,7 @@ const QUESTION_DEFINITIONS = [
 		reversed: true,
 		statement: {
 			en: 'I would rather advise other doctors behind the scenes than have patients of my own.',
-			de: 'Ich berate lieber im Hintergrund das Behandlungsteam, als selbst zu behandeln.',
+			de: 'Ich berate lieber im Hintergrund andere Ärztinnen und Ärzte, als selbst zu behandeln.',
 			ar: 'أفضّل تقديم المشورة للأطباء الآخرين على أن أعالج المرضى بنفسي.',
 		},
 		topic: { en: 'advising behind the scenes', de: 'Beraten im Hintergrund', ar: 'تقديم المشورة للأطباء' },

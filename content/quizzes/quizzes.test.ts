@@ -1,5 +1,6 @@
 import { findSpecialty } from '@/content/specialties'
 import { LANGUAGES, type Language } from '@/lib/language/language'
+import { hasSameNumbers } from '@/test/translations'
 
 import { findQuiz, quizzes } from './index'
 import type { QuizQuestion } from './quiz'
@@ -54,6 +55,10 @@ describe('quizzes', () => {
 
 	it('refers only to existing specialties', () => {
 		expect(quizzes.map(({ specialtyId }) => specialtyId).filter((id) => !findSpecialty(id))).toEqual([])
+	})
+
+	it('has the same numbers in all three languages', () => {
+		expect(texts.filter((text) => !hasSameNumbers(text))).toEqual([])
 	})
 
 	it('has exactly one correct choice in each question', () => {

@@ -95,7 +95,7 @@ export const anesthesiologyQuiz: Quiz = {
 			scenario: {
 				en: 'After a patient is repositioned, the tube sits 4 cm deeper. Airway pressure rises, saturation falls and the left chest is silent. Blood pressure is stable. What is most likely?',
 				de: 'Nach dem Umlagern liegt der Tubus 4 cm tiefer. Der Beatmungsdruck steigt, die Sättigung fällt, links fehlt das Atemgeräusch. Der Blutdruck ist stabil. Was ist am wahrscheinlichsten?',
-				ar: 'بعد تغيير وضعية المريض صار الأنبوب أعمق بمقدار 4 سم. ارتفع ضغط مجرى الهواء وانخفض التشبع وغابت أصوات التنفس يسارًا، وضغط الدم مستقر. ما السبب الأرجح؟',
+				ar: 'بعد تغيير وضعية المريض صار الأنبوب أعمق بمقدار 4 cm. ارتفع ضغط مجرى الهواء وانخفض التشبع وغابت أصوات التنفس يسارًا، وضغط الدم مستقر. ما السبب الأرجح؟',
 			},
 			choices: [
 				{ text: { en: 'A leak around the cuff', de: 'Ein undichter Cuff', ar: 'تسرب حول بالون الأنبوب' } },
@@ -126,7 +126,7 @@ export const anesthesiologyQuiz: Quiz = {
 			],
 			explanation: {
 				en: 'It is being a non-smoker that scores. Her other three factors give 3 points, which corresponds to a risk of postoperative nausea and vomiting of about 61%.',
-				de: 'Den Punkt gibt es für das Nichtrauchen. Ihre drei anderen Faktoren ergeben 3 Punkte, entsprechend einem Risiko von etwa 61 % für postoperative Übelkeit und Erbrechen.',
+				de: 'Den Punkt gibt es für das Nichtrauchen. Ihre drei anderen Faktoren ergeben 3 Punkte, entsprechend einem Risiko von etwa 61% für postoperative Übelkeit und Erbrechen.',
 				ar: 'النقطة تُحتسب لعدم التدخين. وتعطي عواملها الثلاثة الأخرى 3 نقاط، أي خطرًا يقارب 61% للغثيان والقيء بعد الجراحة.',
 			},
 			calculatorId: 'apfel',
@@ -162,13 +162,13 @@ export const anesthesiologyQuiz: Quiz = {
 			scenario: {
 				en: 'After induction, the blood pressure is 90/45 mmHg. What is the estimated mean arterial pressure?',
 				de: 'Nach der Einleitung beträgt der Blutdruck 90/45 mmHg. Wie hoch ist der geschätzte arterielle Mitteldruck?',
-				ar: 'بعد بدء التخدير بلغ ضغط الدم 90/45 ملم زئبق. كم الضغط الشرياني الوسطي المقدّر؟',
+				ar: 'بعد بدء التخدير بلغ ضغط الدم 90/45 mmHg. كم يُقدَّر متوسط الضغط الشرياني؟',
 			},
 			choices: [
-				{ text: { en: '60 mmHg', de: '60 mmHg', ar: '60 ملم زئبق' }, isCorrect: true },
-				{ text: { en: '68 mmHg', de: '68 mmHg', ar: '68 ملم زئبق' } },
-				{ text: { en: '75 mmHg', de: '75 mmHg', ar: '75 ملم زئبق' } },
-				{ text: { en: '80 mmHg', de: '80 mmHg', ar: '80 ملم زئبق' } },
+				{ text: { en: '60 mmHg', de: '60 mmHg', ar: '60 mmHg' }, isCorrect: true },
+				{ text: { en: '68 mmHg', de: '68 mmHg', ar: '68 mmHg' } },
+				{ text: { en: '75 mmHg', de: '75 mmHg', ar: '75 mmHg' } },
+				{ text: { en: '80 mmHg', de: '80 mmHg', ar: '80 mmHg' } },
 			],
 			explanation: {
 				en: 'Diastole lasts about twice as long as systole, so the diastolic pressure counts twice. The sum of 90, 45 and 45 is 180, and a third of that is 60.',

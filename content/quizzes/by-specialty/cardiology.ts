@@ -10,7 +10,7 @@ export const cardiologyQuiz: Quiz = {
 			scenario: {
 				en: 'A sweating 61-year-old has crushing chest pain. The ECG shows ST elevation in II, III and aVF. Which wall of the heart is affected?',
 				de: 'Ein kaltschweißiger 61-Jähriger hat stärksten Brustschmerz. Das EKG zeigt ST-Hebungen in II, III und aVF. Welche Herzwand ist betroffen?',
-				ar: 'رجل عمره 61 عامًا لديه تعرق وألم صدري ضاغط. يُظهر التخطيط ارتفاع ST في الاتجاهات II وIII وaVF. أي جدار من القلب مصاب؟',
+				ar: 'رجل عمره 61 عامًا لديه تعرق وألم صدري ضاغط. يُظهر تخطيط القلب ارتفاع ST في الاتجاهات II وIII وaVF. أي جدار من القلب مصاب؟',
 			},
 			choices: [
 				{ text: { en: 'The inferior wall', de: 'Die inferiore Wand', ar: 'الجدار السفلي' }, isCorrect: true },
@@ -28,7 +28,7 @@ export const cardiologyQuiz: Quiz = {
 			scenario: {
 				en: 'A 77-year-old man with atrial fibrillation has hypertension and diabetes, and no other illness. What is his CHA₂DS₂-VASc score?',
 				de: 'Ein 77-Jähriger mit Vorhofflimmern hat Hypertonie und Diabetes, sonst keine Erkrankung. Wie hoch ist sein CHA₂DS₂-VASc-Score?',
-				ar: 'رجل عمره 77 عامًا مصاب برجفان أذيني وارتفاع ضغط الدم والسكري، دون أمراض أخرى. كم درجته على مقياس CHA₂DS₂-VASc؟',
+				ar: 'رجل عمره 77 عامًا مصاب برجفان أذيني وارتفاع ضغط الدم والسكري، دون أمراض أخرى. ما مجموع نقاطه على مقياس CHA₂DS₂-VASc؟',
 			},
 			choices: [
 				{ text: { en: '3 points', de: '3 Punkte', ar: '3 نقاط' } },
@@ -37,8 +37,8 @@ export const cardiologyQuiz: Quiz = {
 				{ text: { en: '6 points', de: '6 Punkte', ar: '6 نقاط' } },
 			],
 			explanation: {
-				en: 'An age of 75 or more scores 2, and hypertension and diabetes score 1 each. The point for age 65 to 74 is never added on top.',
-				de: 'Ein Alter ab 75 zählt 2 Punkte, Hypertonie und Diabetes je 1. Der Punkt für 65 bis 74 Jahre kommt nie zusätzlich hinzu.',
+				en: 'An age of 75 or more scores two points, and hypertension and diabetes score one each. The point for age 65 to 74 is never added on top.',
+				de: 'Ein Alter ab 75 zählt zwei Punkte, Hypertonie und Diabetes je einen. Der Punkt für 65 bis 74 Jahre kommt nie zusätzlich hinzu.',
 				ar: 'للعمر 75 فأكثر نقطتان، ولكل من ارتفاع الضغط والسكري نقطة. ولا تُضاف إليها أبدًا نقطة العمر من 65 إلى 74.',
 			},
 			calculatorId: 'cha2ds2-vasc',
@@ -84,7 +84,7 @@ export const cardiologyQuiz: Quiz = {
 			scenario: {
 				en: 'A week after a cold, a 27-year-old has sharp chest pain that eases on leaning forward. The ECG shows widespread concave ST elevation and PR depression. What is most likely?',
 				de: 'Eine Woche nach einer Erkältung hat ein 27-Jähriger stechenden Brustschmerz, der beim Vorbeugen nachlässt. Das EKG zeigt ausgedehnte konkave ST-Hebungen und PQ-Senkungen. Was ist am wahrscheinlichsten?',
-				ar: 'بعد أسبوع من زكام يشكو شاب عمره 27 عامًا ألمًا صدريًا واخزًا يخف بالانحناء للأمام. في التخطيط ارتفاع ST مقعر منتشر وانخفاض PR. ما التشخيص الأرجح؟',
+				ar: 'بعد أسبوع من زكام يشكو شاب عمره 27 عامًا ألمًا صدريًا واخزًا يخف بالانحناء للأمام. في تخطيط القلب ارتفاع ST مقعر منتشر وانخفاض PR. ما التشخيص الأرجح؟',
 			},
 			choices: [
 				{ text: { en: 'Anterior infarction', de: 'Vorderwandinfarkt', ar: 'احتشاء أمامي' } },
@@ -93,7 +93,7 @@ export const cardiologyQuiz: Quiz = {
 					isCorrect: true,
 				},
 				{ text: { en: 'Aortic dissection', de: 'Aortendissektion', ar: 'تسلخ الأبهر' } },
-				{ text: { en: 'Pulmonary embolism', de: 'Lungenarterienembolie', ar: 'انصمام رئوي' } },
+				{ text: { en: 'Pulmonary embolism', de: 'Akute Lungenembolie', ar: 'انصمام رئوي' } },
 			],
 			explanation: {
 				en: 'Positional pain, PR depression and ST elevation that follows no coronary territory are typical of pericarditis. An infarction causes regional elevation, often with reciprocal depression.',
@@ -105,20 +105,20 @@ export const cardiologyQuiz: Quiz = {
 			scenario: {
 				en: 'An ECG shows a QT interval of 400 ms at a heart rate of 60 per minute. How does Bazett’s QTc compare with the measured QT?',
 				de: 'Ein EKG zeigt eine QT-Zeit von 400 ms bei einer Frequenz von 60 pro Minute. Wie verhält sich die QTc nach Bazett zur gemessenen QT-Zeit?',
-				ar: 'يُظهر التخطيط فترة QT قدرها 400 ملي ثانية عند نبض 60 في الدقيقة. كيف تكون QTc بمعادلة بازيت مقارنة بالفترة المقيسة؟',
+				ar: 'يُظهر تخطيط القلب فترة QT قدرها 400 ms عند نبض 60 في الدقيقة. كيف تكون QTc بمعادلة بازيت مقارنة بالفترة المقيسة؟',
 			},
 			choices: [
-				{ text: { en: 'It is 40 ms longer', de: 'Sie ist 40 ms länger', ar: 'أطول بمقدار 40 ملي ثانية' } },
+				{ text: { en: 'It is 40 ms longer', de: 'Sie ist 40 ms länger', ar: 'أطول بمقدار 40 ms' } },
 				{
 					text: { en: 'It is exactly the same', de: 'Sie ist genau gleich', ar: 'مساوية لها تمامًا' },
 					isCorrect: true,
 				},
-				{ text: { en: 'It is 40 ms shorter', de: 'Sie ist 40 ms kürzer', ar: 'أقصر بمقدار 40 ملي ثانية' } },
-				{ text: { en: 'It is 60 ms longer', de: 'Sie ist 60 ms länger', ar: 'أطول بمقدار 60 ملي ثانية' } },
+				{ text: { en: 'It is 40 ms shorter', de: 'Sie ist 40 ms kürzer', ar: 'أقصر بمقدار 40 ms' } },
+				{ text: { en: 'It is 60 ms longer', de: 'Sie ist 60 ms länger', ar: 'أطول بمقدار 60 ms' } },
 			],
 			explanation: {
-				en: 'Bazett divides QT by the square root of the RR interval in seconds. At 60 per minute RR is 1 second, so nothing changes. At fast rates the formula overcorrects.',
-				de: 'Bazett teilt QT durch die Wurzel des RR-Abstands in Sekunden. Bei 60 pro Minute beträgt RR 1 Sekunde, also ändert sich nichts. Bei hoher Frequenz überkorrigiert die Formel.',
+				en: 'Bazett divides QT by the square root of the RR interval in seconds. At 60 per minute RR is one second, so nothing changes. At fast rates the formula overcorrects.',
+				de: 'Bazett teilt QT durch die Wurzel des RR-Abstands in Sekunden. Bei 60 pro Minute beträgt RR eine Sekunde, also ändert sich nichts. Bei hoher Frequenz überkorrigiert die Formel.',
 				ar: 'تقسم معادلة بازيت QT على الجذر التربيعي لفترة RR بالثواني. وعند نبض 60 تساوي RR ثانية واحدة فلا يتغير شيء. وتبالغ المعادلة في التصحيح عند تسرع القلب.',
 			},
 			calculatorId: 'qtc',

@@ -16,7 +16,7 @@ export const dermatologyQuiz: Quiz = {
 				{
 					text: {
 						en: 'Waxy, sharply edged and stuck on',
-						de: 'Wachsartig und wie aufgeklebt',
+						de: 'Wachsartig, scharf begrenzt, wie aufgeklebt',
 						ar: 'شمعية واضحة الحدود كأنها ملصقة',
 					},
 				},
@@ -44,9 +44,9 @@ export const dermatologyQuiz: Quiz = {
 				},
 			],
 			explanation: {
-				en: 'Change and uneven colour are among the ABCDE warning signs of melanoma. The others describe a dermal naevus, a seborrhoeic keratosis and a dermatofibroma.',
-				de: 'Veränderung und ungleiche Farbe gehören zu den ABCDE-Warnzeichen des Melanoms. Die anderen Beschreibungen passen zu dermalem Nävus, seborrhoischer Keratose und Dermatofibrom.',
-				ar: 'التغير وعدم تجانس اللون من علامات ABCDE المنذرة بالميلانوما. وتصف الخيارات الأخرى وحمة أدمية وتقرانًا دهنيًا وورمًا ليفيًا جلديًا.',
+				en: 'Change and uneven colour are among the ABCDE warning signs of melanoma. The others describe a seborrhoeic keratosis, a dermal naevus and a dermatofibroma.',
+				de: 'Veränderung und ungleiche Farbe gehören zu den ABCDE-Warnzeichen des Melanoms. Die anderen Beschreibungen passen zu seborrhoischer Keratose, dermalem Nävus und Dermatofibrom.',
+				ar: 'التغير وعدم تجانس اللون من علامات ABCDE المنذرة بالميلانوما. وتصف الخيارات الأخرى تقرانًا دهنيًا ووحمة أدمية وورمًا ليفيًا جلديًا.',
 			},
 		},
 		{
@@ -93,15 +93,15 @@ export const dermatologyQuiz: Quiz = {
 				ar: 'أصيب بالغ بحروق سمطية فقاعية تشمل ذراعًا كاملة ومقدمة الجذع كلها. ما نسبة سطح الجسم المحروق وفق قاعدة التسعات؟',
 			},
 			choices: [
-				{ text: { en: '18%', de: '18 %', ar: '18%' } },
-				{ text: { en: '27%', de: '27 %', ar: '27%' }, isCorrect: true },
-				{ text: { en: '36%', de: '36 %', ar: '36%' } },
-				{ text: { en: '45%', de: '45 %', ar: '45%' } },
+				{ text: { en: '18%', de: '18%', ar: '18%' } },
+				{ text: { en: '27%', de: '27%', ar: '27%' }, isCorrect: true },
+				{ text: { en: '36%', de: '36%', ar: '36%' } },
+				{ text: { en: '45%', de: '45%', ar: '45%' } },
 			],
 			explanation: {
 				en: 'One arm counts 9% and the front of the trunk 18%. Skin that is only red is not counted, and children have different proportions.',
-				de: 'Ein Arm zählt 9 %, die Rumpfvorderseite 18 %. Nur gerötete Haut zählt nicht mit, und für Kinder gelten andere Proportionen.',
-				ar: 'تمثل الذراع 9% ومقدمة الجذع 18%. ولا يُحتسب الجلد المحمر فقط، وتختلف النسب لدى الأطفال.',
+				de: 'Ein Arm zählt 9%, die Rumpfvorderseite 18%. Eine bloße Rötung zählt nicht mit, und für Kinder gelten andere Proportionen.',
+				ar: 'تمثل الذراع 9% ومقدمة الجذع 18%. ولا يدخل في الحساب جلد ليس فيه سوى احمرار، وتختلف النسب لدى الأطفال.',
 			},
 			calculatorId: 'burn-surface-area',
 		},
@@ -162,14 +162,14 @@ export const dermatologyQuiz: Quiz = {
 			explanation: {
 				en: 'Mucosal erosions, painful skin, blisters and fever suggest Stevens–Johnson syndrome or toxic epidermal necrolysis. The other features are usual in a simple drug rash.',
 				de: 'Schleimhauterosionen, schmerzende Haut, Blasen und Fieber sprechen für ein Stevens-Johnson-Syndrom oder eine toxische epidermale Nekrolyse. Die anderen Merkmale sind beim einfachen Arzneimittelexanthem üblich.',
-				ar: 'توحي تآكلات الأغشية المخاطية وألم الجلد والفقاعات والحمى بمتلازمة ستيفنز جونسون أو تقشر الأنسجة المتموتة البشروية التسممي. والعلامات الأخرى معتادة في الطفح الدوائي البسيط.',
+				ar: 'توحي تآكلات الأغشية المخاطية وألم الجلد والفقاعات والحمى بمتلازمة ستيفنز جونسون أو انحلال البشرة النخري السمي. والعلامات الأخرى معتادة في الطفح الدوائي البسيط.',
 			},
 		},
 		{
 			scenario: {
 				en: 'A bedbound patient has a sacral ulcer in which fat is visible. The base is clean, and no fascia, muscle or bone is exposed. Which pressure injury stage is this?',
 				de: 'Ein bettlägeriger Patient hat ein Ulkus über dem Kreuzbein, in dem Fettgewebe sichtbar ist. Der Grund ist sauber, Faszie, Muskel und Knochen liegen nicht frei. Welches Dekubitusstadium ist das?',
-				ar: 'لدى مريض طريح الفراش قرحة عجزية يظهر فيها الشحم. قاعها نظيف، ولا تنكشف فيها لفافة أو عضلة أو عظم. ما مرحلة إصابة الضغط هذه؟',
+				ar: 'لدى مريض طريح الفراش قرحة عجزية يظهر فيها الشحم. قاعها نظيف، ولا تنكشف فيها لفافة أو عضلة أو عظم. ما مرحلة قرحة الضغط هذه؟',
 			},
 			choices: [
 				{ text: { en: 'Stage 1', de: 'Stadium 1', ar: 'المرحلة 1' } },

@@ -13,18 +13,18 @@ export const generalPracticeQuiz: Quiz = {
 		{
 			scenario: {
 				en: 'A 24-year-old has a sore throat, a temperature of 38.6 °C, tonsillar exudate and tender anterior neck nodes. She has no cough. What is her McIsaac score?',
-				de: 'Eine 24-Jährige hat Halsschmerzen, 38,6 °C Fieber, Tonsillenbeläge und druckschmerzhafte vordere Halslymphknoten. Sie hustet nicht. Wie hoch ist ihr McIsaac-Score?',
-				ar: 'شابة عمرها 24 عامًا لديها ألم في الحلق وحرارة 38.6 درجة ونضحة على اللوزتين وعقد رقبية أمامية مؤلمة، دون سعال. كم درجتها على مقياس ماك آيزاك؟',
+				de: 'Eine 24-Jährige hat Halsschmerzen, 38.6 °C Fieber, Tonsillenbeläge und druckschmerzhafte vordere Halslymphknoten. Sie hustet nicht. Wie hoch ist ihr McIsaac-Score?',
+				ar: 'شابة عمرها 24 عامًا لديها ألم في الحلق وحرارة 38.6 °C ونضحة على اللوزتين وعقد رقبية أمامية مؤلمة، دون سعال. ما مجموع نقاطها على مقياس ماك آيزاك؟',
 			},
 			choices: [
-				{ text: { en: '2 points', de: '2 Punkte', ar: 'نقطتان' } },
-				{ text: { en: '3 points', de: '3 Punkte', ar: '3 نقاط' } },
-				{ text: { en: '4 points', de: '4 Punkte', ar: '4 نقاط' }, isCorrect: true },
-				{ text: { en: '5 points', de: '5 Punkte', ar: '5 نقاط' } },
+				{ text: { en: '2 points', de: '2 Punkte', ar: 'المجموع 2' } },
+				{ text: { en: '3 points', de: '3 Punkte', ar: 'المجموع 3' } },
+				{ text: { en: '4 points', de: '4 Punkte', ar: 'المجموع 4' }, isCorrect: true },
+				{ text: { en: '5 points', de: '5 Punkte', ar: 'المجموع 5' } },
 			],
 			explanation: {
-				en: 'Fever, exudate, tender nodes and the absence of cough score 1 each. An age of 15 to 44 adds nothing. Even at 4 points, only about half of patients have streptococci.',
-				de: 'Fieber, Beläge, schmerzhafte Lymphknoten und fehlender Husten zählen je 1 Punkt, das Alter von 15 bis 44 keinen. Selbst bei 4 Punkten hat nur etwa die Hälfte Streptokokken.',
+				en: 'Fever, exudate, tender nodes and the absence of cough score one point each. An age of 15 to 44 adds nothing. Even at 4 points, only about half of patients have streptococci.',
+				de: 'Fieber, Beläge, schmerzhafte Lymphknoten und fehlender Husten zählen je einen Punkt, das Alter von 15 bis 44 keinen. Selbst bei 4 Punkten hat nur etwa die Hälfte Streptokokken.',
 				ar: 'تُحتسب نقطة لكل من الحمى والنضحة والعقد المؤلمة وغياب السعال، ولا يضيف العمر من 15 إلى 44 شيئًا. وحتى عند 4 نقاط لا توجد العقديات إلا لدى نحو نصف المرضى.',
 			},
 			calculatorId: 'centor-mcisaac',
@@ -69,8 +69,8 @@ export const generalPracticeQuiz: Quiz = {
 		{
 			scenario: {
 				en: 'On a home visit, a 58-year-old with pneumonia is fully orientated. Temperature is 39.2 °C, pulse 108, respiratory rate 24 and blood pressure 105/58 mmHg. Which finding scores in CRB-65?',
-				de: 'Beim Hausbesuch ist ein 58-Jähriger mit Pneumonie voll orientiert: Temperatur 39,2 °C, Puls 108, Atemfrequenz 24, Blutdruck 105/58 mmHg. Welcher Befund zählt im CRB-65?',
-				ar: 'في زيارة منزلية تجد مريض التهاب رئوي عمره 58 عامًا سليم الإدراك. حرارته 39.2 درجة ونبضه 108 وتنفسه 24 وضغطه 105/58 ملم زئبق. أي موجودة تُحتسب في CRB-65؟',
+				de: 'Beim Hausbesuch ist ein 58-Jähriger mit Pneumonie voll orientiert: Temperatur 39.2 °C, Puls 108, Atemfrequenz 24, Blutdruck 105/58 mmHg. Welcher Befund zählt im CRB-65?',
+				ar: 'في زيارة منزلية تجد مريض التهاب رئوي عمره 58 عامًا سليم الإدراك. حرارته 39.2 °C ونبضه 108 وتنفسه 24 وضغطه 105/58 mmHg. أي موجودة تُحتسب في CRB-65؟',
 			},
 			choices: [
 				{
@@ -84,7 +84,7 @@ export const generalPracticeQuiz: Quiz = {
 			explanation: {
 				en: 'The pressure point is given for systolic below 90 or diastolic of 60 or less. The respiratory rate scores from 30. Pulse and temperature are not items.',
 				de: 'Den Blutdruckpunkt gibt es bei systolisch unter 90 oder diastolisch höchstens 60. Die Atemfrequenz zählt ab 30. Puls und Temperatur gehören nicht zum Score.',
-				ar: 'تُمنح نقطة الضغط إذا كان الانقباضي دون 90 أو الانبساطي 60 أو أقل. ويُحتسب معدل التنفس ابتداءً من 30. أما النبض والحرارة فليسا من البنود.',
+				ar: 'تُمنح نقطة الضغط إذا كان الانقباضي أقل من 90 أو الانبساطي 60 فأقل. ويُحتسب معدل التنفس ابتداءً من 30. أما النبض والحرارة فليسا من البنود.',
 			},
 			calculatorId: 'crb-65',
 		},
@@ -92,7 +92,7 @@ export const generalPracticeQuiz: Quiz = {
 			scenario: {
 				en: 'A woman who takes no medicines repeatedly measures about 155/95 mmHg in your surgery. Her 24-hour average is 120/74 mmHg. What is this called?',
 				de: 'Eine Frau ohne Medikamente hat in Ihrer Praxis wiederholt Werte um 155/95 mmHg. Ihr 24-Stunden-Mittel beträgt 120/74 mmHg. Wie heißt dieser Befund?',
-				ar: 'امرأة لا تتناول أدوية يبلغ ضغطها في عيادتك مرارًا نحو 155/95 ملم زئبق، ومتوسطه خلال 24 ساعة 120/74. ماذا تسمى هذه الحالة؟',
+				ar: 'امرأة لا تتناول أدوية يبلغ ضغطها في عيادتك مرارًا نحو 155/95 mmHg، ومتوسطه خلال 24 ساعة 120/74 mmHg. ماذا تسمى هذه الحالة؟',
 			},
 			choices: [
 				{ text: { en: 'Resistant hypertension', de: 'Resistente Hypertonie', ar: 'ارتفاع الضغط المقاوم' } },
@@ -140,7 +140,7 @@ export const generalPracticeQuiz: Quiz = {
 			scenario: {
 				en: 'A tired 34-year-old has a mild anaemia with small red cells. Ferritin and transferrin saturation are both low. What explains this best?',
 				de: 'Eine müde 34-Jährige hat eine leichte mikrozytäre Anämie. Ferritin und Transferrinsättigung sind erniedrigt. Was erklärt das am besten?',
-				ar: 'امرأة عمرها 34 عامًا تشكو التعب ولديها فقر دم خفيف صغير الكريات، مع انخفاض الفيريتين وإشباع الترانسفيرين. ما أفضل تفسير؟',
+				ar: 'امرأة عمرها 34 عامًا تشكو التعب ولديها فقر دم خفيف صغير الكريات، مع انخفاض الفيريتين وتشبع الترانسفيرين. ما أفضل تفسير؟',
 			},
 			choices: [
 				{ text: { en: 'Iron deficiency', de: 'Eisenmangel', ar: 'نقص الحديد' }, isCorrect: true },
@@ -159,7 +159,7 @@ export const generalPracticeQuiz: Quiz = {
 			scenario: {
 				en: 'You assess a swollen calf with the Wells score for deep vein thrombosis. Which finding subtracts points?',
 				de: 'Sie beurteilen eine geschwollene Wade mit dem Wells-Score für die tiefe Venenthrombose. Welcher Befund führt zum Punktabzug?',
-				ar: 'تقيّم ربلة متورمة بمقياس ويلز للخثار الوريدي العميق. أي مما يلي يُنقص النقاط؟',
+				ar: 'تقيّم ربلة متورمة بمقياس ويلز لخثار الأوردة العميقة. أي مما يلي يُنقص النقاط؟',
 			},
 			choices: [
 				{
@@ -172,7 +172,7 @@ export const generalPracticeQuiz: Quiz = {
 				{
 					text: {
 						en: 'An equally likely other diagnosis',
-						de: 'Eine ebenso wahrscheinliche Alternative',
+						de: 'Ebenso wahrscheinliche andere Diagnose',
 						ar: 'تشخيص بديل بالاحتمال نفسه',
 					},
 					isCorrect: true,
@@ -193,8 +193,8 @@ export const generalPracticeQuiz: Quiz = {
 				},
 			],
 			explanation: {
-				en: 'An alternative diagnosis that is at least as likely, such as a ruptured Baker’s cyst, subtracts 2 points. It is the only negative item. The other findings are not in the score.',
-				de: 'Eine mindestens ebenso wahrscheinliche andere Diagnose, etwa eine rupturierte Baker-Zyste, zieht 2 Punkte ab. Sie ist das einzige negative Kriterium. Die übrigen Befunde gehören nicht zum Score.',
+				en: 'An alternative diagnosis that is at least as likely, such as a ruptured Baker’s cyst, subtracts two points. It is the only negative item. The other findings are not in the score.',
+				de: 'Eine mindestens ebenso wahrscheinliche andere Diagnose, etwa eine rupturierte Baker-Zyste, zieht zwei Punkte ab. Sie ist das einzige negative Kriterium. Die übrigen Befunde gehören nicht zum Score.',
 				ar: 'يُنقص التشخيص البديل المساوي في الاحتمال أو الأرجح، كتمزق كيسة بيكر، نقطتين، وهو البند السالب الوحيد. أما الموجودات الأخرى فليست من المقياس.',
 			},
 			calculatorId: 'wells-dvt',

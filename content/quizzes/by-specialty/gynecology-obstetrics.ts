@@ -10,7 +10,7 @@ export const gynecologyObstetricsQuiz: Quiz = {
 			scenario: {
 				en: 'Seven weeks after her last period, a woman has one-sided pelvic pain, spotting and dizziness. Her pregnancy test is positive, and ultrasound shows an empty uterus and free fluid. What must you assume?',
 				de: 'Sieben Wochen nach der letzten Periode hat eine Frau einseitige Unterbauchschmerzen, Schmierblutung und Schwindel. Der Schwangerschaftstest ist positiv, der Ultraschall zeigt ein leeres Kavum und freie Flüssigkeit. Wovon müssen Sie ausgehen?',
-				ar: 'بعد سبعة أسابيع من آخر دورة تشكو امرأة ألمًا حوضيًا في جانب واحد وتبقيعًا دمويًا ودوخة. اختبار الحمل إيجابي، ويُظهر التصوير رحمًا فارغًا وسائلًا حرًا. ما الذي يجب أن تفترضه؟',
+				ar: 'بعد سبعة أسابيع من آخر دورة تشكو امرأة ألمًا حوضيًا في جانب واحد وتبقيعًا دمويًا ودوخة. اختبار الحمل إيجابي، ويُظهر التصوير بالموجات فوق الصوتية رحمًا فارغًا وسائلًا حرًا. ما الذي يجب أن تفترضه؟',
 			},
 			choices: [
 				{
@@ -31,7 +31,7 @@ export const gynecologyObstetricsQuiz: Quiz = {
 			scenario: {
 				en: 'At 34 weeks, a previously healthy woman has a headache and flickering vision. Her blood pressure is 162/108 mmHg and she has new proteinuria. What is the diagnosis?',
 				de: 'In der 34. Woche hat eine bisher gesunde Frau Kopfschmerzen und Augenflimmern. Der Blutdruck beträgt 162/108 mmHg, eine Proteinurie ist neu. Wie lautet die Diagnose?',
-				ar: 'حامل في الأسبوع 34 كانت سليمة، تشكو صداعًا وومضات بصرية. ضغطها 162/108 ملم زئبق ولديها بيلة بروتينية حديثة. ما التشخيص؟',
+				ar: 'حامل في الأسبوع 34 كانت سليمة، تشكو صداعًا وومضات بصرية. ضغطها 162/108 mmHg ولديها بيلة بروتينية حديثة. ما التشخيص؟',
 			},
 			choices: [
 				{ text: { en: 'Gestational hypertension', de: 'Gestationshypertonie', ar: 'ارتفاع الضغط الحملي' } },
@@ -62,8 +62,8 @@ export const gynecologyObstetricsQuiz: Quiz = {
 			],
 			explanation: {
 				en: 'Pain with a woody uterus is typical of abruption, and much of the blood can stay hidden. Placenta praevia and vasa praevia bleed painlessly, and in labour the uterus relaxes between contractions.',
-				de: 'Schmerz und ein brettharter Uterus sind typisch, und viel Blut kann verborgen bleiben. Placenta und Vasa praevia bluten schmerzlos, und zwischen Wehen entspannt sich der Uterus.',
-				ar: 'الألم مع رحم متخشب نموذجي للانفصال، وقد يبقى معظم الدم خفيًا. نزف المشيمة المنزاحة والأوعية المتقدمة غير مؤلم، وفي المخاض يرتخي الرحم بين التقلصات.',
+				de: 'Schmerz und ein brettharter Uterus sind typisch für die Plazentalösung, und viel Blut kann verborgen bleiben. Placenta praevia und Vasa praevia bluten schmerzlos, und zwischen Wehen entspannt sich der Uterus.',
+				ar: 'الألم مع رحم متخشب نموذجي للانفصال، وقد يبقى كثير من الدم خفيًا. نزف المشيمة المنزاحة والأوعية المتقدمة غير مؤلم، وفي المخاض يرتخي الرحم بين التقلصات.',
 			},
 		},
 		{
@@ -125,15 +125,15 @@ export const gynecologyObstetricsQuiz: Quiz = {
 				},
 			],
 			explanation: {
-				en: 'Early growth varies little, so the crown–rump length dates a pregnancy to within about five to seven days. Dating by the last period assumes ovulation on day 14.',
-				de: 'Das frühe Wachstum variiert kaum, daher ist die Scheitel-Steiß-Länge auf etwa fünf bis sieben Tage genau. Die Rechnung nach der letzten Regel setzt einen Eisprung an Tag 14 voraus.',
-				ar: 'يتفاوت النمو المبكر قليلًا، فيحدد الطول التاجي المقعدي عمر الحمل بهامش خمسة إلى سبعة أيام تقريبًا. أما الحساب من آخر دورة فيفترض الإباضة في اليوم 14.',
+				en: 'Early growth varies little, so the crown–rump length dates a pregnancy to within about five days. Dating by the last period assumes ovulation on day 14.',
+				de: 'Das frühe Wachstum variiert kaum, daher ist die Scheitel-Steiß-Länge auf etwa fünf Tage genau. Die Rechnung nach der letzten Regel setzt einen Eisprung an Tag 14 voraus.',
+				ar: 'لا يتفاوت النمو المبكر إلا قليلًا، فيحدد الطول التاجي المقعدي عمر الحمل بهامش خمسة أيام تقريبًا. أما الحساب من آخر دورة فيفترض الإباضة في اليوم 14.',
 			},
 			calculatorId: 'gestational-age-crl',
 		},
 		{
 			scenario: {
-				en: 'A 29-year-old has had worsening period pain for years, deep pain during sex and painful bowel movements during her periods. She has not conceived. What is most likely?',
+				en: 'A 29-year-old has had worsening period pain for years, deep pain during sex and painful bowel movements during her periods. She has been unable to conceive. What is most likely?',
 				de: 'Eine 29-Jährige hat seit Jahren zunehmende Regelschmerzen, tiefe Schmerzen beim Sex und während der Periode Schmerzen beim Stuhlgang. Ihr Kinderwunsch ist unerfüllt. Was ist am wahrscheinlichsten?',
 				ar: 'امرأة عمرها 29 عامًا تعاني منذ سنوات عسر طمث متزايدًا وألمًا عميقًا عند الجماع وألمًا عند التبرز أثناء الدورة، مع تأخر الحمل. ما التشخيص الأرجح؟',
 			},
@@ -153,7 +153,7 @@ export const gynecologyObstetricsQuiz: Quiz = {
 			scenario: {
 				en: 'A 64-year-old with obesity has light, painless vaginal bleeding twelve years after her menopause. Which cause is the most important to exclude?',
 				de: 'Eine 64-Jährige mit Adipositas hat zwölf Jahre nach der Menopause eine leichte, schmerzlose vaginale Blutung. Welche Ursache müssen Sie vor allem ausschließen?',
-				ar: 'امرأة عمرها 64 عامًا لديها سمنة، تشكو نزفًا مهبليًا خفيفًا غير مؤلم بعد 12 عامًا من انقطاع الطمث. ما أهم سبب يجب نفيه؟',
+				ar: 'امرأة عمرها 64 عامًا لديها سمنة، تشكو نزفًا مهبليًا خفيفًا غير مؤلم بعد اثني عشر عامًا من انقطاع الطمث. ما أهم سبب يجب نفيه؟',
 			},
 			choices: [
 				{ text: { en: 'A cervical polyp', de: 'Zervixpolyp', ar: 'سليلة في عنق الرحم' } },

@@ -14,7 +14,7 @@ export const nephrologyQuiz: Quiz = {
 			scenario: {
 				en: 'Three days after surgery, a patient’s creatinine has risen from 80 to 176 µmol/L. Urine output is normal. What is the KDIGO stage of acute kidney injury?',
 				de: 'Drei Tage nach einer Operation ist das Kreatinin von 80 auf 176 µmol/L gestiegen. Die Ausscheidung ist normal. Welches KDIGO-Stadium der akuten Nierenschädigung liegt vor?',
-				ar: 'بعد ثلاثة أيام من جراحة ارتفع الكرياتينين من 80 إلى 176 ميكرومول/لتر، وإدرار البول طبيعي. ما مرحلة الأذية الكلوية الحادة وفق KDIGO؟',
+				ar: 'بعد ثلاثة أيام من جراحة ارتفع الكرياتينين من 80 إلى 176 µmol/L، وإدرار البول طبيعي. ما مرحلة الأذية الكلوية الحادة وفق KDIGO؟',
 			},
 			choices: [
 				{ text: { en: 'Criteria not met', de: 'Kriterien nicht erfüllt', ar: 'المعايير غير مستوفاة' } },
@@ -24,7 +24,7 @@ export const nephrologyQuiz: Quiz = {
 			],
 			explanation: {
 				en: 'Creatinine is 2.2 times its baseline, and stage 2 covers 2.0 to 2.9 times. The worse of the creatinine and urine criteria decides.',
-				de: 'Das Kreatinin beträgt das 2,2-Fache des Ausgangswerts, und Stadium 2 reicht vom 2,0- bis zum 2,9-Fachen. Es zählt das schlechtere von Kreatinin- und Urinkriterium.',
+				de: 'Das Kreatinin beträgt das 2.2-Fache des Ausgangswerts, und Stadium 2 reicht vom 2.0- bis zum 2.9-Fachen. Es zählt das schlechtere von Kreatinin- und Urinkriterium.',
 				ar: 'بلغ الكرياتينين 2.2 ضعف قيمته الأساسية، وتشمل المرحلة 2 ما بين 2.0 و2.9 ضعف. ويُعتمد الأسوأ من معياري الكرياتينين والبول.',
 			},
 			calculatorId: 'kdigo-aki',
@@ -32,7 +32,7 @@ export const nephrologyQuiz: Quiz = {
 		{
 			scenario: {
 				en: 'After days of diarrhoea, a man who takes no diuretics passes little urine and his creatinine has doubled. The sediment is bland and fractional sodium excretion is 0.3%. What fits best?',
-				de: 'Nach tagelangem Durchfall scheidet ein Mann ohne Diuretika wenig aus, sein Kreatinin hat sich verdoppelt. Das Sediment ist unauffällig, die fraktionelle Natriumexkretion beträgt 0,3 %. Was passt am besten?',
+				de: 'Nach tagelangem Durchfall scheidet ein Mann ohne Diuretika wenig aus, sein Kreatinin hat sich verdoppelt. Das Sediment ist unauffällig, die fraktionelle Natriumexkretion beträgt 0.3%. Was passt am besten?',
 				ar: 'بعد أيام من الإسهال قل بول رجل لا يتناول مدرات وتضاعف الكرياتينين لديه. راسب البول طبيعي والإطراح الجزئي للصوديوم 0.3%. ما الأنسب؟',
 			},
 			choices: [
@@ -51,9 +51,9 @@ export const nephrologyQuiz: Quiz = {
 				},
 			],
 			explanation: {
-				en: 'Intact tubules retain sodium when perfusion falls, so less than 1% is excreted. Damaged tubules usually lose more than 2% and shed granular casts.',
-				de: 'Intakte Tubuli halten bei Minderdurchblutung Natrium zurück, sodass weniger als 1 % ausgeschieden wird. Geschädigte Tubuli verlieren meist über 2 %, und es finden sich granulierte Zylinder.',
-				ar: 'تحتفظ الأنابيب السليمة بالصوديوم عند نقص التروية، فيُطرح أقل من 1%. أما المتأذية فتفقد عادة أكثر من 2% وتظهر معها أسطوانات حبيبية.',
+				en: 'Intact tubules retain sodium when perfusion falls, so less than 1% is excreted. Damaged tubules typically lose more than 3% and shed granular casts.',
+				de: 'Intakte Tubuli halten bei Minderdurchblutung Natrium zurück, sodass weniger als 1% ausgeschieden wird. Geschädigte Tubuli verlieren typischerweise über 3%, und es finden sich granulierte Zylinder.',
+				ar: 'تحتفظ الأنابيب السليمة بالصوديوم عند نقص التروية، فيُطرح أقل من 1%. أما المتأذية فتفقد عادة أكثر من 3% وتظهر معها أسطوانات حبيبية.',
 			},
 			calculatorId: 'fena',
 		},
@@ -61,7 +61,7 @@ export const nephrologyQuiz: Quiz = {
 			scenario: {
 				en: 'A patient has missed two dialysis sessions and feels weak. Her ECG shows tall, peaked T waves, flat P waves and a widening QRS. What do you suspect?',
 				de: 'Eine Patientin hat zwei Dialysen versäumt und fühlt sich schwach. Das EKG zeigt hohe, spitze T-Wellen, flache P-Wellen und einen breiter werdenden QRS-Komplex. Was vermuten Sie?',
-				ar: 'تغيبت مريضة عن جلستي غسيل كلى وتشعر بالوهن. في تخطيطها موجات T عالية مدببة وموجات P مسطحة واتساع في QRS. بماذا تشتبه؟',
+				ar: 'تغيبت مريضة عن جلستي غسيل كلى وتشعر بالوهن. في تخطيط قلبها موجات T عالية مدببة وموجات P مسطحة واتساع في QRS. بماذا تشتبه؟',
 			},
 			choices: [
 				{ text: { en: 'Hypokalaemia', de: 'Hypokaliämie', ar: 'نقص بوتاسيوم الدم' } },
@@ -79,7 +79,7 @@ export const nephrologyQuiz: Quiz = {
 			scenario: {
 				en: 'A patient with metabolic acidosis has sodium 138, chloride 114 and bicarbonate 14 mmol/L. Albumin is normal. Which cause fits these values?',
 				de: 'Bei einer metabolischen Azidose betragen Natrium 138, Chlorid 114 und Bikarbonat 14 mmol/L. Das Albumin ist normal. Welche Ursache passt zu diesen Werten?',
-				ar: 'لدى مريض بحماض استقلابي صوديوم 138 وكلوريد 114 وبيكربونات 14 مليمول/لتر، والألبومين طبيعي. أي سبب يوافق هذه القيم؟',
+				ar: 'لدى مريض بحماض استقلابي صوديوم 138 وكلوريد 114 وبيكربونات 14 mmol/L، والألبومين طبيعي. أي سبب يوافق هذه القيم؟',
 			},
 			choices: [
 				{ text: { en: 'Lactic acidosis', de: 'Laktatazidose', ar: 'حماض لبني' } },
@@ -121,8 +121,8 @@ export const nephrologyQuiz: Quiz = {
 		{
 			scenario: {
 				en: 'For a year, a woman with diabetes has had an eGFR near 50 mL/min/1.73 m² and a urine albumin-to-creatinine ratio near 100 mg/g. How is her kidney disease classified?',
-				de: 'Eine Frau mit Diabetes hat seit einem Jahr eine eGFR um 50 mL/min/1,73 m² und einen Albumin-Kreatinin-Quotienten um 100 mg/g. Wie wird ihre Nierenkrankheit eingeteilt?',
-				ar: 'لدى مريضة سكري منذ سنة معدل ترشيح كبيبي يقارب 50 مل/دقيقة/1.73 م² ونسبة ألبومين إلى كرياتينين في البول تقارب 100 ملغ/غ. كيف يُصنف مرضها الكلوي؟',
+				de: 'Eine Frau mit Diabetes hat seit einem Jahr eine eGFR um 50 mL/min/1.73 m² und einen Albumin-Kreatinin-Quotienten im Urin um 100 mg/g. Wie wird ihre Nierenkrankheit eingeteilt?',
+				ar: 'لدى مريضة سكري منذ سنة معدل ترشيح كبيبي يقارب 50 mL/min/1.73 m² ونسبة ألبومين إلى كرياتينين في البول تقارب 100 mg/g. كيف يُصنف مرضها الكلوي؟',
 			},
 			choices: [
 				{ text: { en: 'G3a A2', de: 'G3a A2', ar: 'G3a A2' }, isCorrect: true },
@@ -133,7 +133,7 @@ export const nephrologyQuiz: Quiz = {
 			explanation: {
 				en: 'G3a covers an eGFR of 45 to 59, and A2 a ratio of 30 to 300 mg/g. Both are reported because each predicts progression independently.',
 				de: 'G3a umfasst eine eGFR von 45 bis 59, A2 einen Quotienten von 30 bis 300 mg/g. Beides wird angegeben, weil jedes für sich die Progression vorhersagt.',
-				ar: 'تشمل G3a معدل ترشيح من 45 إلى 59، وتشمل A2 نسبة من 30 إلى 300 ملغ/غ. ويُذكر الاثنان لأن كلًا منهما يتنبأ بترقي المرض مستقلًا.',
+				ar: 'تشمل G3a معدل ترشيح من 45 إلى 59، وتشمل A2 نسبة من 30 إلى 300 mg/g. ويُذكر الاثنان لأن كلًا منهما يتنبأ بتفاقم المرض بمعزل عن الآخر.',
 			},
 			calculatorId: 'kdigo-ckd',
 		},
@@ -145,10 +145,10 @@ export const nephrologyQuiz: Quiz = {
 			},
 			choices: [
 				{ text: { en: 'It varies at random', de: 'Sie streut zufällig', ar: 'متفاوتًا عشوائيًا' } },
-				{ text: { en: 'It underestimates it', de: 'Sie unterschätzt sie', ar: 'أدنى من الحقيقي' } },
-				{ text: { en: 'It matches it closely', de: 'Sie trifft sie genau', ar: 'مطابقًا له' } },
+				{ text: { en: 'It underestimates it', de: 'Sie fällt zu niedrig aus', ar: 'أدنى من الحقيقي' } },
+				{ text: { en: 'It matches it closely', de: 'Sie stimmt gut überein', ar: 'مطابقًا له' } },
 				{
-					text: { en: 'It overestimates it', de: 'Sie überschätzt sie', ar: 'أعلى من الحقيقي' },
+					text: { en: 'It overestimates it', de: 'Sie fällt zu hoch aus', ar: 'أعلى من الحقيقي' },
 					isCorrect: true,
 				},
 			],
@@ -163,7 +163,7 @@ export const nephrologyQuiz: Quiz = {
 			scenario: {
 				en: 'A smoker with a lung mass has a sodium of 123 mmol/L, low serum osmolality and concentrated, sodium-rich urine. He is euvolaemic, takes no medicines and has normal thyroid and adrenal function. What fits best?',
 				de: 'Ein Raucher mit Lungentumor hat ein Natrium von 123 mmol/L, eine niedrige Serumosmolalität und konzentrierten, natriumreichen Urin. Er ist euvolämisch und ohne Medikamente, Schilddrüse und Nebennieren arbeiten normal. Was passt am besten?',
-				ar: 'مدخن لديه كتلة رئوية وصوديوم 123 مليمول/لتر مع انخفاض أسمولالية المصل وبول مركّز غني بالصوديوم. حجم سوائله طبيعي، ولا يتناول أدوية، ووظائف الدرق والكظر سليمة. ما الأنسب؟',
+				ar: 'مدخن لديه كتلة رئوية وصوديوم 123 mmol/L مع انخفاض أسمولالية المصل وبول مركّز غني بالصوديوم. حجم سوائله طبيعي، ولا يتناول أدوية، ووظائف الدرق والكظر سليمة. ما الأنسب؟',
 			},
 			choices: [
 				{ text: { en: 'Primary polydipsia', de: 'Primäre Polydipsie', ar: 'العطاش الأولي' } },

@@ -9,7 +9,7 @@ export const neurologyQuiz: Quiz = {
 		{
 			scenario: {
 				en: 'At breakfast, a right-handed 70-year-old suddenly cannot find words. The right side of her face and her right arm are weak. Which artery is most likely blocked?',
-				de: 'Eine 70-jährige Rechtshänderin findet beim Frühstück plötzlich keine Worte mehr. Die rechte Gesichtshälfte und der rechte Arm sind gelähmt. Welche Arterie ist am ehesten verschlossen?',
+				de: 'Eine 70-jährige Rechtshänderin findet beim Frühstück plötzlich keine Worte mehr. Die rechte Gesichtshälfte und der rechte Arm sind paretisch. Welche Arterie ist am ehesten verschlossen?',
 				ar: 'امرأة يمناء عمرها 70 عامًا عجزت فجأة عن إيجاد الكلمات أثناء الفطور، مع ضعف في الجانب الأيمن من الوجه والذراع اليمنى. أي شريان مسدود على الأرجح؟',
 			},
 			choices: [
@@ -34,7 +34,7 @@ export const neurologyQuiz: Quiz = {
 			scenario: {
 				en: 'A man opens his eyes when spoken to, talks in confused sentences and obeys no commands, but localises a painful stimulus. What is his Glasgow Coma Scale score?',
 				de: 'Ein Mann öffnet auf Ansprache die Augen, spricht in verwirrten Sätzen und befolgt keine Aufforderung, wehrt einen Schmerzreiz aber gezielt ab. Welchen Wert hat er auf der Glasgow Coma Scale?',
-				ar: 'رجل يفتح عينيه عند مخاطبته ويتكلم بجمل مشوشة ولا ينفذ الأوامر، لكنه يحدد موضع المنبه المؤلم. كم درجته على مقياس غلاسكو للغيبوبة؟',
+				ar: 'رجل يفتح عينيه عند مخاطبته ويتكلم بجمل مشوشة ولا ينفذ الأوامر، لكنه يحدد موضع المنبه المؤلم. ما مجموع نقاطه على مقياس غلاسكو للغيبوبة؟',
 			},
 			choices: [
 				{ text: { en: '9 points', de: '9 Punkte', ar: '9 نقاط' } },
@@ -75,7 +75,7 @@ export const neurologyQuiz: Quiz = {
 					text: {
 						en: 'His speech sounds slightly slurred',
 						de: 'Er spricht leicht verwaschen',
-						ar: 'في كلامه تلعثم خفيف',
+						ar: 'في كلامه ثقل خفيف',
 					},
 				},
 				{
@@ -175,7 +175,7 @@ export const neurologyQuiz: Quiz = {
 			],
 			explanation: {
 				en: 'Fibres that carry the temporal fields cross in the chiasm, where a pituitary tumour can compress them. Lesions behind it affect the same side of the field in both eyes.',
-				de: 'Die Fasern für die temporalen Gesichtsfelder kreuzen im Chiasma, wo ein Hypophysentumor auf sie drücken kann. Läsionen dahinter betreffen an beiden Augen dieselbe Seite.',
+				de: 'Die Fasern für die temporalen Gesichtsfelder kreuzen im Chiasma, wo ein Hypophysentumor auf sie drücken kann. Läsionen dahinter betreffen an beiden Augen dieselbe Seite des Gesichtsfelds.',
 				ar: 'تتقاطع ألياف المجالين الصدغيين في التصالب، حيث قد يضغط عليها ورم نخامي. أما الآفات الواقعة خلفه فتصيب الجهة نفسها من المجال في العينين.',
 			},
 		},

@@ -48,9 +48,9 @@ export const orthopedicsTraumaSurgeryQuiz: Quiz = {
 				},
 			],
 			explanation: {
-				en: 'The rule asks for bony tenderness at the posterior edge or tip of a malleolus, or inability to take four steps. Limping counts as walking, and swelling and bruising are not criteria.',
-				de: 'Die Regel fragt nach Knochendruckschmerz an Hinterkante oder Spitze eines Knöchels oder der Unfähigkeit, vier Schritte zu gehen. Hinken zählt als Gehen, Schwellung und Hämatom sind keine Kriterien.',
-				ar: 'تشترط القاعدة إيلامًا عظميًا في الحافة الخلفية للكعب أو ذروته، أو العجز عن مشي أربع خطوات. ويُعد العرج مشيًا، وليس التورم والكدمة من المعايير.',
+				en: 'The rule asks for bony tenderness at the posterior edge or tip of a malleolus, or inability to take four steps both straight after the injury and now. Limping counts as walking, and swelling and bruising are not criteria.',
+				de: 'Die Regel fragt nach Knochendruckschmerz an Hinterkante oder Spitze eines Knöchels oder der Unfähigkeit, sowohl direkt nach dem Unfall als auch jetzt vier Schritte zu gehen. Hinken zählt als Gehen, Schwellung und Hämatom sind keine Kriterien.',
+				ar: 'تشترط القاعدة إيلامًا عظميًا في الحافة الخلفية للكعب أو ذروته، أو العجز عن مشي أربع خطوات عقب الإصابة وعند الفحص معًا. ويُعد العرج مشيًا، وليس التورم والكدمة من المعايير.',
 			},
 			calculatorId: 'ottawa-ankle',
 		},
@@ -85,7 +85,7 @@ export const orthopedicsTraumaSurgeryQuiz: Quiz = {
 			scenario: {
 				en: 'An 84-year-old has fallen, and her X-ray shows a displaced femoral neck fracture. How does her leg typically lie?',
 				de: 'Eine 84-Jährige ist gestürzt, das Röntgenbild zeigt eine dislozierte Schenkelhalsfraktur. Wie liegt ihr Bein typischerweise?',
-				ar: 'سقطت امرأة عمرها 84 عامًا، وتُظهر الصورة كسرًا متبدلًا في عنق الفخذ. ما الوضع النموذجي لساقها؟',
+				ar: 'سقطت امرأة عمرها 84 عامًا، وتُظهر الصورة كسرًا منزاحًا في عنق الفخذ. ما الوضع النموذجي لساقها؟',
 			},
 			choices: [
 				{
@@ -121,7 +121,7 @@ export const orthopedicsTraumaSurgeryQuiz: Quiz = {
 			explanation: {
 				en: 'Muscle pull draws the shaft up and rotates it outwards in displaced fractures (Garden III and IV). A short leg that is turned inwards suggests a posterior hip dislocation.',
 				de: 'Bei dislozierten Frakturen (Garden III und IV) zieht die Muskulatur den Schaft nach oben und dreht ihn nach außen. Ein verkürztes, innenrotiertes Bein spricht für eine hintere Hüftluxation.',
-				ar: 'في الكسور المتبدلة (غاردن III وIV) تسحب العضلات جسم الفخذ للأعلى وتديره للخارج. أما الساق القصيرة المدارة للداخل فتوحي بخلع خلفي في الورك.',
+				ar: 'في الكسور المنزاحة (غاردن III وIV) تسحب العضلات جسم الفخذ للأعلى وتديره للخارج. أما الساق القصيرة المدارة للداخل فتوحي بخلع خلفي في الورك.',
 			},
 			calculatorId: 'garden',
 		},
@@ -207,16 +207,16 @@ export const orthopedicsTraumaSurgeryQuiz: Quiz = {
 				},
 			],
 			explanation: {
-				en: 'The Lachman test pulls the tibia forwards, which the anterior cruciate ligament normally stops. Rapid swelling is blood, whereas a meniscal effusion usually builds up overnight.',
-				de: 'Der Lachman-Test zieht die Tibia nach vorn, was das vordere Kreuzband normalerweise begrenzt. Eine rasche Schwellung ist Blut, ein Meniskuserguss entsteht meist erst über Nacht.',
-				ar: 'يسحب اختبار لاكمان الظنبوب للأمام، وهي حركة يمنعها الرباط الصليبي الأمامي. والتورم السريع دم، أما انصباب إصابة الغضروف فيتكون عادة حتى اليوم التالي.',
+				en: 'The Lachman test pulls the tibia forwards, which the anterior cruciate ligament normally stops. Rapid swelling suggests bleeding into the joint, whereas a meniscal effusion usually builds up overnight.',
+				de: 'Der Lachman-Test zieht die Tibia nach vorn, was das vordere Kreuzband normalerweise begrenzt. Eine rasche Schwellung spricht für eine Einblutung ins Gelenk, ein Meniskuserguss entsteht meist erst über Nacht.',
+				ar: 'يسحب اختبار لاكمان الظنبوب للأمام، وهي حركة يمنعها الرباط الصليبي الأمامي. ويوحي التورم السريع بنزف داخل المفصل، أما انصباب إصابة الغضروف الهلالي فيتأخر عادة إلى اليوم التالي.',
 			},
 		},
 		{
 			scenario: {
 				en: 'An 11-year-old’s wrist fracture runs along the growth plate and out through the metaphysis. The epiphysis is intact. Which Salter–Harris type is this?',
 				de: 'Die Handgelenksfraktur eines 11-Jährigen verläuft entlang der Wachstumsfuge und durch die Metaphyse. Die Epiphyse ist intakt. Welcher Salter-Harris-Typ ist das?',
-				ar: 'يمتد كسر في رسغ طفل عمره 11 عامًا على طول صفيحة النمو ويخرج عبر الكردوس، والمشاشة سليمة. ما نمطه في تصنيف سالتر هاريس؟',
+				ar: 'يمتد كسر في رسغ طفل عمره 11 عامًا على طول صفيحة النمو ويخرج عبر الكردوس، والمشاشة سليمة. ما نمطه في تصنيف سالتر وهاريس؟',
 			},
 			choices: [
 				{ text: { en: 'Type II', de: 'Typ II', ar: 'النمط II' }, isCorrect: true },
@@ -225,9 +225,9 @@ export const orthopedicsTraumaSurgeryQuiz: Quiz = {
 				{ text: { en: 'Type V', de: 'Typ V', ar: 'النمط V' } },
 			],
 			explanation: {
-				en: 'Type II, the commonest, involves the plate and the metaphysis. Type III passes through the epiphysis, type IV through both, and type V crushes the plate.',
-				de: 'Typ II, der häufigste, betrifft Fuge und Metaphyse. Typ III verläuft durch die Epiphyse, Typ IV durch beide, und Typ V staucht die Fuge.',
-				ar: 'يشمل النمط II، وهو الأشيع، الصفيحة والكردوس. ويمر النمط III عبر المشاشة، والنمط IV عبرهما معًا، ويسحق النمط V الصفيحة.',
+				en: 'Type II, the commonest, involves the plate and the metaphysis. Type III passes through the epiphysis, type IV through epiphysis and metaphysis, and type V crushes the plate.',
+				de: 'Typ II, der häufigste, betrifft Fuge und Metaphyse. Typ III verläuft durch die Epiphyse, Typ IV durch Epi- und Metaphyse, und Typ V staucht die Fuge.',
+				ar: 'يشمل النمط II، وهو الأشيع، الصفيحة والكردوس. ويمر النمط III عبر المشاشة، والنمط IV عبر المشاشة والكردوس معًا، ويسحق النمط V الصفيحة.',
 			},
 			calculatorId: 'salter-harris',
 		},

@@ -14,7 +14,7 @@ export const pediatricsQuiz: Quiz = {
 			scenario: {
 				en: 'At one minute a newborn has a heart rate of 130, cries strongly, moves actively and sneezes on stimulation. The trunk is pink, and the hands and feet are blue. What is the Apgar score?',
 				de: 'Nach einer Minute hat ein Neugeborenes eine Herzfrequenz von 130, schreit kräftig, bewegt sich aktiv und niest bei Stimulation. Der Stamm ist rosig, Hände und Füße sind blau. Wie hoch ist der Apgar-Wert?',
-				ar: 'في الدقيقة الأولى نبض الوليد 130، ويبكي بقوة ويتحرك بنشاط ويعطس عند التنبيه. جذعه وردي وأطرافه زرقاء. كم درجة أبغار؟',
+				ar: 'في الدقيقة الأولى نبض الوليد 130، ويبكي بقوة ويتحرك بنشاط ويعطس عند التنبيه. جذعه وردي مع زرقة في اليدين والقدمين. ما مجموع نقاطه على مقياس أبغار؟',
 			},
 			choices: [
 				{ text: { en: '6 points', de: '6 Punkte', ar: '6 نقاط' } },
@@ -23,8 +23,8 @@ export const pediatricsQuiz: Quiz = {
 				{ text: { en: '9 points', de: '9 Punkte', ar: '9 نقاط' }, isCorrect: true },
 			],
 			explanation: {
-				en: 'Heart rate, breathing, tone and reflexes score 2 each, and colour scores 1. Blue hands and feet are normal just after birth.',
-				de: 'Herzfrequenz, Atmung, Tonus und Reflexe zählen je 2 Punkte, die Hautfarbe 1. Blaue Hände und Füße sind kurz nach der Geburt normal.',
+				en: 'Heart rate, breathing, tone and reflexes score two points each, and colour scores one. Blue hands and feet are normal just after birth.',
+				de: 'Herzfrequenz, Atmung, Tonus und Reflexe zählen je zwei Punkte, die Hautfarbe einen. Blaue Hände und Füße sind kurz nach der Geburt normal.',
 				ar: 'لكل من النبض والتنفس والتوتر العضلي والمنعكسات نقطتان، وللون نقطة. وزرقة اليدين والقدمين طبيعية بُعيد الولادة.',
 			},
 			calculatorId: 'apgar',
@@ -59,7 +59,13 @@ export const pediatricsQuiz: Quiz = {
 					text: { en: 'Pyloric stenosis', de: 'Hypertrophe Pylorusstenose', ar: 'تضيق البواب الضخامي' },
 					isCorrect: true,
 				},
-				{ text: { en: 'Malrotation with volvulus', de: 'Malrotation mit Volvulus', ar: 'انفتال الأمعاء' } },
+				{
+					text: {
+						en: 'Malrotation with volvulus',
+						de: 'Malrotation mit Volvulus',
+						ar: 'سوء دوران مع انفتال',
+					},
+				},
 				{ text: { en: 'Duodenal atresia', de: 'Duodenalatresie', ar: 'رتق الاثني عشر' } },
 				{ text: { en: 'Physiological reflux', de: 'Physiologischer Reflux', ar: 'ارتجاع فيزيولوجي' } },
 			],
@@ -119,14 +125,14 @@ export const pediatricsQuiz: Quiz = {
 					text: {
 						en: 'An effusion on ultrasound',
 						de: 'Erguss im Ultraschall',
-						ar: 'انصباب في المفصل بالتصوير',
+						ar: 'انصباب بالموجات فوق الصوتية',
 					},
 				},
 			],
 			explanation: {
 				en: 'The criteria are not bearing weight, fever above 38.5 °C, a raised ESR and a raised white cell count. An effusion and limited rotation also occur in transient synovitis.',
-				de: 'Die Kriterien sind Belastungsunfähigkeit, Fieber über 38,5 °C, erhöhte BSG und Leukozytose. Erguss und eingeschränkte Rotation gibt es auch bei der Coxitis fugax.',
-				ar: 'المعايير هي العجز عن تحميل الوزن، وحمى فوق 38.5 درجة، وارتفاع سرعة الترسيب، وارتفاع الكريات البيض. ويحدث الانصباب وتحدد الدوران في التهاب الزليل العابر أيضًا.',
+				de: 'Die Kriterien sind Belastungsunfähigkeit, Fieber über 38.5 °C, erhöhte BSG und Leukozytose. Erguss und eingeschränkte Rotation gibt es auch bei der Coxitis fugax.',
+				ar: 'المعايير هي العجز عن تحميل الوزن، وحمى فوق 38.5 °C، وارتفاع سرعة الترسيب، وارتفاع الكريات البيض. ويحدث الانصباب وتحدد الدوران في التهاب الزليل العابر أيضًا.',
 			},
 			calculatorId: 'kocher',
 		},
@@ -143,9 +149,9 @@ export const pediatricsQuiz: Quiz = {
 				{ text: { en: 'Measles', de: 'Masern', ar: 'الحصبة' } },
 			],
 			explanation: {
-				en: 'Fever for at least five days with four of the five main signs defines Kawasaki disease. The fifth is a swollen neck node. Recognising it matters because coronary aneurysms can develop.',
-				de: 'Fieber über mindestens fünf Tage mit vier der fünf Hauptzeichen definiert das Kawasaki-Syndrom. Das fünfte ist ein vergrößerter Halslymphknoten. Unerkannt drohen Koronaraneurysmen.',
-				ar: 'يُعرَّف داء كاواساكي بحمى لخمسة أيام على الأقل مع أربع من العلامات الرئيسية الخمس، وخامستها تضخم عقدة رقبية. وتكمن أهمية كشفه في خطر أمهات الدم التاجية.',
+				en: 'Fever for at least five days with four of the five main signs defines classic Kawasaki disease. The fifth is a swollen neck node. Recognising it matters because coronary aneurysms can develop.',
+				de: 'Fieber über mindestens fünf Tage mit vier der fünf Hauptzeichen definiert das klassische Kawasaki-Syndrom. Das fünfte ist ein vergrößerter Halslymphknoten. Unerkannt drohen Koronaraneurysmen.',
+				ar: 'يُعرَّف داء كاواساكي النموذجي بحمى لخمسة أيام على الأقل مع أربع من العلامات الرئيسية الخمس، وخامستها تضخم عقدة رقبية. وتكمن أهمية كشفه في خطر أمهات الدم التاجية.',
 			},
 		},
 		{

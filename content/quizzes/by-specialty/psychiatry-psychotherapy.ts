@@ -27,8 +27,8 @@ export const psychiatryPsychotherapyQuiz: Quiz = {
 		},
 		{
 			scenario: {
-				en: 'A man scores 7 on the PHQ-9, including 1 point on the item about being better off dead or hurting himself. How do you read this?',
-				de: 'Ein Mann erreicht im PHQ-9 7 Punkte, davon 1 Punkt bei der Frage nach Todeswünschen oder Selbstverletzung. Wie werten Sie das?',
+				en: 'A man scores 7 on the PHQ-9, including one point on the item about being better off dead or hurting himself. How do you read this?',
+				de: 'Ein Mann erreicht 7 Punkte im PHQ-9, davon einen bei der Frage nach Todeswünschen oder Selbstverletzung. Wie werten Sie das?',
 				ar: 'حصل رجل على 7 نقاط في استبيان PHQ-9، منها نقطة في بند تمني الموت أو إيذاء النفس. كيف تفسر ذلك؟',
 			},
 			choices: [
@@ -43,7 +43,7 @@ export const psychiatryPsychotherapyQuiz: Quiz = {
 				{
 					text: {
 						en: 'It proves severe depression',
-						de: 'Es beweist eine schwere Depression',
+						de: 'Das beweist eine schwere Depression',
 						ar: 'النتيجة تثبت اكتئابًا شديدًا',
 					},
 				},
@@ -56,9 +56,9 @@ export const psychiatryPsychotherapyQuiz: Quiz = {
 				},
 				{
 					text: {
-						en: 'That item matters from 2 points',
-						de: 'Die Angabe zählt ab 2 Punkten',
-						ar: 'البند مهم ابتداءً من نقطتين',
+						en: 'That item matters only from two points',
+						de: 'Die Angabe zählt erst ab zwei Punkten',
+						ar: 'لا يهم البند إلا من نقطتين',
 					},
 				},
 			],
@@ -82,9 +82,9 @@ export const psychiatryPsychotherapyQuiz: Quiz = {
 				{ text: { en: 'Adult ADHD', de: 'ADHS im Erwachsenenalter', ar: 'فرط الحركة وتشتت الانتباه' } },
 			],
 			explanation: {
-				en: 'A week or more of elevated drive with marked impairment or delusions is mania. Hypomania involves neither marked impairment nor psychosis.',
-				de: 'Mindestens eine Woche gesteigerter Antrieb mit deutlicher Beeinträchtigung oder Wahn ist eine Manie. Bei der Hypomanie fehlen deutliche Beeinträchtigung und Psychose.',
-				ar: 'ازدياد النشاط أسبوعًا أو أكثر مع خلل وظيفي واضح أو ضلالات هو هوس. أما الهوس الخفيف فلا يرافقه خلل واضح ولا ذهان.',
+				en: 'A week or more of elevated or irritable mood and increased drive with marked impairment or delusions is mania. Hypomania involves neither marked impairment nor psychosis.',
+				de: 'Gehobene oder gereizte Stimmung und gesteigerter Antrieb über mindestens eine Woche, mit deutlicher Beeinträchtigung oder Wahn, kennzeichnen die Manie. Bei der Hypomanie fehlen deutliche Beeinträchtigung und Psychose.',
+				ar: 'ارتفاع المزاج أو تهيجه وازدياد النشاط أسبوعًا فأكثر مع خلل وظيفي واضح أو ضلالات هو هوس. أما الهوس الخفيف فلا يرافقه خلل واضح ولا ذهان.',
 			},
 		},
 		{
@@ -111,7 +111,6 @@ export const psychiatryPsychotherapyQuiz: Quiz = {
 				de: 'Ein Delir mit vegetativer Überaktivität beginnt typischerweise zwei bis vier Tage nach dem letzten Alkohol und kann tödlich sein. Im Opioidentzug bleibt die Orientierung meist erhalten.',
 				ar: 'يبدأ الهذيان مع فرط النشاط العصبي الذاتي عادة بعد يومين إلى أربعة من آخر تناول للكحول، وقد يكون مميتًا. أما في انسحاب الأفيونيات فيبقى الإدراك سليمًا عادة.',
 			},
-			calculatorId: 'ciwa-ar',
 		},
 		{
 			scenario: {
@@ -185,7 +184,7 @@ export const psychiatryPsychotherapyQuiz: Quiz = {
 			explanation: {
 				en: 'An intrusive thought causes anxiety, and the ritual briefly relieves it. His insight argues against a delusion. Personality traits, by contrast, feel right to the person.',
 				de: 'Ein aufdringlicher Gedanke macht Angst, und das Ritual lindert sie kurz. Seine Einsicht spricht gegen einen Wahn. Persönlichkeitszüge werden dagegen als stimmig erlebt.',
-				ar: 'تثير الفكرة المقتحمة القلق ويخففه الطقس القهري مؤقتًا. واستبصاره يستبعد الضلالة. أما سمات الشخصية فيراها صاحبها صائبة.',
+				ar: 'تثير الفكرة المقتحمة القلق ويخففه الطقس القهري مؤقتًا. واستبصاره يُضعف احتمال الضلالة. أما سمات الشخصية فيراها صاحبها صائبة.',
 			},
 		},
 	],

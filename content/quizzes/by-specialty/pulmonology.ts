@@ -38,7 +38,7 @@ export const pulmonologyQuiz: Quiz = {
 			],
 			explanation: {
 				en: 'A pack counts as 20 cigarettes, so she smoked 1.5 packs a day. Multiplied by 20 years, that gives 30.',
-				de: 'Eine Packung zählt als 20 Zigaretten, sie rauchte also 1,5 Packungen am Tag. Mal 20 Jahre ergibt das 30.',
+				de: 'Eine Packung zählt als 20 Zigaretten, sie rauchte also 1.5 Packungen am Tag. Multipliziert mit 20 Jahren ergibt das 30.',
 				ar: 'تُحسب العلبة 20 سيجارة، أي أنها دخنت 1.5 علبة يوميًا. وبضرب ذلك في 20 عامًا يكون الناتج 30.',
 			},
 			calculatorId: 'pack-years',
@@ -46,7 +46,7 @@ export const pulmonologyQuiz: Quiz = {
 		{
 			scenario: {
 				en: 'A breathless smoker has an FEV₁/FVC of 0.58 after a bronchodilator, and an FEV₁ of 28% of predicted. What is the GOLD grade of obstruction?',
-				de: 'Ein kurzatmiger Raucher hat nach Bronchodilatation eine FEV₁/FVC von 0,58 und eine FEV₁ von 28 % des Solls. Welcher GOLD-Grad der Obstruktion liegt vor?',
+				de: 'Ein kurzatmiger Raucher hat nach Bronchodilatation eine FEV₁/FVC von 0.58 und eine FEV₁ von 28% des Solls. Welcher GOLD-Grad der Obstruktion liegt vor?',
 				ar: 'مدخن يشكو ضيق النفس، نسبة FEV₁/FVC لديه 0.58 بعد موسع القصبات، وقيمة FEV₁ تبلغ 28% من المتوقع. ما درجة الانسداد وفق GOLD؟',
 			},
 			choices: [
@@ -57,7 +57,7 @@ export const pulmonologyQuiz: Quiz = {
 			],
 			explanation: {
 				en: 'A ratio below 0.70 confirms obstruction, and the FEV₁ grades it. Grade 1 starts at 80% of predicted, grade 2 at 50% and grade 3 at 30%. Anything lower is grade 4.',
-				de: 'Ein Quotient unter 0,70 belegt die Obstruktion, die FEV₁ bestimmt den Grad. Grad 1 gilt ab 80 % des Solls, Grad 2 ab 50 % und Grad 3 ab 30 %. Darunter liegt Grad 4.',
+				de: 'Ein Quotient unter 0.70 belegt die Obstruktion, die FEV₁ bestimmt den Grad. Grad 1 gilt ab 80% des Solls, Grad 2 ab 50% und Grad 3 ab 30%. Darunter liegt Grad 4.',
 				ar: 'تؤكد النسبة دون 0.70 الانسداد، وتحدد FEV₁ درجته. تبدأ الدرجة 1 من 80% من المتوقع، والدرجة 2 من 50%، والدرجة 3 من 30%، وما دون ذلك هو الدرجة 4.',
 			},
 			calculatorId: 'gold-copd',
@@ -65,7 +65,7 @@ export const pulmonologyQuiz: Quiz = {
 		{
 			scenario: {
 				en: 'In a pleural effusion, the fluid-to-serum ratio is 0.7 for protein and 0.5 for LDH. What do Light’s criteria say?',
-				de: 'Bei einem Pleuraerguss beträgt der Quotient aus Punktat und Serum für Eiweiß 0,7 und für LDH 0,5. Was ergeben die Light-Kriterien?',
+				de: 'Bei einem Pleuraerguss beträgt der Quotient aus Punktat und Serum für Eiweiß 0.7 und für LDH 0.5. Was ergeben die Light-Kriterien?',
 				ar: 'في انصباب جنبي تبلغ نسبة السائل إلى المصل 0.7 للبروتين و0.5 لإنزيم LDH. ماذا تقول معايير لايت؟',
 			},
 			choices: [
@@ -101,7 +101,7 @@ export const pulmonologyQuiz: Quiz = {
 			],
 			explanation: {
 				en: 'One criterion is enough for an exudate. The protein ratio exceeds 0.5, although the LDH ratio stays below its limit of 0.6.',
-				de: 'Ein Kriterium genügt für ein Exsudat. Der Eiweißquotient liegt über 0,5, auch wenn der LDH-Quotient unter seiner Grenze von 0,6 bleibt.',
+				de: 'Ein Kriterium genügt für ein Exsudat. Der Eiweißquotient liegt über 0.5, auch wenn der LDH-Quotient unter seiner Grenze von 0.6 bleibt.',
 				ar: 'يكفي معيار واحد لتشخيص النضحة. تتجاوز نسبة البروتين 0.5، وإن بقيت نسبة LDH دون حدها البالغ 0.6.',
 			},
 			calculatorId: 'light-criteria',
@@ -109,8 +109,8 @@ export const pulmonologyQuiz: Quiz = {
 		{
 			scenario: {
 				en: 'A drowsy patient is breathing slowly. His arterial pH is 7.23, PaCO₂ 64 mmHg (8.5 kPa) and bicarbonate 26 mmol/L. What is the disorder?',
-				de: 'Ein schläfriger Patient atmet langsam. Arteriell betragen der pH 7,23, das PaCO₂ 64 mmHg (8,5 kPa) und das Bikarbonat 26 mmol/L. Welche Störung liegt vor?',
-				ar: 'مريض لديه نعاس وبطء في التنفس. الأس الهيدروجيني الشرياني 7.23، وضغط ثاني أكسيد الكربون 64 ملم زئبق (8.5 كيلوباسكال)، والبيكربونات 26 مليمول/لتر. ما الاضطراب؟',
+				de: 'Ein schläfriger Patient atmet langsam. Arteriell betragen der pH 7.23, das PaCO₂ 64 mmHg (8.5 kPa) und das Bikarbonat 26 mmol/L. Welche Störung liegt vor?',
+				ar: 'مريض لديه نعاس وبطء في التنفس. قيمة pH الشرياني 7.23، وقيمة PaCO₂ تبلغ 64 mmHg (8.5 kPa)، والبيكربونات 26 mmol/L. ما الاضطراب؟',
 			},
 			choices: [
 				{
@@ -140,9 +140,9 @@ export const pulmonologyQuiz: Quiz = {
 				},
 			],
 			explanation: {
-				en: 'Acutely, bicarbonate rises by about 1 mmol/L for each 10 mmHg of PaCO₂, as here. After days of renal compensation it would be about 34 to 36 mmol/L.',
-				de: 'Akut steigt das Bikarbonat um etwa 1 mmol/L je 10 mmHg PaCO₂, so wie hier. Nach Tagen renaler Kompensation läge es bei etwa 34 bis 36 mmol/L.',
-				ar: 'في الحالة الحادة ترتفع البيكربونات نحو 1 مليمول/لتر لكل 10 ملم زئبق من ثاني أكسيد الكربون، كما هنا. وبعد أيام من المعاوضة الكلوية تبلغ نحو 34 إلى 36.',
+				en: 'Acutely, bicarbonate rises by about 1 mmol/L for each 10 mmHg rise in PaCO₂, as here. After days of renal compensation it would be about 34 to 36 mmol/L.',
+				de: 'Akut steigt das Bikarbonat um etwa 1 mmol/L je 10 mmHg PaCO₂-Anstieg, so wie hier. Nach Tagen renaler Kompensation läge es bei etwa 34 bis 36 mmol/L.',
+				ar: 'في الحالة الحادة ترتفع البيكربونات نحو 1 mmol/L لكل ارتفاع قدره 10 mmHg في PaCO₂، كما هنا. وبعد أيام من المعاوضة الكلوية تبلغ نحو 34 إلى 36 mmol/L.',
 			},
 			calculatorId: 'blood-gas',
 		},
@@ -150,17 +150,17 @@ export const pulmonologyQuiz: Quiz = {
 			scenario: {
 				en: 'Pulmonary embolism is clinically unlikely in a 78-year-old. Her D-dimer is 640 µg/L FEU. Which age-adjusted threshold applies?',
 				de: 'Bei einer 78-Jährigen ist eine Lungenembolie klinisch unwahrscheinlich. Ihr D-Dimer beträgt 640 µg/L FEU. Welcher altersadjustierte Grenzwert gilt?',
-				ar: 'الانصمام الرئوي غير مرجح سريريًا لدى امرأة عمرها 78 عامًا، وقيمة دي دايمر لديها 640 ميكروغرام/لتر بوحدات FEU. ما العتبة المعدلة حسب العمر؟',
+				ar: 'الانصمام الرئوي غير مرجح سريريًا لدى امرأة عمرها 78 عامًا، وقيمة دي دايمر لديها 640 µg/L بوحدات FEU. ما العتبة المعدلة حسب العمر؟',
 			},
 			choices: [
-				{ text: { en: '390 µg/L', de: '390 µg/L', ar: '390 ميكروغرام/لتر' } },
-				{ text: { en: '500 µg/L', de: '500 µg/L', ar: '500 ميكروغرام/لتر' } },
-				{ text: { en: '578 µg/L', de: '578 µg/L', ar: '578 ميكروغرام/لتر' } },
-				{ text: { en: '780 µg/L', de: '780 µg/L', ar: '780 ميكروغرام/لتر' }, isCorrect: true },
+				{ text: { en: '390 µg/L', de: '390 µg/L', ar: '390 µg/L' } },
+				{ text: { en: '500 µg/L', de: '500 µg/L', ar: '500 µg/L' } },
+				{ text: { en: '578 µg/L', de: '578 µg/L', ar: '578 µg/L' } },
+				{ text: { en: '780 µg/L', de: '780 µg/L', ar: '780 µg/L' }, isCorrect: true },
 			],
 			explanation: {
 				en: 'Above the age of 50 the threshold is the age multiplied by 10, so her result is negative. The rule does not apply when the clinical probability is high.',
-				de: 'Über 50 Jahren ist der Grenzwert das Alter mal 10, ihr Ergebnis ist also negativ. Bei hoher klinischer Wahrscheinlichkeit gilt die Regel nicht.',
+				de: 'Bei über 50-Jährigen ist der Grenzwert das Alter mal 10, ihr Ergebnis ist also negativ. Bei hoher klinischer Wahrscheinlichkeit gilt die Regel nicht.',
 				ar: 'بعد سن 50 تساوي العتبة العمر مضروبًا في 10، فنتيجتها سلبية. ولا تنطبق القاعدة إذا كان الاحتمال السريري مرتفعًا.',
 			},
 			calculatorId: 'age-adjusted-d-dimer',
@@ -221,8 +221,8 @@ export const pulmonologyQuiz: Quiz = {
 				{ text: { en: 'Left heart failure', de: 'Linksherzinsuffizienz', ar: 'قصور القلب الأيسر' } },
 			],
 			explanation: {
-				en: 'Fine crackles, clubbing and restriction point to fibrosis. Heart failure does not cause clubbing, emphysema obstructs, and bronchiectasis usually produces much sputum.',
-				de: 'Knisterrasseln, Trommelschlägelfinger und Restriktion sprechen für eine Fibrose. Herzinsuffizienz macht keine Trommelschlägelfinger, ein Emphysem obstruiert, und Bronchiektasen bringen meist viel Auswurf.',
+				en: 'Fine crackles, clubbing and restriction point to fibrosis. Heart failure does not cause clubbing, emphysema causes obstruction, and bronchiectasis usually produces much sputum.',
+				de: 'Knisterrasseln, Trommelschlägelfinger und Restriktion sprechen für eine Fibrose. Eine Herzinsuffizienz verursacht keine Trommelschlägelfinger, ein Emphysem führt zur Obstruktion, und Bronchiektasen gehen meist mit viel Auswurf einher.',
 				ar: 'تشير الكراكر الناعمة والتعجر والنمط التقييدي إلى التليف. لا يسبب قصور القلب تعجرًا، والنفاخ مرض انسدادي، ويرافق توسعَ القصبات عادة قشع غزير.',
 			},
 		},

@@ -8,8 +8,8 @@ export const visceralSurgeryQuiz: Quiz = {
 	questions: [
 		{
 			scenario: {
-				en: 'A 19-year-old’s pain has moved from the navel to the right lower abdomen. Besides tenderness there, which finding scores 2 points in the Alvarado score?',
-				de: 'Bei einem 19-Jährigen ist der Schmerz vom Nabel in den rechten Unterbauch gewandert. Welcher Befund zählt neben dem dortigen Druckschmerz im Alvarado-Score 2 Punkte?',
+				en: 'A 19-year-old’s pain has moved from the navel to the right lower abdomen. Besides tenderness there, which finding scores two points in the Alvarado score?',
+				de: 'Bei einem 19-Jährigen ist der Schmerz vom Nabel in den rechten Unterbauch gewandert. Welcher Befund zählt neben dem dortigen Druckschmerz im Alvarado-Score zwei Punkte?',
 				ar: 'انتقل ألم شاب عمره 19 عامًا من السرة إلى أسفل البطن الأيمن. إلى جانب الإيلام هناك، أي موجودة تنال نقطتين في مقياس ألفارادو؟',
 			},
 			choices: [
@@ -19,8 +19,8 @@ export const visceralSurgeryQuiz: Quiz = {
 				{ text: { en: 'Leucocytosis', de: 'Leukozytose', ar: 'كثرة الكريات البيض' }, isCorrect: true },
 			],
 			explanation: {
-				en: 'Right lower quadrant tenderness and leucocytosis score 2 each. The other six items score 1 each, for a maximum of 10.',
-				de: 'Druckschmerz im rechten Unterbauch und Leukozytose zählen je 2 Punkte. Die übrigen sechs Kriterien zählen je 1, das Maximum ist 10.',
+				en: 'Right lower quadrant tenderness and leucocytosis score two points each. The other six items score one each, for a maximum of 10.',
+				de: 'Druckschmerz im rechten Unterbauch und Leukozytose zählen je zwei Punkte. Die übrigen sechs Kriterien zählen je einen, das Maximum ist 10.',
 				ar: 'لكل من الإيلام في الربع السفلي الأيمن وكثرة الكريات البيض نقطتان، ولكل من البنود الستة الأخرى نقطة، والحد الأقصى 10.',
 			},
 			calculatorId: 'alvarado',
@@ -36,7 +36,7 @@ export const visceralSurgeryQuiz: Quiz = {
 					text: {
 						en: 'Ascending cholangitis',
 						de: 'Aszendierende Cholangitis',
-						ar: 'التهاب الأقنية الصفراوية',
+						ar: 'التهاب أقنية صفراوية صاعد',
 					},
 					isCorrect: true,
 				},
@@ -72,7 +72,7 @@ export const visceralSurgeryQuiz: Quiz = {
 			scenario: {
 				en: 'A man who takes anti-inflammatory painkillers daily has sudden epigastric pain and a rigid abdomen. An upright X-ray shows air under the diaphragm. What is most likely?',
 				de: 'Ein Mann, der täglich NSAR einnimmt, hat plötzliche Oberbauchschmerzen und einen brettharten Bauch. Das Röntgenbild im Stehen zeigt Luft unter dem Zwerchfell. Was ist am wahrscheinlichsten?',
-				ar: 'رجل يتناول مضادات الالتهاب يوميًا أصابه ألم شرسوفي مفاجئ مع بطن متخشب. تُظهر الصورة بوضع الوقوف هواءً تحت الحجاب الحاجز. ما التشخيص الأرجح؟',
+				ar: 'رجل يتناول مضادات الالتهاب غير الستيرويدية يوميًا أصابه ألم شرسوفي مفاجئ مع بطن متخشب. تُظهر الصورة بوضع الوقوف هواءً تحت الحجاب الحاجز. ما التشخيص الأرجح؟',
 			},
 			choices: [
 				{ text: { en: 'Acute pancreatitis', de: 'Akute Pankreatitis', ar: 'التهاب البنكرياس الحاد' } },
@@ -131,7 +131,7 @@ export const visceralSurgeryQuiz: Quiz = {
 		{
 			scenario: {
 				en: 'After a weekend of heavy drinking, a 44-year-old has severe epigastric pain that radiates to the back. Which blood test best supports your suspicion?',
-				de: 'Nach einem Wochenende mit viel Alkohol hat ein 44-Jähriger starke, gürtelförmig in den Rücken ziehende Oberbauchschmerzen. Welcher Laborwert stützt Ihren Verdacht am besten?',
+				de: 'Nach einem Wochenende mit viel Alkohol hat ein 44-Jähriger starke, in den Rücken ausstrahlende Oberbauchschmerzen. Welcher Laborwert stützt Ihren Verdacht am besten?',
 				ar: 'بعد إفراط في الكحول يشكو رجل عمره 44 عامًا ألمًا شرسوفيًا شديدًا ينتشر إلى الظهر. أي تحليل دم يدعم اشتباهك أكثر؟',
 			},
 			choices: [
@@ -142,8 +142,8 @@ export const visceralSurgeryQuiz: Quiz = {
 			],
 			explanation: {
 				en: 'Acute pancreatitis needs two of three: typical pain, lipase at least three times the upper limit, and typical imaging. The lipase level does not show severity, which scores such as BISAP estimate.',
-				de: 'Die akute Pankreatitis verlangt zwei von drei Kriterien: typischer Schmerz, mindestens dreifach erhöhte Lipase, typische Bildgebung. Die Schwere zeigt nicht die Lipase, sie wird mit Scores wie BISAP geschätzt.',
-				ar: 'يتطلب تشخيص التهاب البنكرياس الحاد اثنين من ثلاثة: ألم نموذجي، وليباز يبلغ ثلاثة أضعاف الحد الأعلى، وتصوير نموذجي. ولا يدل الليباز على الشدة، بل تقدّرها مقاييس مثل BISAP.',
+				de: 'Die akute Pankreatitis verlangt zwei von drei Kriterien: typischer Schmerz, Lipase ab dem Dreifachen der oberen Norm, typische Bildgebung. Die Höhe der Lipase sagt nichts über die Schwere aus. Diese schätzen Scores wie BISAP ab.',
+				ar: 'يتطلب تشخيص التهاب البنكرياس الحاد اثنين من ثلاثة: ألم نموذجي، وليباز يبلغ ثلاثة أضعاف الحد الأعلى فأكثر، وتصوير نموذجي. ولا يدل الليباز على الشدة، بل تقدّرها مقاييس مثل BISAP.',
 			},
 			calculatorId: 'bisap',
 		},
@@ -171,7 +171,7 @@ export const visceralSurgeryQuiz: Quiz = {
 		{
 			scenario: {
 				en: 'A thin 79-year-old is vomiting. She has a tender lump below the inguinal ligament, medial to the femoral pulse, that cannot be pushed back. What is it most likely to be?',
-				de: 'Eine schlanke 79-Jährige erbricht. Unterhalb des Leistenbands, medial des Femoralispulses, tasten Sie eine schmerzhafte, nicht wegdrückbare Schwellung. Was ist das am ehesten?',
+				de: 'Eine schlanke 79-Jährige erbricht. Unterhalb des Leistenbands, medial des Femoralispulses, tasten Sie eine schmerzhafte, nicht reponierbare Schwellung. Was ist das am ehesten?',
 				ar: 'امرأة نحيلة عمرها 79 عامًا تتقيأ، ولديها كتلة مؤلمة لا يمكن ردها تحت الرباط الأربي وإنسي النبض الفخذي. ما هي على الأرجح؟',
 			},
 			choices: [

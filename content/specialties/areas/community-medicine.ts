@@ -62,7 +62,7 @@ export const communityMedicineSpecialties: readonly Specialty[] = [
 		},
 		workingDay: {
 			en: 'You assess what a patient can do after a stroke, an amputation or months of back pain, and agree goals such as managing the stairs at home. You lead the meeting of physiotherapists, occupational therapists and orthotists. Progress is measured over weeks.',
-			de: 'Sie erfassen, was jemand nach Schlaganfall, Amputation oder monatelangem Rückenschmerz kann, und vereinbaren Ziele wie die Treppe zu Hause. Sie leiten die Besprechung mit Physiotherapie, Ergotherapie und Orthopädietechnik. Fortschritte messen Sie über Wochen.',
+			de: 'Sie erfassen, was jemand nach Schlaganfall, Amputation oder monatelangem Rückenschmerz kann, und vereinbaren Ziele wie das Treppensteigen zu Hause. Sie leiten die Besprechung mit Physiotherapie, Ergotherapie und Orthopädietechnik. Fortschritte messen Sie über Wochen.',
 			ar: 'تقيّم ما يستطيعه المريض بعد سكتة دماغية أو بتر أو أشهر من ألم الظهر، وتتفق معه على أهداف مثل صعود درج بيته. تقود اجتماع اختصاصيي العلاج الطبيعي والوظيفي والأجهزة التقويمية. ويُقاس التقدم بالأسابيع.',
 		},
 		trainingMonths: 60,

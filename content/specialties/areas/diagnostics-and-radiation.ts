@@ -7,7 +7,7 @@ export const diagnosticsAndRadiationSpecialties: readonly Specialty[] = [
 		name: { en: 'Radiology', de: 'Radiologie', ar: 'الأشعة' },
 		workingDay: {
 			en: 'In a dimmed room you report CT, MRI and X-ray studies from head to toe, interrupted by urgent calls. You present findings to surgeons and oncologists at their meetings. On intervention days you take biopsies and stop bleeding through a catheter.',
-			de: 'Im abgedunkelten Raum befunden Sie CT, MRT und Röntgen von Kopf bis Fuß, unterbrochen von dringenden Anrufen. In Konferenzen demonstrieren Sie die Bilder der Chirurgie und Onkologie. An Interventionstagen biopsieren Sie und stillen Blutungen über den Katheter.',
+			de: 'Im abgedunkelten Raum befunden Sie CT, MRT und Röntgen von Kopf bis Fuß, unterbrochen von dringenden Anrufen. In chirurgischen und onkologischen Konferenzen stellen Sie die Befunde vor. An Interventionstagen biopsieren Sie und stillen Blutungen über den Katheter.',
 			ar: 'في غرفة خافتة الإضاءة تكتب تقارير التصوير المقطعي والرنين والأشعة السينية من الرأس إلى القدم، وتقاطعك اتصالات عاجلة. وتعرض النتائج على الجراحين وأطباء الأورام في اجتماعاتهم. وفي أيام الأشعة التداخلية تأخذ الخزعات وتوقف النزف بالقسطرة.',
 		},
 		trainingMonths: 60,
@@ -43,7 +43,7 @@ export const diagnosticsAndRadiationSpecialties: readonly Specialty[] = [
 		name: { en: 'Pathology', de: 'Pathologie', ar: 'علم الأمراض' },
 		workingDay: {
 			en: 'You cut up surgical specimens in the morning and spend the rest of the day with slides, stains and molecular results. A frozen section needs an answer while the surgeon waits. You rarely meet patients, yet your report decides their cancer diagnosis.',
-			de: 'Morgens schneiden Sie Operationspräparate zu, den übrigen Tag verbringen Sie mit Schnitten, Färbungen und molekularen Befunden. Ein Schnellschnitt verlangt eine Antwort, während der OP wartet. Patienten treffen Sie selten, doch Ihr Befund entscheidet über ihre Krebsdiagnose.',
+			de: 'Morgens schneiden Sie Operationspräparate zu, den übrigen Tag verbringen Sie mit Schnitten, Färbungen und molekularen Befunden. Ein Schnellschnitt verlangt eine Antwort, während das OP-Team wartet. Patienten treffen Sie selten, doch Ihr Befund entscheidet über ihre Krebsdiagnose.',
 			ar: 'تقطّع العينات الجراحية صباحًا، وتمضي بقية اليوم مع الشرائح والصبغات والنتائج الجزيئية. ويتطلب المقطع المجمد جوابًا بينما ينتظر الجراح. نادرًا ما تلتقي المرضى، لكن تقريرك هو الذي يحسم تشخيص السرطان.',
 		},
 		trainingMonths: 72,
@@ -52,7 +52,7 @@ export const diagnosticsAndRadiationSpecialties: readonly Specialty[] = [
 	},
 	{
 		id: 'neuropathology',
-		name: { en: 'Neuropathology', de: 'Neuropathologie', ar: 'علم الأمراض العصبية' },
+		name: { en: 'Neuropathology', de: 'Neuropathologie', ar: 'الباثولوجيا العصبية' },
 		workingDay: {
 			en: 'A neurosurgeon sends a fragment of tumour and waits for your first assessment. You then classify it by histology and methylation profile, and report muscle biopsies and spinal fluid. Brain dissection and research on dementia fill the quieter hours.',
 			de: 'Die Neurochirurgie schickt ein Stück Tumor und wartet auf Ihre erste Einschätzung. Danach klassifizieren Sie es nach Histologie und Methylierungsprofil und befunden Muskelbiopsien und Liquor. Hirnsektionen und Demenzforschung füllen die ruhigeren Stunden.',
@@ -68,7 +68,7 @@ export const diagnosticsAndRadiationSpecialties: readonly Specialty[] = [
 		workingDay: {
 			en: 'You perform autopsies for the prosecutor and document the injuries of living victims of violence. The police may call you to a scene at night to estimate the time of death. In court you defend every sentence of your report in plain words.',
 			de: 'Sie obduzieren im Auftrag der Staatsanwaltschaft und dokumentieren Verletzungen lebender Gewaltopfer. Nachts kann die Polizei Sie zur Todeszeitschätzung an einen Fundort rufen. Vor Gericht vertreten Sie jeden Satz Ihres Gutachtens in verständlichen Worten.',
-			ar: 'تشرّح الجثث بتكليف من النيابة، وتوثق إصابات ضحايا العنف الأحياء. وقد تستدعيك الشرطة ليلًا إلى موقع الحادث لتقدير وقت الوفاة. وفي المحكمة تدافع عن كل جملة في تقريرك بكلام واضح.',
+			ar: 'تشرّح الجثث بتكليف من النيابة، وتوثق إصابات ضحايا العنف الأحياء. وقد تستدعيك الشرطة ليلًا إلى مكان الواقعة لتقدير وقت الوفاة. وفي المحكمة تدافع عن كل جملة في تقريرك بكلام واضح.',
 		},
 		trainingMonths: 60,
 		rotations: [

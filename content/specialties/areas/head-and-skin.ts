@@ -6,7 +6,7 @@ export const headAndSkinSpecialties: readonly Specialty[] = [
 		name: { en: 'Ophthalmology', de: 'Augenheilkunde', ar: 'طب العيون' },
 		workingDay: {
 			en: 'You see dozens of patients at the slit lamp and usually look straight at the diagnosis. Retinal scans, pressure checks and laser sessions fill the clinic. On theatre days you replace one clouded lens after another under the microscope.',
-			de: 'An der Spaltlampe sehen Sie Dutzende Menschen und blicken meist direkt auf die Diagnose. Netzhautscans, Druckmessungen und Lasertermine füllen die Sprechstunde. An OP-Tagen ersetzen Sie unter dem Mikroskop eine getrübte Linse nach der anderen.',
+			de: 'An der Spaltlampe sehen Sie Dutzende Menschen und haben die Diagnose meist direkt vor Augen. Netzhautscans, Druckmessungen und Lasertermine füllen die Sprechstunde. An OP-Tagen ersetzen Sie unter dem Mikroskop eine getrübte Linse nach der anderen.',
 			ar: 'تفحص عشرات المرضى بالمصباح الشقي، وغالبًا ما ترى التشخيص مباشرة. وتمتلئ العيادة بتصوير الشبكية وقياس ضغط العين وجلسات الليزر. وفي أيام العمليات تستبدل تحت المجهر عدسة معتمة تلو أخرى.',
 		},
 		trainingMonths: 60,
@@ -76,7 +76,7 @@ export const headAndSkinSpecialties: readonly Specialty[] = [
 		},
 		workingDay: {
 			en: 'Appointments are short and visual: eczema, acne, a mole under the dermatoscope. In between you excise skin tumours under local anaesthetic, read allergy tests and advise on sexually transmitted infections. Now and then a rash reveals an internal disease.',
-			de: 'Die Termine sind kurz und leben vom Blick: Ekzem, Akne, ein Muttermal unter dem Dermatoskop. Dazwischen entfernen Sie Hauttumoren in Lokalanästhesie, lesen Allergietests ab und beraten zu sexuell übertragbaren Infektionen. Manchmal verrät ein Ausschlag eine innere Erkrankung.',
+			de: 'Die Termine sind kurz, und vieles ist eine Blickdiagnose: Ekzem, Akne, ein Muttermal unter dem Dermatoskop. Dazwischen entfernen Sie Hauttumoren in Lokalanästhesie, lesen Allergietests ab und beraten zu sexuell übertragbaren Infektionen. Manchmal verrät ein Ausschlag eine innere Erkrankung.',
 			ar: 'المواعيد قصيرة وتعتمد على النظر: إكزيما، وحب شباب، وشامة تحت منظار الجلد. وبينها تستأصل أورامًا جلدية بتخدير موضعي، وتقرأ اختبارات الحساسية، وتقدم المشورة في الأمراض المنقولة جنسيًا. وأحيانًا يكشف الطفح مرضًا باطنيًا.',
 		},
 		trainingMonths: 60,

@@ -10,7 +10,7 @@ export const internalMedicineSpecialties: readonly Specialty[] = [
 		id: 'internal-medicine',
 		name: { en: 'Internal Medicine', de: 'Innere Medizin', ar: 'الطب الباطني' },
 		workingDay: {
-			en: 'Your ward round meets patients who have heart failure, diabetes and pneumonia all at once. You work up unexplained weight loss, scan an abdomen and prune long medication lists. Afternoons go to admissions, relatives and discharge letters.',
+			en: 'On the ward round you see patients who have heart failure, diabetes and pneumonia all at once. You work up unexplained weight loss, scan an abdomen and prune long medication lists. Afternoons go to admissions, relatives and discharge letters.',
 			de: 'Bei der Visite sehen Sie Menschen, die Herzinsuffizienz, Diabetes und Pneumonie zugleich haben. Sie klären einen unklaren Gewichtsverlust ab, schallen ein Abdomen und kürzen lange Medikationspläne. Der Nachmittag gehört Aufnahmen, Angehörigen und Arztbriefen.',
 			ar: 'ترى في جولتك مرضى يجتمع لديهم قصور القلب والسكري والالتهاب الرئوي. تستقصي نقص وزن غير مفسر، وتفحص البطن بالموجات فوق الصوتية، وتختصر قوائم الأدوية الطويلة. وتخصص ما بعد الظهر لحالات الدخول والأهل وتقارير الخروج.',
 		},
@@ -36,7 +36,7 @@ export const internalMedicineSpecialties: readonly Specialty[] = [
 		workingDay: {
 			en: 'You spend much of the day with a duplex probe, following narrowed arteries and clotted veins. Ankle pressures and a treadmill test show how well a leg is perfused. In the catheter laboratory you reopen leg arteries with wires and balloons.',
 			de: 'Einen großen Teil des Tages verfolgen Sie mit der Duplexsonde verengte Arterien und thrombosierte Venen. Mit Knöcheldrücken und Laufband messen Sie Durchblutung und Gehstrecke. Im Katheterlabor eröffnen Sie Beinarterien mit Draht und Ballon.',
-			ar: 'تمضي معظم يومك مع مسبار الدوبلر تتبع الشرايين المتضيقة والأوردة المتخثرة. وتبيّن ضغوط الكاحل واختبار المشي مدى كفاية التروية. وفي مختبر القسطرة تعيد فتح شرايين الساق بالأسلاك والبالونات.',
+			ar: 'تمضي جزءًا كبيرًا من يومك مع مسبار الدوبلر تتبع الشرايين المتضيقة والأوردة المتخثرة. وتبيّن ضغوط الكاحل واختبار المشي مدى كفاية التروية. وفي مختبر القسطرة تعيد فتح شرايين الساق بالأسلاك والبالونات.',
 		},
 		trainingMonths: 72,
 		rotations: [
@@ -85,7 +85,7 @@ export const internalMedicineSpecialties: readonly Specialty[] = [
 		},
 		workingDay: {
 			en: 'Mornings belong to endoscopy, where you remove polyps and clear stones from the bile duct. Later you see patients with cirrhosis on the ward and young adults with Crohn’s disease in clinic. On call you come in to stop a bleeding ulcer.',
-			de: 'Der Vormittag gehört der Endoskopie, wo Sie Polypen abtragen und Steine aus dem Gallengang holen. Später sehen Sie Menschen mit Zirrhose auf Station und junge Erwachsene mit Morbus Crohn in der Ambulanz. In der Rufbereitschaft stillen Sie Ulkusblutungen.',
+			de: 'Der Vormittag gehört der Endoskopie, wo Sie Polypen abtragen und Steine aus dem Gallengang holen. Später sehen Sie Menschen mit Leberzirrhose auf Station und junge Erwachsene mit Morbus Crohn in der Ambulanz. In der Rufbereitschaft stillen Sie Ulkusblutungen.',
 			ar: 'الصباح لوحدة التنظير، حيث تستأصل السلائل وتستخرج الحصى من القناة الصفراوية. ثم ترى مرضى تشمع الكبد في الجناح وشبابًا مصابين بداء كرون في العيادة. وفي المناوبة تُستدعى لإيقاف نزف قرحة.',
 		},
 		trainingMonths: 72,
@@ -136,7 +136,7 @@ export const internalMedicineSpecialties: readonly Specialty[] = [
 		workingDay: {
 			en: 'You cross the whole hospital to see positive blood cultures, infected implants and unexplained fevers. Your histories cover travel, animals and sexual contacts. Between consultations you review antibiotic use and run the HIV and tuberculosis clinic.',
 			de: 'Ihre Konsile führen Sie durchs ganze Haus zu positiven Blutkulturen, infizierten Implantaten und unklarem Fieber. Ihre Anamnese umfasst Reisen, Tiere und Sexualkontakte. Dazwischen prüfen Sie den Antibiotikaeinsatz und betreuen die HIV- und Tuberkuloseambulanz.',
-			ar: 'تجوب أقسام المستشفى لاستشارات عن مزارع دم إيجابية وغرسات ملتهبة وحمى مجهولة السبب. وتسأل مرضاك عن السفر والحيوانات والعلاقات الجنسية. وبين الاستشارات تراجع استخدام المضادات الحيوية وتدير عيادة فيروس نقص المناعة والسل.',
+			ar: 'تجوب أقسام المستشفى لاستشارات عن مزارع دم إيجابية وغرسات مصابة بالعدوى وحمى مجهولة السبب. وتسأل مرضاك عن السفر والحيوانات والعلاقات الجنسية. وبين الاستشارات تراجع استخدام المضادات الحيوية وتدير عيادة فيروس نقص المناعة البشري والسل.',
 		},
 		trainingMonths: 72,
 		rotations: [
@@ -160,8 +160,8 @@ export const internalMedicineSpecialties: readonly Specialty[] = [
 		},
 		workingDay: {
 			en: 'You move between ECGs, the echo room and the catheter laboratory, where you stent arteries or implant pacemakers. The ward is full of heart failure and atrial fibrillation. When a heart attack is announced, day or night, everything else waits.',
-			de: 'Sie wechseln zwischen EKG, Echolabor und Herzkatheter, wo Sie Stents setzen oder Schrittmacher implantieren. Auf Station überwiegen Herzinsuffizienz und Vorhofflimmern. Wird ein Herzinfarkt angekündigt, ob tags oder nachts, wartet alles andere.',
-			ar: 'تتنقل بين تخطيط القلب وغرفة الإيكو ومختبر القسطرة، حيث تضع الدعامات أو تزرع منظمات ضربات القلب. ويغلب على الجناح قصور القلب والرجفان الأذيني. وحين يُعلن عن احتشاء قادم، ليلًا أو نهارًا، ينتظر كل ما عداه.',
+			de: 'Sie wechseln zwischen EKG, Echo und Herzkatheterlabor, wo Sie Stents setzen oder Schrittmacher implantieren. Auf Station überwiegen Herzinsuffizienz und Vorhofflimmern. Wird ein Herzinfarkt angekündigt, ob tags oder nachts, wartet alles andere.',
+			ar: 'تتنقل بين تخطيط القلب وغرفة الإيكو ومختبر القسطرة، حيث تضع الدعامات أو تزرع منظمات ضربات القلب. ويغلب على الجناح قصور القلب والرجفان الأذيني. وحين يُبلَّغ عن قدوم مصاب باحتشاء عضلة القلب، ليلًا أو نهارًا، ينتظر كل ما عداه.',
 		},
 		trainingMonths: 72,
 		rotations: [
@@ -210,8 +210,8 @@ export const internalMedicineSpecialties: readonly Specialty[] = [
 		},
 		workingDay: {
 			en: 'You sample lymph nodes at bronchoscopy, drain a pleural effusion and interpret lung function curves. Clinics bring asthma, COPD, fibrosis and shadows that may be cancer. You also read sleep studies and wean patients from the ventilator.',
-			de: 'Sie punktieren bronchoskopisch Lymphknoten, entlasten einen Pleuraerguss und befunden Lungenfunktionskurven. In die Ambulanz kommen Asthma, COPD, Fibrose und krebsverdächtige Rundherde. Dazu werten Sie Schlaflabornächte aus und entwöhnen von der Beatmung.',
-			ar: 'تأخذ عينات من العقد اللمفية بتنظير القصبات، وتبزل انصبابًا جنبيًا، وتفسر منحنيات وظائف الرئة. وترى في العيادة الربو والانسداد الرئوي المزمن والتليف وعقيدات قد تكون سرطانية. كما تقرأ دراسات النوم وتفطم المرضى عن جهاز التنفس.',
+			de: 'Sie punktieren bronchoskopisch Lymphknoten, entlasten einen Pleuraerguss und befunden Lungenfunktionskurven. In der Ambulanz sehen Sie Asthma, COPD, Fibrose und krebsverdächtige Rundherde. Dazu werten Sie Messungen aus dem Schlaflabor aus und entwöhnen Menschen von der Beatmung.',
+			ar: 'تأخذ عينات من العقد اللمفية بتنظير القصبات، وتبزل انصبابًا جنبيًا، وتفسر منحنيات وظائف الرئة. وترى في العيادة الربو والداء الرئوي الانسدادي المزمن والتليف وعقيدات قد تكون سرطانية. كما تقرأ دراسات النوم وتفطم المرضى عن جهاز التنفس.',
 		},
 		trainingMonths: 72,
 		rotations: [

@@ -8,7 +8,7 @@ export const medicalScienceSpecialties: readonly Specialty[] = [
 		workingDay: {
 			en: 'In term time you guide students through the dissection room and the histology course, and examine them orally. The rest of the year belongs to microscopy and research on how tissues are built. You also look after the body donation programme.',
 			de: 'Im Semester führen Sie Studierende durch Präpariersaal und Histologiekurs und nehmen Testate ab. Die übrige Zeit gehört der Mikroskopie und der Forschung zum Aufbau von Geweben. Außerdem betreuen Sie das Körperspendewesen.',
-			ar: 'خلال الفصل الدراسي ترشد الطلاب في المشرحة ومختبر الأنسجة وتختبرهم شفهيًا. وتخصص بقية العام للمجهر والبحث في بنية الأنسجة. كما تشرف على برنامج التبرع بالأجساد.',
+			ar: 'خلال الفصل الدراسي ترشد الطلاب في قاعة التشريح ومختبر الأنسجة وتختبرهم شفهيًا. وتخصص بقية العام للمجهر والبحث في بنية الأنسجة. كما تشرف على برنامج التبرع بالأجساد.',
 		},
 		trainingMonths: 48,
 		rotations: [],

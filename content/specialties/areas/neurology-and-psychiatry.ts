@@ -6,7 +6,7 @@ export const neurologyAndPsychiatrySpecialties: readonly Specialty[] = [
 		name: { en: 'Neurology', de: 'Neurologie', ar: 'طب الأعصاب' },
 		workingDay: {
 			en: 'With a careful history and a reflex hammer you locate a lesion before the scan shows it. Stroke calls interrupt the round and demand decisions within minutes. Later you read EEGs, perform lumbar punctures and follow patients with multiple sclerosis or Parkinson’s disease.',
-			de: 'Mit genauer Anamnese und Reflexhammer orten Sie eine Läsion, bevor das Bild sie zeigt. Schlaganfallalarme unterbrechen die Visite und verlangen Entscheidungen in Minuten. Später befunden Sie EEGs, punktieren Liquor und betreuen Menschen mit Multipler Sklerose oder Parkinson.',
+			de: 'Mit genauer Anamnese und Reflexhammer orten Sie eine Läsion, bevor das Bild sie zeigt. Schlaganfallalarme unterbrechen die Visite und verlangen Entscheidungen in Minuten. Später befunden Sie EEGs, führen Lumbalpunktionen durch und betreuen Menschen mit Multipler Sklerose oder Parkinson.',
 			ar: 'بقصة مرضية دقيقة ومطرقة منعكسات تحدد موضع الآفة قبل أن يظهرها التصوير. وتقطع نداءات السكتة الدماغية جولتك وتتطلب قرارات خلال دقائق. ثم تقرأ تخطيط الدماغ وتجري البزل القطني وتتابع مرضى التصلب المتعدد وباركنسون.',
 		},
 		trainingMonths: 60,

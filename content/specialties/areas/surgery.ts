@@ -12,7 +12,7 @@ export const surgicalSpecialties: readonly Specialty[] = [
 		name: { en: 'General Surgery', de: 'Allgemeinchirurgie', ar: 'الجراحة العامة' },
 		workingDay: {
 			en: 'After an early ward round you repair hernias and remove gallbladders. Between cases the emergency department calls about an abscess, a broken wrist or a painful abdomen. In a smaller hospital you are often the first to decide who needs an operation tonight.',
-			de: 'Nach der frühen Visite versorgen Sie Hernien und entfernen Gallenblasen. Zwischen den Eingriffen ruft die Notaufnahme wegen eines Abszesses, eines gebrochenen Handgelenks oder Bauchschmerzen an. In kleineren Häusern entscheiden oft Sie zuerst, wer noch heute Nacht operiert werden muss.',
+			de: 'Nach der frühen Visite versorgen Sie Hernien und entfernen Gallenblasen. Zwischen den Eingriffen ruft die Notaufnahme wegen eines Abszesses, eines gebrochenen Handgelenks oder akuter Bauchschmerzen an. In kleineren Häusern entscheiden oft Sie zuerst, wer noch heute Nacht operiert werden muss.',
 			ar: 'بعد جولة مبكرة على المرضى تُصلح الفتوق وتستأصل المرارة. وبين العمليات يستدعيك قسم الطوارئ لخراج أو كسر في الرسغ أو ألم في البطن. وفي المستشفيات الصغيرة تكون غالبًا أول من يقرر من يحتاج إلى جراحة الليلة.',
 		},
 		trainingMonths: 72,
@@ -97,7 +97,7 @@ export const surgicalSpecialties: readonly Specialty[] = [
 		},
 		workingDay: {
 			en: 'The day opens with the night’s X-rays, then you nail a hip fracture or replace a worn knee. In clinic you test ligaments and check how bones are healing. The work is physical, and a trauma call can interrupt it at any moment.',
-			de: 'Der Tag beginnt mit den Röntgenbildern der Nacht, dann nageln Sie eine hüftnahe Fraktur oder ersetzen ein verschlissenes Knie. In der Sprechstunde prüfen Sie Bänder und die Knochenheilung. Die Arbeit ist körperlich, und der Schockraum kann sie jederzeit unterbrechen.',
+			de: 'Der Tag beginnt mit den Röntgenbildern der Nacht, dann nageln Sie eine hüftnahe Fraktur oder ersetzen ein verschlissenes Knie. In der Sprechstunde prüfen Sie Bänder und die Knochenheilung. Die Arbeit ist körperlich fordernd, und ein Schockraumalarm kann sie jederzeit unterbrechen.',
 			ar: 'يبدأ اليوم بمراجعة صور الليلة الماضية، ثم تثبّت كسر ورك بمسمار أو تستبدل ركبة متآكلة. وفي العيادة تفحص الأربطة وتتابع التئام العظام. العمل مجهد بدنيًا، وقد يقطعه نداء فريق الإصابات في أي لحظة.',
 		},
 		trainingMonths: 72,
