@@ -2,7 +2,7 @@ import { runCalculator } from '@/test/run-calculator'
 import { dmft } from './dmft'
 
 // Expected values: the sum defined by Klein 1938 and WHO 2013.
-const calculate = (decayedTeeth, missingTeeth, filledTeeth, excludesThirdMolars = false) =>
+const calculateIndex = (decayedTeeth, missingTeeth, filledTeeth, excludesThirdMolars = false) =>
 	runCalculator(dmft, { decayedTeeth, missingTeeth, filledTeeth, excludesThirdMolars })
 
 test.each([
@@ -10,33 +10,33 @@ test.each([
 	[3, 1, 5, 9],
 	[0, 32, 0, 32],
 ])('adds %d decayed, %d missing and %d filled teeth to %d', (decayed, missing, filled, value) => {
-	expect(calculate(decayed, missing, filled)).toMatchObject({
+	expect(calculateIndex(decayed, missing, filled)).toMatchObject({
 		value,
 		band: { key: 'cariesExperience', severity: 'neutral' },
 	})
 })
 
 test('gives no index for a sum of 33', () => {
-	expect(calculate(11, 11, 11).reason).toBe('sumExceedsToothCount')
+	expect(calculateIndex(11, 11, 11).reason).toBe('sumExceedsToothCount')
 })
 
 test('accepts a sum of 28 without third molars', () => {
-	expect(calculate(10, 10, 8, true)).toMatchObject({
+	expect(calculateIndex(10, 10, 8, true)).toMatchObject({
 		value: 28,
 		secondaryValues: [{ term: 'assessedTeeth', amount: 28 }],
 	})
 })
 
 test('gives no index for a sum of 29 without third molars', () => {
-	expect(calculate(10, 10, 9, true).reason).toBe('sumExceedsToothCount')
+	expect(calculateIndex(10, 10, 9, true).reason).toBe('sumExceedsToothCount')
 })
 
 test.each([-1, 1.5, 33])('rejects a count of %d teeth', (count) => {
-	expect(calculate(count, 0, 0).status).toBe('invalid')
+	expect(calculateIndex(count, 0, 0).status).toBe('invalid')
 })
 
 test('lists the three components', () => {
-	expect(calculate(3, 1, 5)).toMatchObject({
+	expect(calculateIndex(3, 1, 5)).toMatchObject({
 		notation: 'D3 M1 F5',
 		breakdown: [
 			{ input: 'decayedTeeth', points: 3 },
@@ -44,4 +44,14 @@ test('lists the three components', () => {
 			{ input: 'filledTeeth', points: 5 },
 		],
 	})
+})
+
+// Lecture of the University of Illinois Chicago: uic.edu/classes/peri/peri311/lec5as/dmfp8.htm
+test('matches the lecture example of 4 + 3 + 9 among 28 teeth', () => {
+	expect(calculateIndex(4, 3, 9, true).value).toBe(16)
+})
+
+// dental-team.de/zahnmedizin-lexikon/dmf-index. The example counts primary teeth, with the same sum.
+test('matches the lexicon example of 1 + 0 + 1', () => {
+	expect(calculateIndex(1, 0, 1).value).toBe(2)
 })

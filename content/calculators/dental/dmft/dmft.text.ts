@@ -62,9 +62,9 @@ export const text = {
 		decayedTeeth: {
 			label: { en: 'Decayed teeth (D)', de: 'Kariöse Zähne (D)', ar: 'الأسنان المنخورة (D)' },
 			hint: {
-				en: 'Including filled teeth that also have decay',
-				de: 'Einschließlich gefüllter Zähne mit Karies',
-				ar: 'تشمل الأسنان المحشوة التي فيها نخر',
+				en: 'Including teeth with a temporary filling, or with a filling and decay',
+				de: 'Auch Zähne mit provisorischer Füllung oder mit Füllung und Karies',
+				ar: 'تشمل الأسنان ذات الحشوة المؤقتة، والمحشوة التي فيها نخر',
 			},
 		},
 		missingTeeth: {

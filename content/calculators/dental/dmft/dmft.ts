@@ -22,9 +22,9 @@ function computeIndex({
 	filledTeeth,
 	excludesThirdMolars,
 }: Values<typeof inputs>): Outcome<typeof text> {
-	const assessedTeeth = excludesThirdMolars ? TOOTH_COUNT_WITHOUT_THIRD_MOLARS : TOOTH_COUNT
+	const assessedToothCount = excludesThirdMolars ? TOOTH_COUNT_WITHOUT_THIRD_MOLARS : TOOTH_COUNT
 	const value = decayedTeeth + missingTeeth + filledTeeth
-	if (value > assessedTeeth) return { reason: 'sumExceedsToothCount' }
+	if (value > assessedToothCount) return { reason: 'sumExceedsToothCount' }
 
 	return {
 		value,
@@ -34,7 +34,7 @@ function computeIndex({
 			{ input: 'missingTeeth', points: missingTeeth },
 			{ input: 'filledTeeth', points: filledTeeth },
 		],
-		secondaryValues: [{ term: 'assessedTeeth', amount: assessedTeeth, quantity: quantities.count }],
+		secondaryValues: [{ term: 'assessedTeeth', amount: assessedToothCount, quantity: quantities.count }],
 	}
 }
 

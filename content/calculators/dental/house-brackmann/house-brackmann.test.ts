@@ -2,7 +2,7 @@ import { findOptionValue, runCalculator } from '@/test/run-calculator'
 import { houseBrackmann } from './house-brackmann'
 
 // Expected values: House and Brackmann 1985.
-const calculate = (facialFunction) => runCalculator(houseBrackmann, { facialFunction })
+const calculateGrade = (facialFunction) => runCalculator(houseBrackmann, { facialFunction })
 
 test.each([
 	['Normal movement throughout', 'I', 'low'],
@@ -13,13 +13,13 @@ test.each([
 	['No movement', 'VI', 'high'],
 ])('classifies "%s" as grade %s', (label, symbol, severity) => {
 	const facialFunction = findOptionValue(houseBrackmann, 'facialFunction', label)
-	expect(calculate(facialFunction).band).toMatchObject({ symbol, severity })
+	expect(calculateGrade(facialFunction).band).toMatchObject({ symbol, severity })
 })
 
 test('has no alert for normal function', () => {
-	expect(calculate('i').alerts).toEqual([])
+	expect(calculateGrade('i').alerts).toEqual([])
 })
 
 test.each(['ii', 'vi'])('warns of a central cause at grade %s', (facialFunction) => {
-	expect(calculate(facialFunction).alerts).toEqual(['centralCause'])
+	expect(calculateGrade(facialFunction).alerts).toEqual(['centralCause'])
 })

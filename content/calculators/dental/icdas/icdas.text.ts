@@ -168,7 +168,7 @@ export const text = {
 			patient: {
 				en: 'No decay can be seen on this side of the tooth. Decay between teeth can be hidden, so check-ups still matter.',
 				de: 'Auf dieser Zahnfläche ist keine Karies zu sehen. Zwischen den Zähnen kann sie verborgen sein, daher bleiben Kontrollen wichtig.',
-				ar: 'لا يُرى تسوس على هذا الجانب من السن. قد يختفي التسوس بين الأسنان، فتبقى الفحوص الدورية مهمة.',
+				ar: 'لا يُرى تسوس على هذا الجانب من السن. قد يكون التسوس مخفيًا بين الأسنان، فتبقى الفحوص الدورية مهمة.',
 			},
 		},
 		'code-1': {

@@ -3,7 +3,7 @@ import { findOptionValue, findRow, runCalculator } from '@/test/run-calculator'
 import { kennedyClass } from './kennedy-class'
 
 // Expected values: Kennedy 1925, with Applegate's rules.
-const calculate = (edentulousArea, modificationCount) =>
+const calculateClass = (edentulousArea, modificationCount) =>
 	runCalculator(kennedyClass, { edentulousArea, modificationCount })
 
 test.each([
@@ -13,7 +13,7 @@ test.each([
 	['Single front gap across the midline', 'IV'],
 ])('classifies "%s" as class %s', (label, symbol) => {
 	const edentulousArea = findOptionValue(kennedyClass, 'edentulousArea', label)
-	expect(calculate(edentulousArea).band).toMatchObject({ symbol, severity: 'neutral' })
+	expect(calculateClass(edentulousArea).band).toMatchObject({ symbol, severity: 'neutral' })
 })
 
 test.each([
@@ -21,7 +21,7 @@ test.each([
 	['ii', 7],
 	['iii', 2],
 ])('reports class %s with modification %d', (value, amount) => {
-	expect(calculate(value, amount)).toMatchObject({
+	expect(calculateClass(value, amount)).toMatchObject({
 		value,
 		secondaryValues: [{ term: 'modification', amount }],
 	})
@@ -32,11 +32,11 @@ test.each([
 	['ii', 0],
 	['iv', 1],
 ])('reports no modification for class %s with count %s', (edentulousArea, modificationCount) => {
-	expect(findRow(calculate(edentulousArea, modificationCount), 'modification')).toBeUndefined()
+	expect(findRow(calculateClass(edentulousArea, modificationCount), 'modification')).toBeUndefined()
 })
 
 test('rejects 8 modifications', () => {
-	expect(calculate('ii', 8).status).toBe('invalid')
+	expect(calculateClass('ii', 8).status).toBe('invalid')
 })
 
 test.each(kennedyClass.inputs.edentulousArea.options)(

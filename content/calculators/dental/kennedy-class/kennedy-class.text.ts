@@ -128,7 +128,11 @@ export const text = {
 	terms: { modification: { en: 'Modification', de: 'Modifikation', ar: 'التعديل' } },
 	bands: {
 		i: {
-			label: { en: 'Bilateral free end', de: 'Beidseitig verkürzt', ar: 'نهاية حرة ثنائية الجانب' },
+			label: {
+				en: 'Bilateral free end',
+				de: 'Beidseitig verkürzte Zahnreihe',
+				ar: 'نهاية حرة ثنائية الجانب',
+			},
 			physician: {
 				en: 'Both posterior segments lack a distal abutment, so a denture would share its load between teeth and mucosa on each side.',
 				de: 'Beiden Seitenzahnbereichen fehlt ein distaler Pfeiler; eine Prothese wäre beidseits dental und mukosal gelagert.',
@@ -141,7 +145,11 @@ export const text = {
 			},
 		},
 		ii: {
-			label: { en: 'Unilateral free end', de: 'Einseitig verkürzt', ar: 'نهاية حرة أحادية الجانب' },
+			label: {
+				en: 'Unilateral free end',
+				de: 'Einseitig verkürzte Zahnreihe',
+				ar: 'نهاية حرة أحادية الجانب',
+			},
 			physician: {
 				en: 'One side lacks a distal abutment, which makes support asymmetric and lets a saddle rotate under load.',
 				de: 'Auf einer Seite fehlt der distale Pfeiler; die Abstützung ist asymmetrisch, und ein Sattel kann unter Last rotieren.',

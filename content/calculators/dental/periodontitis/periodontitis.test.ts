@@ -12,9 +12,9 @@ const MILDEST_FINDINGS = {
 	diabetes: 'none',
 }
 
-const calculate = (findings) => runCalculator(periodontitis, { ...MILDEST_FINDINGS, ...findings })
+const calculateSummary = (findings) => runCalculator(periodontitis, { ...MILDEST_FINDINGS, ...findings })
 const calculateSteps = (findings) => runSteps(periodontitis, { ...MILDEST_FINDINGS, ...findings })
-const calculateGrade = (findings) => findRow(calculate(findings), 'grade').symbol
+const calculateGrade = (findings) => findRow(calculateSummary(findings), 'grade').symbol
 
 describe('stage', () => {
 	test.each([
@@ -29,7 +29,7 @@ describe('stage', () => {
 		['furcationInvolvement', true, 'III'],
 		['ridgeDefect', true, 'III'],
 	])('with %s %s is %s', (key, answer, stage) => {
-		expect(calculate({ [key]: answer }).value).toBe(stage)
+		expect(calculateSummary({ [key]: answer }).value).toBe(stage)
 	})
 
 	test.each([
@@ -38,20 +38,20 @@ describe('stage', () => {
 		[33, 'II'],
 		[33.1, 'III'],
 	])('with only a bone loss of %d percent is %s', (boneLossPercent, stage) => {
-		expect(calculate({ attachmentLoss: 'unknown', boneLossPercent })).toMatchObject({
+		expect(calculateSummary({ attachmentLoss: 'unknown', boneLossPercent })).toMatchObject({
 			value: stage,
 			breakdown: expect.arrayContaining([{ input: 'boneLossPercent', symbol: stage }]),
 		})
 	})
 
 	test('ignores bone loss when attachment loss is known', () => {
-		expect(calculate({ attachmentLoss: '3-4', boneLossPercent: 40 }).value).toBe('II')
+		expect(calculateSummary({ attachmentLoss: '3-4', boneLossPercent: 40 }).value).toBe('II')
 	})
 
 	test.each([{ attachmentLoss: '5-or-over' }, { furcationInvolvement: true }, { toothLoss: '5-or-over' }])(
 		'is IV with complex rehabilitation and %j',
 		(findings) => {
-			expect(calculate({ ...findings, complexRehabilitation: true })).toMatchObject({
+			expect(calculateSummary({ ...findings, complexRehabilitation: true })).toMatchObject({
 				value: 'IV',
 				breakdown: expect.arrayContaining([{ input: 'complexRehabilitation', symbol: 'IV' }]),
 			})
@@ -59,14 +59,22 @@ describe('stage', () => {
 	)
 
 	test('stays II with complex rehabilitation, with a note', () => {
-		expect(calculate({ attachmentLoss: '3-4', complexRehabilitation: true })).toMatchObject({
+		expect(calculateSummary({ attachmentLoss: '3-4', complexRehabilitation: true })).toMatchObject({
 			value: 'II',
 			breakdown: expect.arrayContaining([{ input: 'complexRehabilitation', note: 'requiresStageIII' }]),
 		})
 	})
 
+	test.each([
+		[14, []],
+		[33, []],
+		[33.1, ['boneLossExceedsStage']],
+	])('II with a bone loss of %d percent has the alerts %j', (boneLossPercent, alerts) => {
+		expect(calculateSummary({ attachmentLoss: '3-4', boneLossPercent }).alerts).toEqual(alerts)
+	})
+
 	test('is not computable without attachment loss or bone loss', () => {
-		expect(calculate({ attachmentLoss: 'unknown' }).reason).toBe('severityUnknown')
+		expect(calculateSummary({ attachmentLoss: 'unknown' }).reason).toBe('severityUnknown')
 	})
 })
 
@@ -102,11 +110,11 @@ describe('grade', () => {
 	})
 
 	test('notes when it is the default', () => {
-		expect(findRow(calculate({ progression: 'unknown' }), 'progression').note).toBe('defaultGrade')
+		expect(findRow(calculateSummary({ progression: 'unknown' }), 'progression').note).toBe('defaultGrade')
 	})
 
 	test('shows the division of bone loss by age', () => {
-		const result = calculate({ progression: 'unknown', boneLossPercent: 30, age: 40 })
+		const result = calculateSummary({ progression: 'unknown', boneLossPercent: 30, age: 40 })
 		expect(findRow(result, 'boneLossPerAge')).toMatchObject({
 			formula: '30 ÷ 40 = 0.75',
 			note: 'boneLossPerAgeLimits',
@@ -117,14 +125,14 @@ describe('grade', () => {
 		[0.99, 'invalid'],
 		[1, 'computed'],
 	])('at age %d is %s', (age, status) => {
-		expect(calculate({ progression: 'unknown', boneLossPercent: 30, age }).status).toBe(status)
+		expect(calculateSummary({ progression: 'unknown', boneLossPercent: 30, age }).status).toBe(status)
 	})
 
 	test.each([
 		['under-2', []],
 		['2-or-over', ['rapidProgression']],
 	])('with progression %s has the alerts %j', (progression, alerts) => {
-		expect(calculate({ progression }).alerts).toEqual(alerts)
+		expect(calculateSummary({ progression }).alerts).toEqual(alerts)
 	})
 })
 
@@ -161,11 +169,14 @@ describe('steps', () => {
 
 describe('summary', () => {
 	test('has the extent and the grade as secondary values', () => {
-		expect(calculate({}).secondaryValues).toEqual([{ input: 'extent' }, { term: 'grade', symbol: 'A' }])
+		expect(calculateSummary({}).secondaryValues).toEqual([
+			{ input: 'extent' },
+			{ term: 'grade', symbol: 'A' },
+		])
 	})
 
 	test('lists every criterion with the stage or grade that it implies', () => {
-		expect(calculate({}).breakdown).toEqual([
+		expect(calculateSummary({}).breakdown).toEqual([
 			{ input: 'attachmentLoss', symbol: 'I' },
 			{ input: 'toothLoss' },
 			{ input: 'probingDepth', symbol: 'I' },
@@ -181,4 +192,38 @@ describe('summary', () => {
 			{ term: 'highestGrade', symbol: 'A' },
 		])
 	})
+})
+
+// Answered teaching cases, which are not peer-reviewed:
+// mgmrdentistry.blogspot.com/2025/10/cases-on-staging-and-grading-periodontology.html
+test.each([
+	[2, 'II', 'B', { attachmentLoss: '3-4', boneLossPercent: 20, probingDepth: '5', age: 50 }],
+	[
+		3,
+		'III',
+		'B',
+		{
+			attachmentLoss: '5-or-over',
+			toothLoss: '1-4',
+			probingDepth: '6-or-over',
+			furcationInvolvement: true,
+			diabetes: 'hba1c-under-7',
+		},
+	],
+	[
+		4,
+		'IV',
+		'C',
+		{
+			attachmentLoss: '5-or-over',
+			toothLoss: '5-or-over',
+			probingDepth: '6-or-over',
+			complexRehabilitation: true,
+			smoking: '10-or-over',
+			diabetes: 'hba1c-7-or-over',
+		},
+	],
+])('classifies teaching case %d as stage %s, grade %s', (_caseNumber, stage, grade, findings) => {
+	const result = calculateSummary({ ...findings, progression: 'unknown' })
+	expect([result.value, findRow(result, 'grade').symbol]).toEqual([stage, grade])
 })

@@ -358,7 +358,7 @@ export const text = {
 			},
 		},
 		IV: {
-			label: { en: 'Advanced periodontitis', de: 'Sehr schwere Parodontitis', ar: 'التهاب دواعم متقدم' },
+			label: { en: 'Advanced periodontitis', de: 'Fortgeschrittene Parodontitis', ar: 'التهاب دواعم متقدم' },
 			physician: {
 				en: 'In stage IV, tooth loss or impaired function puts the whole dentition at risk. Local guidelines usually regard it as an interdisciplinary case.',
 				de: 'Im Stadium IV gefährden Zahnverlust oder Funktionsstörung die gesamte Dentition. Lokale Leitlinien sehen darin meist einen interdisziplinären Fall.',
@@ -372,6 +372,18 @@ export const text = {
 		},
 	},
 	alerts: {
+		boneLossExceedsStage: {
+			physician: {
+				en: 'The radiographic bone loss fits a higher stage than the clinical findings, which set this result. Check both entries, as the stage may be too low.',
+				de: 'Der röntgenologische Knochenabbau passt zu einem höheren Stadium als die klinischen Befunde, die dieses Ergebnis bestimmen. Prüfen Sie beide Angaben, denn das Stadium kann zu niedrig sein.',
+				ar: 'يوافق الفقد العظمي الشعاعي مرحلة أعلى مما تعطيه الموجودات السريرية التي حددت هذه النتيجة. تحقق من المدخلين، فقد تكون المرحلة أقل من حقيقتها.',
+			},
+			patient: {
+				en: 'The X-ray shows more bone loss than is usual for this stage. Ask your dentist whether the disease is further advanced.',
+				de: 'Das Röntgenbild zeigt mehr Knochenabbau, als für dieses Stadium üblich ist. Fragen Sie in der Zahnarztpraxis, ob die Erkrankung weiter fortgeschritten ist.',
+				ar: 'تُظهر الأشعة فقدًا عظميًا أكبر من المعتاد في هذه المرحلة. اسأل طبيب الأسنان هل المرض أكثر تقدمًا.',
+			},
+		},
 		rapidProgression: {
 			physician: {
 				en: 'Grade C signals evidence or risk of rapid progression at any stage, and a less predictable response to therapy.',

@@ -152,6 +152,12 @@ function assessGrade(findings: Findings): { grade: Grade; rows: Row<typeof text>
 	return { grade, rows: [...criteria, { term: 'highestGrade', symbol: grade }] }
 }
 
+/** Attachment loss sets the stage where it is known, even if `boneLossPercent` implies a higher one. */
+function isBoneLossAboveStage({ boneLossPercent }: Findings, stage: Stage): boolean {
+	if (boneLossPercent === undefined) return false
+	return STAGES.indexOf(findRange(BONE_LOSS_STAGES, boneLossPercent).stage) > STAGES.indexOf(stage)
+}
+
 function computeStageStep(findings: Findings): StepOutcome<typeof text> {
 	if (isSeverityUnknown(findings)) return { reason: 'severityUnknown' }
 	const { stage, rows } = assessStage(findings)
@@ -171,12 +177,15 @@ function computeSummary(findings: Findings): Outcome<typeof text> {
 	if (isSeverityUnknown(findings)) return { reason: 'severityUnknown' }
 	const { stage, rows: stageRows } = assessStage(findings)
 	const { grade, rows: gradeRows } = assessGrade(findings)
+	const alerts: (keyof typeof text.alerts)[] = []
+	if (isBoneLossAboveStage(findings, stage)) alerts.push('boneLossExceedsStage')
+	if (grade === 'C') alerts.push('rapidProgression')
 
 	return {
 		value: stage,
 		breakdown: [...stageRows, { input: 'extent' }, ...gradeRows],
 		secondaryValues: [{ input: 'extent' }, { term: 'grade', symbol: grade }],
-		alerts: grade === 'C' ? ['rapidProgression'] : [],
+		alerts,
 	}
 }
 

@@ -12,18 +12,19 @@ const ONE_POINT_ITEMS = [
 	'leftShift',
 ]
 
-const calculate = (items) => runCalculator(alvarado, Object.fromEntries(items.map((item) => [item, true])))
+const calculateScore = (items) =>
+	runCalculator(alvarado, Object.fromEntries(items.map((item) => [item, true])))
 
 test('scores the minimum of 0 without findings', () => {
-	expect(calculate([]).value).toBe(0)
+	expect(calculateScore([]).value).toBe(0)
 })
 
 test.each(ONE_POINT_ITEMS)('scores 1 point for %s', (item) => {
-	expect(calculate([item]).value).toBe(1)
+	expect(calculateScore([item]).value).toBe(1)
 })
 
 test.each(TWO_POINT_ITEMS)('scores 2 points for %s', (item) => {
-	expect(calculate([item]).value).toBe(2)
+	expect(calculateScore([item]).value).toBe(2)
 })
 
 test('declares the range 0 to 10', () => {
@@ -40,5 +41,5 @@ test.each([
 	[10, 'veryProbable', 'critical'],
 ])('labels a total of %d as %s', (value, key, severity) => {
 	const items = [...TWO_POINT_ITEMS, ...ONE_POINT_ITEMS.slice(0, value - 4)]
-	expect(calculate(items)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(items)).toMatchObject({ value, band: { key, severity } })
 })

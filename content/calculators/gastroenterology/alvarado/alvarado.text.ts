@@ -118,8 +118,8 @@ export const text = {
 			},
 			physician: {
 				en: 'Appendicitis is uncommon below 5 points, though early or atypical cases can score low. Your local pathway for abdominal pain covers the other causes.',
-				de: 'Unter 5 Punkten ist eine Appendizitis selten, doch frühe oder atypische Fälle können niedrig liegen. Andere Ursachen behandelt Ihr lokaler Standard für Bauchschmerzen.',
-				ar: 'التهاب الزائدة غير شائع دون 5 نقاط، لكن مجموع الحالات المبكرة أو اللانمطية قد يكون منخفضًا. يتناول البروتوكول المحلي لألم البطن الأسباب الأخرى.',
+				de: 'Unter 5 Punkten ist eine Appendizitis selten, doch frühe oder atypische Fälle können niedrig liegen. Für andere Ursachen gilt Ihr lokaler Standard bei Bauchschmerzen.',
+				ar: 'التهاب الزائدة غير شائع عند أقل من 5 نقاط، لكن مجموع الحالات المبكرة أو اللانمطية قد يكون منخفضًا. يتناول البروتوكول المحلي لألم البطن الأسباب الأخرى.',
 			},
 			patient: {
 				en: 'Few typical signs of an inflamed appendix are present, but it can be too early to tell. See a doctor promptly if the belly pain lasts, worsens or moves.',
@@ -154,16 +154,20 @@ export const text = {
 			},
 		},
 		veryProbable: {
-			label: { en: 'Appendicitis very probable', de: 'Sehr wahrscheinlich', ar: 'التهاب الزائدة مرجح جدًا' },
+			label: {
+				en: 'Appendicitis very probable',
+				de: 'Appendizitis sehr wahrscheinlich',
+				ar: 'التهاب الزائدة مرجح جدًا',
+			},
 			physician: {
 				en: 'Alvarado rated 9 or 10 points as very probable appendicitis. The total does not show whether it has perforated; your local acute abdomen pathway applies.',
 				de: 'Alvarado wertete 9 oder 10 Punkte als sehr wahrscheinliche Appendizitis. Ob sie perforiert ist, zeigt die Summe nicht; es gilt Ihr lokaler Standard zum akuten Abdomen.',
 				ar: 'عدّ ألفارادو المجموع 9 أو 10 التهاب زائدة مرجحًا جدًا. لا يبيّن المجموع حدوث الانثقاب، والمرجع هو البروتوكول المحلي للبطن الحاد.',
 			},
 			patient: {
-				en: 'The typical picture of an inflamed appendix is present, and it could burst. Get medical help now.',
-				de: 'Es zeigt sich das typische Bild einer Blinddarmentzündung, bei der ein Durchbruch droht. Holen Sie sofort ärztliche Hilfe.',
-				ar: 'تظهر الصورة المعتادة لالتهاب الزائدة، وقد تنفجر. اطلب المساعدة الطبية الآن.',
+				en: 'Nearly all the signs fit an inflamed appendix, which can burst. Get medical help now.',
+				de: 'Fast alle Zeichen passen zu einer Blinddarmentzündung, bei der es zum Durchbruch kommen kann. Holen Sie sofort ärztliche Hilfe.',
+				ar: 'تتوافق العلامات كلها تقريبًا مع التهاب الزائدة، وقد تنفجر الزائدة الملتهبة. اطلب المساعدة الطبية الآن.',
 			},
 		},
 	},

@@ -89,9 +89,9 @@ export const text = {
 	bands: {
 		low: {
 			label: {
-				en: 'Low likelihood of fibrosis',
-				de: 'Fibrose wenig wahrscheinlich',
-				ar: 'احتمال التليف منخفض',
+				en: 'Significant fibrosis unlikely',
+				de: 'Signifikante Fibrose unwahrscheinlich',
+				ar: 'التليف المهم غير مرجح',
 			},
 			physician: {
 				en: 'At 0.5 or less, most patients in the study had no significant fibrosis on biopsy. Some cases were missed, so your local hepatitis C guideline still applies.',
@@ -109,7 +109,7 @@ export const text = {
 			physician: {
 				en: 'Above 0.5 and up to 1.5, the study could not predict significant fibrosis either way. Read the cirrhosis range separately, and stage as your local guideline describes.',
 				de: 'Über 0.5 bis 1.5 ließ sich eine signifikante Fibrose in der Studie weder vorhersagen noch verneinen. Lesen Sie den Zirrhosebereich getrennt ab; die Stadienbestimmung folgt Ihrer lokalen Leitlinie.',
-				ar: 'فوق 0.5 وحتى 1.5 لم تستطع الدراسة ترجيح التليف المهم ولا نفيه. اقرأ مجال التشمع على حدة، وحدد المرحلة وفق الإرشادات المحلية.',
+				ar: 'عند قيمة أعلى من 0.5 وحتى 1.5 لم تستطع الدراسة ترجيح التليف المهم ولا نفيه. اقرأ مجال التشمع على حدة، وحدد المرحلة وفق الإرشادات المحلية.',
 			},
 			patient: {
 				en: 'People with and without liver scarring can have this result. Your doctor needs more information to say which applies to you.',
@@ -118,11 +118,15 @@ export const text = {
 			},
 		},
 		high: {
-			label: { en: 'Significant fibrosis likely', de: 'Fibrose wahrscheinlich', ar: 'التليف المهم مرجح' },
+			label: {
+				en: 'Significant fibrosis likely',
+				de: 'Signifikante Fibrose wahrscheinlich',
+				ar: 'التليف المهم مرجح',
+			},
 			physician: {
 				en: 'Above 1.5, most patients in the study had significant fibrosis on biopsy; the cut-off for cirrhosis is above 2.0. Follow your local pathway for hepatitis with fibrosis.',
 				de: 'Über 1.5 zeigte die Biopsie in der Studie meist eine signifikante Fibrose; für eine Zirrhose sprechen Werte über 2.0. Folgen Sie Ihrem lokalen Standard für Hepatitis mit Fibrose.',
-				ar: 'فوق 1.5 أظهرت الخزعة تليفًا مهمًا لدى معظم مرضى الدراسة، أما حد التشمع فهو ما فوق 2.0. اتبع البروتوكول المحلي لالتهاب الكبد المصحوب بتليف.',
+				ar: 'عند قيمة أعلى من 1.5 أظهرت الخزعة تليفًا مهمًا لدى معظم مرضى الدراسة، أما حد التشمع فهو أعلى من 2.0. اتبع البروتوكول المحلي لالتهاب الكبد المصحوب بتليف.',
 			},
 			patient: {
 				en: 'The hepatitis may have left considerable scarring in the liver. Arrange to discuss these blood tests with a liver specialist.',

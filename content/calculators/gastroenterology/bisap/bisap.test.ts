@@ -4,10 +4,10 @@ import { bisap } from './bisap'
 // Expected values: Wu 2008.
 const ITEMS = ['elevatedUrea', 'alteredMentalStatus', 'sirs', 'ageOver60', 'pleuralEffusion']
 
-const calculate = (items) => runCalculator(bisap, Object.fromEntries(items.map((item) => [item, true])))
+const calculateScore = (items) => runCalculator(bisap, Object.fromEntries(items.map((item) => [item, true])))
 
 test.each(ITEMS)('scores 1 point for %s', (item) => {
-	expect(calculate([item]).value).toBe(1)
+	expect(calculateScore([item]).value).toBe(1)
 })
 
 test('declares the range 0 to 5', () => {
@@ -20,5 +20,5 @@ test.each([
 	[3, 'higher', 'critical'],
 	[5, 'higher', 'critical'],
 ])('labels a total of %d as %s', (value, key, severity) => {
-	expect(calculate(ITEMS.slice(0, value))).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(ITEMS.slice(0, value))).toMatchObject({ value, band: { key, severity } })
 })

@@ -55,6 +55,11 @@ export const text = {
 			de: 'SIRS ergibt insgesamt einen Punkt, gleich wie viele seiner Kriterien erfüllt sind.',
 			ar: 'تمنح SIRS نقطة واحدة فقط مهما بلغ عدد معاييرها المتحققة.',
 		},
+		{
+			en: 'The split at 3 points is a convention; mortality already rises below it.',
+			de: 'Die Grenze bei 3 Punkten ist eine Konvention; die Letalität steigt schon darunter.',
+			ar: 'الحد عند 3 نقاط اصطلاحي، وتبدأ الوفيات بالارتفاع قبله.',
+		},
 	],
 	formNote: {
 		en: 'Use findings from the first 24 hours in hospital.',
@@ -106,7 +111,7 @@ export const text = {
 	},
 	bands: {
 		lower: {
-			label: { en: 'Lower risk', de: 'Niedrigeres Risiko', ar: 'خطر أدنى' },
+			label: { en: 'Lower risk', de: 'Niedrigeres Risiko', ar: 'خطر أقل' },
 			physician: {
 				en: 'Hospital mortality was below 1% in the lowest group of the study and rose with each point. Pancreatitis can still turn severe over the next days; reassess by your local pathway.',
 				de: 'Die Krankenhausletalität lag in der niedrigsten Gruppe der Studie unter 1% und stieg mit jedem Punkt. Die Pankreatitis kann in den nächsten Tagen noch schwer werden; beurteilen Sie nach lokalem Standard erneut.',

@@ -177,7 +177,7 @@ export const text = {
 			physician: {
 				en: 'Totals of 5 or 6 mark preserved liver function, which Pugh rated a good operative risk. Varices and liver cancer occur in this class too; your local cirrhosis guideline applies.',
 				de: '5 oder 6 Punkte stehen für eine erhaltene Leberfunktion, bei Pugh für ein günstiges Operationsrisiko. Varizen und Leberkrebs kommen auch hier vor; es gilt Ihre lokale Zirrhose-Leitlinie.',
-				ar: 'يدل المجموع 5 أو 6 على وظيفة كبدية محفوظة، وعدّه Pugh خطرًا جراحيًا مقبولًا. تحدث الدوالي وسرطان الكبد في هذه الفئة أيضًا، والمرجع هو الإرشادات المحلية للتشمع.',
+				ar: 'يدل المجموع 5 أو 6 على وظيفة كبدية محفوظة، وعدّه Pugh خطرًا جراحيًا منخفضًا. تحدث الدوالي وسرطان الكبد في هذه الفئة أيضًا، والمرجع هو الإرشادات المحلية للتشمع.',
 			},
 			patient: {
 				en: 'Despite its scarring, the liver still does most of its work. Regular check-ups remain important even when you feel well.',
@@ -194,7 +194,7 @@ export const text = {
 			},
 			patient: {
 				en: 'The scarred liver is struggling with some of its tasks. See your liver team soon, and ask them before you start any new medicine.',
-				de: 'Die vernarbte Leber schafft einige ihrer Aufgaben nur noch mit Mühe. Gehen Sie bald zu Ihrem Leberteam und fragen Sie dort vor jedem neuen Medikament nach.',
+				de: 'Die vernarbte Leber schafft einige ihrer Aufgaben nur noch mit Mühe. Gehen Sie bald zu Ihrem Behandlungsteam und fragen Sie dort vor jedem neuen Medikament nach.',
 				ar: 'يجد الكبد المتندّب صعوبة في بعض مهامه. راجع فريق الكبد قريبًا، واستشره قبل البدء بأي دواء جديد.',
 			},
 		},
@@ -207,7 +207,7 @@ export const text = {
 			},
 			patient: {
 				en: 'The liver has very little reserve left, so stay in close contact with your liver team. If you become confused, have a fever, vomit blood or pass black stool, get medical help now.',
-				de: 'Die Leber hat kaum noch Reserven; bleiben Sie in engem Kontakt mit Ihrem Leberteam. Bei Verwirrtheit, Fieber, Bluterbrechen oder schwarzem Stuhl holen Sie sofort ärztliche Hilfe.',
+				de: 'Die Leber hat kaum noch Reserven; bleiben Sie in engem Kontakt mit Ihrem Behandlungsteam. Bei Verwirrtheit, Fieber, Bluterbrechen oder schwarzem Stuhl holen Sie sofort ärztliche Hilfe.',
 				ar: 'لم يبقَ للكبد إلا قدرة احتياطية ضئيلة، فابقَ على تواصل وثيق مع فريق الكبد. عند حدوث تشوش ذهني أو حمى أو قيء دموي أو براز أسود، اطلب المساعدة الطبية الآن.',
 			},
 		},

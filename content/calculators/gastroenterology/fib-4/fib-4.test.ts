@@ -5,7 +5,7 @@ import { fib4 } from './fib-4'
 const TYPICAL_INPUTS = { age: 52, ast: 68, alt: 49, plateletCount: 160 }
 
 /** With ALT 100 and 10 × `age` platelets, the index is `ast` ÷ 100. */
-const calculate = (age, ast, steatoticLiverDisease = false) =>
+const calculateIndex = (age, ast, steatoticLiverDisease = false) =>
 	runCalculator(fib4, { age, ast, alt: 100, plateletCount: 10 * age, steatoticLiverDisease })
 
 test.each([
@@ -29,7 +29,7 @@ test.each([
 	[325, 'indeterminate', 'moderate'],
 	[326, 'high', 'high'],
 ])('labels an index of %d ÷ 100 as %s by the Sterling cut-offs', (ast, key, severity) => {
-	expect(calculate(70, ast).band).toMatchObject({ group: 'sterling', key, severity })
+	expect(calculateIndex(70, ast).band).toMatchObject({ group: 'sterling', key, severity })
 })
 
 test.each([
@@ -42,7 +42,7 @@ test.each([
 	[267, 65, 'indeterminate', 'moderate'],
 	[268, 65, 'steatoticHigh', 'high'],
 ])('labels an index of %d ÷ 100 at age %d as %s in steatotic liver disease', (ast, age, key, severity) => {
-	expect(calculate(age, ast, true).band).toMatchObject({ key, severity })
+	expect(calculateIndex(age, ast, true).band).toMatchObject({ key, severity })
 })
 
 test.each([
@@ -50,9 +50,9 @@ test.each([
 	[34, ['youngAdult']],
 	[35, []],
 ])('gives age %d the alerts %j', (age, expected) => {
-	expect(calculate(age, 100).alerts).toEqual(expected)
+	expect(calculateIndex(age, 100).alerts).toEqual(expected)
 })
 
 test('gives no index at age 17', () => {
-	expect(calculate(17, 100).reason).toBe('child')
+	expect(calculateIndex(17, 100).reason).toBe('child')
 })

@@ -58,6 +58,11 @@ export const text = {
 			de: 'Alkohol, Muskelschäden und eine Thrombozytopenie anderer Ursache erhöhen den Index auch ohne Fibrose.',
 			ar: 'الكحول وأذية العضلات ونقص الصفيحات لسبب آخر ترفع المؤشر دون وجود تليف.',
 		},
+		{
+			en: 'The cut-offs for steatotic liver disease come from later studies, not from Sterling 2006.',
+			de: 'Die Grenzwerte bei Fettleber stammen aus späteren Studien, nicht von Sterling 2006.',
+			ar: 'حدود مرض الكبد الدهني مأخوذة من دراسات لاحقة، لا من دراسة Sterling 2006.',
+		},
 	],
 	inputs: {
 		age: { label: quantities.age.name },

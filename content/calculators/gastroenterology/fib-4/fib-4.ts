@@ -70,6 +70,11 @@ export const fib4 = defineCalculator({
 				'Sterling RK, et al. Development of a simple noninvasive index to predict significant fibrosis in patients with HIV/HCV coinfection. Hepatology. 2006;43(6):1317-1325.',
 			doi: '10.1002/hep.21178',
 		},
+		{
+			citation:
+				'McPherson S, et al. Age as a confounding factor for the accurate non-invasive diagnosis of advanced NAFLD fibrosis. Am J Gastroenterol. 2017;112(5):740-751.',
+			doi: '10.1038/ajg.2016.453',
+		},
 	],
 	relatedIds: ['apri', 'child-pugh', 'bmi'],
 	text,

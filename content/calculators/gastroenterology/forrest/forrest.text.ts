@@ -130,7 +130,7 @@ export const text = {
 			patient: {
 				en: 'An artery in the ulcer was bleeding heavily during the camera test. Unless this has already been dealt with in hospital, get medical help now.',
 				de: 'Bei der Spiegelung blutete eine Schlagader im Geschwür stark. Falls das nicht schon im Krankenhaus versorgt wurde, holen Sie sofort ärztliche Hilfe.',
-				ar: 'كان شريان في القرحة ينزف بغزارة أثناء المنظار. ما لم يكن ذلك قد عولج في المستشفى، اطلب المساعدة الطبية الآن.',
+				ar: 'كان شريان في القرحة ينزف بغزارة أثناء المنظار. ما لم يكن ذلك قد عولج في المستشفى، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		ib: {
@@ -143,7 +143,7 @@ export const text = {
 			patient: {
 				en: 'Blood was still seeping from the ulcer when it was examined. If no hospital team is looking after this, get medical help now.',
 				de: 'Bei der Untersuchung sickerte noch Blut aus dem Geschwür. Wenn sich kein Klinikteam darum kümmert, holen Sie sofort ärztliche Hilfe.',
-				ar: 'كان الدم ما زال يرشح من القرحة عند فحصها. إذا لم يكن فريق في المستشفى يتابع ذلك، اطلب المساعدة الطبية الآن.',
+				ar: 'كان الدم ما زال يرشح من القرحة عند فحصها. إذا لم يكن فريق في المستشفى يتابع ذلك، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		iia: {
@@ -156,7 +156,7 @@ export const text = {
 			patient: {
 				en: 'The bleeding had paused, but an exposed blood vessel can easily open again. If you are outside hospital and it has not been treated, get medical help now.',
 				de: 'Die Blutung stand, doch ein freiliegendes Gefäß kann leicht wieder aufgehen. Wenn es unversorgt ist und Sie nicht im Krankenhaus sind, holen Sie sofort ärztliche Hilfe.',
-				ar: 'توقف النزف، لكن الوعاء الدموي المكشوف قد ينفتح مجددًا بسهولة. إذا كنت خارج المستشفى ولم يُعالج الوعاء، اطلب المساعدة الطبية الآن.',
+				ar: 'توقف النزف، لكن الوعاء الدموي المكشوف قد ينفتح مجددًا بسهولة. إذا كنت خارج المستشفى ولم يُعالج الوعاء، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		iib: {
@@ -180,9 +180,9 @@ export const text = {
 				ar: 'تدل البقعة المسطحة على نزف حديث، وقد عاد في نحو 7 إلى 10%. المرجع هو البروتوكول المحلي للعلامات منخفضة الخطر.',
 			},
 			patient: {
-				en: 'The ulcer shows only a trace of earlier bleeding and usually does not bleed again. Report any new black stool to a doctor at once.',
-				de: 'Das Geschwür zeigt nur eine Spur der früheren Blutung und blutet meist nicht erneut. Melden Sie neuen schwarzen Stuhl umgehend ärztlich.',
-				ar: 'لا يظهر في القرحة إلا أثر لنزف سابق، وهي لا تنزف مجددًا في العادة. أبلغ الطبيب فورًا بأي براز أسود جديد.',
+				en: 'The ulcer shows only a trace of earlier bleeding and usually does not bleed again. If you vomit blood or pass new black stool, get medical help now.',
+				de: 'Das Geschwür zeigt nur eine Spur der früheren Blutung und blutet meist nicht erneut. Wenn Sie Blut erbrechen oder erneut schwarzen Stuhl haben, holen Sie sofort ärztliche Hilfe.',
+				ar: 'لا يظهر في القرحة إلا أثر لنزف سابق، وهي لا تنزف مجددًا في العادة. إذا تقيأت دمًا أو ظهر براز أسود جديد فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		iii: {
@@ -193,9 +193,9 @@ export const text = {
 				ar: 'كانت القرحات نظيفة القاع الأقل عودة للنزف، بنحو 3 إلى 5%. لا تدل الفئة على سبب القرحة؛ راجع الإرشادات المحلية للقرحة.',
 			},
 			patient: {
-				en: 'The ulcer showed no sign of bleeding, and a new bleed is uncommon. Ask your doctor what caused it and how its healing will be followed.',
-				de: 'Das Geschwür zeigte keine Blutungszeichen, und eine neue Blutung ist selten. Fragen Sie nach seiner Ursache und danach, wie die Heilung kontrolliert wird.',
-				ar: 'لم تُظهر القرحة أي علامة نزف، وحدوث نزف جديد غير شائع. اسأل طبيبك عن سببها وعن كيفية متابعة التئامها.',
+				en: 'The ulcer showed no sign of bleeding, and a new bleed is uncommon. Ask your doctor what caused it and how its healing will be followed. If signs of bleeding return, get medical help now.',
+				de: 'Das Geschwür zeigte keine Blutungszeichen, und eine neue Blutung ist selten. Fragen Sie nach seiner Ursache und danach, wie die Heilung kontrolliert wird. Kehren Blutungszeichen zurück, holen Sie sofort ärztliche Hilfe.',
+				ar: 'لم تُظهر القرحة أي علامة نزف، وحدوث نزف جديد غير شائع. اسأل طبيبك عن سببها وعن كيفية متابعة التئامها. إذا عادت علامات النزف فاطلب المساعدة الطبية الآن.',
 			},
 		},
 	},

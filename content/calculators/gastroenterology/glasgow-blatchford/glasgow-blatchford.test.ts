@@ -4,7 +4,7 @@ import { glasgowBlatchford } from './glasgow-blatchford'
 // Expected values: Blatchford 2000. Urea is in mmol/L and hemoglobin in g/L.
 const NORMAL_INPUTS = { sex: 'male', urea: 5, hemoglobin: 150, systolicBloodPressure: 130 }
 
-const calculate = (inputs) => runCalculator(glasgowBlatchford, { ...NORMAL_INPUTS, ...inputs })
+const calculateScore = (inputs) => runCalculator(glasgowBlatchford, { ...NORMAL_INPUTS, ...inputs })
 
 test('scores the maximum of 23 with every finding', () => {
 	const findings = {
@@ -14,7 +14,7 @@ test('scores the maximum of 23 with every finding', () => {
 		liverDisease: true,
 		heartFailure: true,
 	}
-	expect(calculate({ ...findings, urea: 30, hemoglobin: 70, systolicBloodPressure: 80 }).value).toBe(23)
+	expect(calculateScore({ ...findings, urea: 30, hemoglobin: 70, systolicBloodPressure: 80 }).value).toBe(23)
 })
 
 test('declares the range 0 to 23', () => {
@@ -31,7 +31,7 @@ test.each([
 	[24.9, 4],
 	[25, 6],
 ])('scores urea %d mmol/L as %d', (urea, expected) => {
-	expect(calculate({ urea }).value).toBe(expected)
+	expect(calculateScore({ urea }).value).toBe(expected)
 })
 
 test.each([
@@ -41,7 +41,7 @@ test.each([
 	[38, 'mg/dL', 0],
 	[39, 'mg/dL', 2],
 ])('converts urea %d %s and scores %d', (value, unit, expected) => {
-	expect(calculate({ urea: { value, unit } }).value).toBe(expected)
+	expect(calculateScore({ urea: { value, unit } }).value).toBe(expected)
 })
 
 test.each([
@@ -56,7 +56,7 @@ test.each([
 	['female', 119, 1],
 	['female', 120, 0],
 ])('scores a %s with hemoglobin %d g/L as %d', (sex, hemoglobin, expected) => {
-	expect(calculate({ sex, hemoglobin }).value).toBe(expected)
+	expect(calculateScore({ sex, hemoglobin }).value).toBe(expected)
 })
 
 test.each([
@@ -67,7 +67,7 @@ test.each([
 	[109, 1],
 	[110, 0],
 ])('scores systolic pressure %d mmHg as %d', (systolicBloodPressure, expected) => {
-	expect(calculate({ systolicBloodPressure }).value).toBe(expected)
+	expect(calculateScore({ systolicBloodPressure }).value).toBe(expected)
 })
 
 test.each([
@@ -77,7 +77,7 @@ test.each([
 	['liverDisease', 2],
 	['heartFailure', 2],
 ])('scores %s as %d', (key, expected) => {
-	expect(calculate({ [key]: true }).value).toBe(expected)
+	expect(calculateScore({ [key]: true }).value).toBe(expected)
 })
 
 test.each([
@@ -87,9 +87,9 @@ test.each([
 	[5, 'increased', 'high', { urea: 12, melena: true }],
 	[6, 'high', 'critical', { hemoglobin: 90 }],
 ])('labels a total of %d as %s', (value, key, severity, inputs) => {
-	expect(calculate(inputs)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(inputs)).toMatchObject({ value, band: { key, severity } })
 })
 
 test('shows the urea range in the unit of the publication', () => {
-	expect(findRow(calculate({ urea: 7 }), 'urea').range).toEqual({ text: '6.5–<8', unit: 'mmol/L' })
+	expect(findRow(calculateScore({ urea: 7 }), 'urea').range).toEqual({ text: '6.5–<8', unit: 'mmol/L' })
 })

@@ -73,6 +73,11 @@ export const text = {
 			de: 'Ursprünglich galt nur 0 als niedriges Risiko; aktuelle Leitlinien schließen 1 ein.',
 			ar: 'اقتصر الخطر المنخفض في الأصل على المجموع 0، وتضم إليه الإرشادات الحالية المجموع 1.',
 		},
+		{
+			en: 'The high-risk band from 6 points is a convention, and studies use different limits.',
+			de: 'Der Hochrisikobereich ab 6 Punkten ist eine Konvention; Studien verwenden unterschiedliche Grenzen.',
+			ar: 'فئة الخطر المرتفع عند 6 نقاط فأكثر اصطلاحية، وتستخدم الدراسات حدودًا مختلفة.',
+		},
 	],
 	sections: {
 		history: { en: 'History', de: 'Anamnese', ar: 'القصة المرضية' },
@@ -130,11 +135,11 @@ export const text = {
 			patient: {
 				en: 'These values show little sign of major blood loss, but a doctor still needs to assess the bleeding today. If you vomit blood, pass black stool or feel faint, get medical help now.',
 				de: 'Die Werte sprechen kaum für einen großen Blutverlust, dennoch muss die Blutung heute ärztlich beurteilt werden. Bei Bluterbrechen, schwarzem Stuhl oder Schwindel holen Sie sofort ärztliche Hilfe.',
-				ar: 'لا تُظهر هذه القيم دلائل تُذكر على فقد دم كبير، لكن يلزم أن يقيّم الطبيب النزف اليوم. إذا تقيأت دمًا أو كان برازك أسود أو شعرت بدوار، اطلب المساعدة الطبية الآن.',
+				ar: 'لا تُظهر هذه القيم دلائل تُذكر على فقد دم كبير، لكن يلزم أن يقيّم الطبيب النزف اليوم. إذا تقيأت دمًا أو كان برازك أسود أو شعرت بدوار، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		increased: {
-			label: { en: 'Increased risk', de: 'Erhöhtes Risiko', ar: 'خطر متزايد' },
+			label: { en: 'Increased risk', de: 'Erhöhtes Risiko', ar: 'خطر زائد' },
 			physician: {
 				en: 'From 2 points, the patient is outside the very low-risk group, and the need for intervention rises with the total. Follow your local pathway for upper gastrointestinal bleeding.',
 				de: 'Ab 2 Punkten ist das Risiko nicht mehr sehr niedrig, und der Interventionsbedarf steigt mit der Summe. Folgen Sie Ihrem lokalen Standard für die obere gastrointestinale Blutung.',
@@ -149,9 +154,9 @@ export const text = {
 		high: {
 			label: { en: 'High risk', de: 'Hohes Risiko', ar: 'خطر مرتفع' },
 			physician: {
-				en: 'In the validation group, more than 50% of patients with 6 or more points needed an intervention. Your local emergency pathway for gastrointestinal bleeding applies.',
-				de: 'In der Validierungsgruppe benötigten ab 6 Punkten mehr als 50% eine Intervention. Es gilt Ihr lokaler Notfallstandard für gastrointestinale Blutungen.',
-				ar: 'في مجموعة التحقق احتاج أكثر من 50% من أصحاب المجموع 6 فأكثر إلى تدخل. المرجع هو بروتوكول الطوارئ المحلي للنزف الهضمي.',
+				en: 'With 6 or more points, the risk of needing an intervention is commonly given as more than 50%. Your local emergency pathway for gastrointestinal bleeding applies.',
+				de: 'Ab 6 Punkten wird das Risiko, eine Intervention zu benötigen, meist mit über 50% angegeben. Es gilt Ihr lokaler Notfallstandard für gastrointestinale Blutungen.',
+				ar: 'عند المجموع 6 فأكثر يُقدَّر خطر الحاجة إلى تدخل عادةً بأكثر من 50%. المرجع هو بروتوكول الطوارئ المحلي للنزف الهضمي.',
 			},
 			patient: {
 				en: 'The findings suggest serious blood loss from the stomach or gut. Get medical help now.',

@@ -9,11 +9,12 @@ const MINIMUM_INPUTS = {
 	abdominalMass: 'none',
 }
 
-const calculate = (inputs) => runCalculator(harveyBradshaw, { ...MINIMUM_INPUTS, ...inputs })
+const calculateIndex = (inputs) => runCalculator(harveyBradshaw, { ...MINIMUM_INPUTS, ...inputs })
 
 test('adds symptoms, stools and complications', () => {
 	expect(
-		calculate({ generalWellBeing: 'poor', liquidStoolsPerDay: 5, arthralgia: true, uveitis: true }).value,
+		calculateIndex({ generalWellBeing: 'poor', liquidStoolsPerDay: 5, arthralgia: true, uveitis: true })
+			.value,
 	).toBe(9)
 })
 
@@ -29,7 +30,7 @@ test.each([
 	['abdominalMass', 'definite', 2],
 	['abdominalMass', 'definite-and-tender', 3],
 ])('scores %s %s as %d', (key, option, expected) => {
-	expect(calculate({ [key]: option }).value).toBe(expected)
+	expect(calculateIndex({ [key]: option }).value).toBe(expected)
 })
 
 test.each([
@@ -42,7 +43,7 @@ test.each([
 	'newFistula',
 	'abscess',
 ])('scores 1 point for %s', (key) => {
-	expect(calculate({ [key]: true }).value).toBe(1)
+	expect(calculateIndex({ [key]: true }).value).toBe(1)
 })
 
 test('declares a minimum of 0 and no maximum', () => {
@@ -59,12 +60,23 @@ test.each([
 	[17, 'severe', 'critical'],
 	[50, 'severe', 'critical'],
 ])('labels a total of %d as %s', (value, key, severity) => {
-	expect(calculate({ liquidStoolsPerDay: value })).toMatchObject({ value, band: { key, severity } })
+	expect(calculateIndex({ liquidStoolsPerDay: value })).toMatchObject({ value, band: { key, severity } })
 })
 
 test.each([
 	[51, 'out-of-range'],
 	[2.5, 'not-integer'],
 ])('refuses %d stools as %s', (liquidStoolsPerDay, code) => {
-	expect(calculate({ liquidStoolsPerDay }).errors.liquidStoolsPerDay.code).toBe(code)
+	expect(calculateIndex({ liquidStoolsPerDay }).errors.liquidStoolsPerDay.code).toBe(code)
+})
+
+test.each(['abscess', 'newFistula', 'uveitis'])('alerts to %s in the remission band', (key) => {
+	expect(calculateIndex({ [key]: true })).toMatchObject({
+		labelKey: 'remission',
+		alerts: ['urgentComplication'],
+	})
+})
+
+test('gives no alert for arthralgia', () => {
+	expect(calculateIndex({ arthralgia: true }).alerts).toEqual([])
 })

@@ -117,12 +117,26 @@ export const text = {
 			hint: {
 				en: 'Painful skin ulcer with an undermined edge',
 				de: 'Schmerzhaftes Hautulkus mit unterminiertem Rand',
-				ar: 'قرحة جلدية مؤلمة بحافة منقوضة',
+				ar: 'قرحة جلدية مؤلمة بحافة متقوّضة',
 			},
 		},
 		analFissure: { label: { en: 'Anal fissure', de: 'Analfissur', ar: 'شق شرجي' } },
 		newFistula: { label: { en: 'New fistula', de: 'Neue Fistel', ar: 'ناسور جديد' } },
 		abscess: { label: { en: 'Abscess', de: 'Abszess', ar: 'خراج' } },
+	},
+	alerts: {
+		urgentComplication: {
+			physician: {
+				en: 'An abscess, a new fistula or uveitis can be urgent at any total, even in the remission range.',
+				de: 'Ein Abszess, eine neue Fistel oder eine Uveitis kann bei jeder Summe dringlich sein, auch im Remissionsbereich.',
+				ar: 'قد يكون الخراج أو الناسور الجديد أو التهاب العنبية عاجلًا عند أي مجموع، حتى ضمن مجال الهدأة.',
+			},
+			patient: {
+				en: 'An abscess, a new fistula or an inflamed eye needs a doctor today, whatever the score. With fever, severe pain or blurred sight, get medical help now.',
+				de: 'Ein Abszess, eine neue Fistel oder ein entzündetes Auge muss bei jedem Wert noch heute ärztlich angesehen werden. Bei Fieber, starken Schmerzen oder verschwommenem Sehen holen Sie sofort ärztliche Hilfe.',
+				ar: 'الخراج أو الناسور الجديد أو التهاب العين يستدعي الطبيب اليوم أيًا كانت النتيجة. عند الحمى أو الألم الشديد أو تشوش الرؤية اطلب المساعدة الطبية الآن.',
+			},
+		},
 	},
 	bands: {
 		remission: {
@@ -133,9 +147,9 @@ export const text = {
 				ar: 'يُعد المجموع الأقل من 5 هدأة سريرية بحسب المتعارف عليه. قد يوجد التهاب أو مضاعفات نافذة بأعراض قليلة، وتتناول الإرشادات المحلية لداء كرون المراقبة الموضوعية.',
 			},
 			patient: {
-				en: "Your Crohn's disease is causing few symptoms, though the bowel can be inflamed unnoticed. An abscess, a new fistula or a painful red eye needs a doctor today at any score.",
-				de: 'Ihr Morbus Crohn macht wenig Beschwerden, doch der Darm kann unbemerkt entzündet sein. Ein Abszess, eine neue Fistel oder ein schmerzhaftes rotes Auge gehören bei jedem Wert noch heute zum Arzt.',
-				ar: 'أعراض داء كرون لديك قليلة، لكن الأمعاء قد تلتهب دون أن تشعر. الخراج أو الناسور الجديد أو احمرار العين المؤلم يستدعي الطبيب اليوم أيًا كانت النتيجة.',
+				en: "Your Crohn's disease is causing few symptoms, though the bowel can be inflamed unnoticed. Keep your bowel check-ups even while you feel well.",
+				de: 'Ihr Morbus Crohn macht wenig Beschwerden, doch der Darm kann unbemerkt entzündet sein. Nehmen Sie die Darmkontrollen auch wahr, wenn es Ihnen gut geht.',
+				ar: 'أعراض داء كرون لديك قليلة، لكن الأمعاء قد تلتهب دون أن تشعر. واظب على متابعة الأمعاء حتى وأنت تشعر بأنك بخير.',
 			},
 		},
 		mild: {
@@ -168,7 +182,7 @@ export const text = {
 			label: { en: 'Severe activity', de: 'Schwere Aktivität', ar: 'نشاط شديد' },
 			physician: {
 				en: "Totals above 16 count as severely active Crohn's disease. Dehydration, obstruction and sepsis are not scored; your local acute pathway applies.",
-				de: 'Mehr als 16 Punkte gelten als schwer aktiver Morbus Crohn. Exsikkose, Ileus und Sepsis zählen nicht mit; es gilt Ihr lokaler Akutstandard.',
+				de: 'Mehr als 16 Punkte gelten als hochaktiver Morbus Crohn. Exsikkose, Ileus und Sepsis zählen nicht mit; es gilt Ihr lokaler Akutstandard.',
 				ar: 'يُعد المجموع الأعلى من 16 داء كرون شديد النشاط. لا يُحتسب التجفاف والانسداد والإنتان، والمرجع هو البروتوكول المحلي للحالات الحادة.',
 			},
 			patient: {

@@ -1,6 +1,7 @@
 import * as quantities from '@/content/quantities'
 import { defineCalculator } from '@/lib/calculation/calculator'
-import type { Inputs } from '@/lib/calculation/input'
+import type { Inputs, Values } from '@/lib/calculation/input'
+import type { Outcome } from '@/lib/calculation/outcome'
 import { sumPoints } from '@/lib/calculation/points'
 import { text } from './harvey-bradshaw.text'
 
@@ -49,10 +50,18 @@ const inputs = {
 	abscess: complicationInput,
 } as const satisfies Inputs
 
+function computeIndex(values: Values<typeof inputs>): Outcome<typeof text> {
+	const { liquidStoolsPerDay, abscess, newFistula, uveitis } = values
+	return {
+		...sumPoints(inputs, values, { liquidStoolsPerDay }),
+		alerts: abscess || newFistula || uveitis ? ['urgentComplication'] : [],
+	}
+}
+
 export const harveyBradshaw = defineCalculator({
 	id: 'harvey-bradshaw',
 	inputs,
-	compute: (values) => sumPoints(inputs, values, { liquidStoolsPerDay: values.liquidStoolsPerDay }),
+	compute: computeIndex,
 	result: { kind: 'points', min: 0 },
 	bands: [
 		{ key: 'remission', severity: 'low' },

@@ -154,7 +154,7 @@ export const text = {
 			patient: {
 				en: 'The lower gullet is sore most or all of the way round, so stay in close touch with your doctor. If food gets stuck or you vomit blood, get medical help now.',
 				de: 'Die untere Speiseröhre ist fast oder ganz ringsum wund; bleiben Sie in engem ärztlichem Kontakt. Wenn Essen stecken bleibt oder Sie Blut erbrechen, holen Sie sofort ärztliche Hilfe.',
-				ar: 'أسفل المريء متآكل في معظم محيطه أو كله، فابقَ على تواصل وثيق مع طبيبك. إذا علق الطعام أو تقيأت دمًا، اطلب المساعدة الطبية الآن.',
+				ar: 'أسفل المريء متآكل في معظم محيطه أو كله، فابقَ على تواصل وثيق مع طبيبك. إذا علق الطعام أو تقيأت دمًا، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 	},

@@ -25,6 +25,11 @@ export const losAngeles = defineCalculator({
 				'Lundell LR, et al. Endoscopic assessment of oesophagitis: clinical and functional correlates and further validation of the Los Angeles classification. Gut. 1999;45(2):172-180.',
 			doi: '10.1136/gut.45.2.172',
 		},
+		{
+			citation:
+				'Gyawali CP, et al. Updates to the modern diagnosis of GERD: Lyon consensus 2.0. Gut. 2024;73(2):361-371.',
+			doi: '10.1136/gutjnl-2023-330616',
+		},
 	],
 	relatedIds: ['forrest', 'rockall'],
 	text,

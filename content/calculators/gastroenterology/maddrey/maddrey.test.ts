@@ -2,7 +2,7 @@ import { runCalculator } from '@/test/run-calculator'
 import { maddrey } from './maddrey'
 
 // Expected values: the function of Carithers 1989, evaluated separately from this implementation.
-const calculate = (prothrombinTime, controlProthrombinTime, bilirubinMgDl) =>
+const calculateScore = (prothrombinTime, controlProthrombinTime, bilirubinMgDl) =>
 	runCalculator(maddrey, {
 		prothrombinTime,
 		controlProthrombinTime,
@@ -17,7 +17,7 @@ test.each([
 ])(
 	'calculates %d s, control %d s and bilirubin %d mg/dL as %d',
 	(patientTime, controlTime, bilirubin, expected) => {
-		expect(calculate(patientTime, controlTime, bilirubin).value).toBeCloseTo(expected, 6)
+		expect(calculateScore(patientTime, controlTime, bilirubin).value).toBeCloseTo(expected, 6)
 	},
 )
 
@@ -33,7 +33,7 @@ test.each([
 	[31.9, 'belowThreshold', 'moderate', 8.9],
 	[32, 'severe', 'critical', 9],
 ])('labels %d as %s', (value, key, severity, bilirubin) => {
-	expect(calculate(17, 12, bilirubin)).toMatchObject({
+	expect(calculateScore(17, 12, bilirubin)).toMatchObject({
 		value: expect.closeTo(value),
 		band: { key, severity },
 	})
@@ -45,7 +45,7 @@ test.each([
 	[20, 6.9],
 	[20, 30.1],
 ])('refuses %d s with a control of %d s', (patientTime, controlTime) => {
-	expect(calculate(patientTime, controlTime, 5).status).toBe('invalid')
+	expect(calculateScore(patientTime, controlTime, 5).status).toBe('invalid')
 })
 
 test('shows the result with one decimal', () => {

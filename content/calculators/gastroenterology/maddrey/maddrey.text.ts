@@ -79,16 +79,16 @@ export const text = {
 	},
 	bands: {
 		belowThreshold: {
-			label: { en: 'Below the severe range', de: 'Unter der Schweregrenze', ar: 'دون عتبة الشدة' },
+			label: { en: 'Below the severe range', de: 'Unter dem Schwellenwert', ar: 'دون عتبة الشدة' },
 			physician: {
 				en: 'Below 32, short-term mortality is lower but not negligible. Encephalopathy marks severe disease at any value; see your local pathway for alcohol-associated hepatitis.',
 				de: 'Unter 32 ist die Kurzzeitsterblichkeit geringer, aber nicht zu vernachlässigen. Eine Enzephalopathie zeigt bei jedem Wert einen schweren Verlauf an; siehe Ihren lokalen Standard zur Alkoholhepatitis.',
-				ar: 'دون 32 تكون الوفيات القريبة أقل لكنها ليست مهملة. يدل الاعتلال الدماغي على مرض شديد عند أي قيمة؛ راجع البروتوكول المحلي لالتهاب الكبد الكحولي.',
+				ar: 'عند قيمة أقل من 32 تكون الوفيات قصيرة الأمد أقل لكن لا يُستهان بها. يدل الاعتلال الدماغي على مرض شديد عند أي قيمة؛ راجع البروتوكول المحلي لالتهاب الكبد الكحولي.',
 			},
 			patient: {
-				en: 'The result is below the level of severe liver inflammation from alcohol, but the illness still needs medical care. If you turn more yellow, drowsy or confused, get medical help now.',
-				de: 'Der Wert liegt unter der Grenze einer schweren Leberentzündung durch Alkohol, doch die Erkrankung braucht ärztliche Betreuung. Bei zunehmender Gelbfärbung, Schläfrigkeit oder Verwirrtheit holen Sie sofort ärztliche Hilfe.',
-				ar: 'النتيجة دون مستوى التهاب الكبد الشديد الناجم عن الكحول، لكن المرض يحتاج إلى رعاية طبية. إذا ازداد الاصفرار أو النعاس أو التشوش، اطلب المساعدة الطبية الآن.',
+				en: 'The result is below the level of severe liver inflammation from alcohol, but the illness still needs medical care. If you become drowsy, confused or more yellow, get medical help now.',
+				de: 'Der Wert liegt unter der Grenze einer schweren Leberentzündung durch Alkohol, doch die Erkrankung braucht ärztliche Betreuung. Bei Schläfrigkeit, Verwirrtheit oder zunehmender Gelbfärbung holen Sie sofort ärztliche Hilfe.',
+				ar: 'النتيجة دون مستوى التهاب الكبد الشديد الناجم عن الكحول، لكن المرض يحتاج إلى رعاية طبية. إذا ازداد الاصفرار أو ظهر نعاس أو تشوش، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		severe: {

@@ -2,7 +2,7 @@ import { runCalculator } from '@/test/run-calculator'
 import { mayoScore } from './mayo-score'
 
 // Expected values: Schroeder 1987, with the remission definition and bands of later trials.
-const calculate = ([stoolFrequency, rectalBleeding, endoscopy, physicianGlobalAssessment]) =>
+const calculateScore = ([stoolFrequency, rectalBleeding, endoscopy, physicianGlobalAssessment]) =>
 	runCalculator(mayoScore, { stoolFrequency, rectalBleeding, endoscopy, physicianGlobalAssessment })
 
 test.each([
@@ -11,7 +11,7 @@ test.each([
 	[2, ['3-4-more', 'obvious-most-of-the-time', 'moderate', 'moderate']],
 	[3, ['5-or-more', 'blood-alone', 'severe', 'severe']],
 ])('scores %d for each of %j', (expected, options) => {
-	expect(calculate(options).breakdown.map(({ points }) => points)).toEqual(Array(4).fill(expected))
+	expect(calculateScore(options).breakdown.map(({ points }) => points)).toEqual(Array(4).fill(expected))
 })
 
 test('declares the range 0 to 12', () => {
@@ -29,11 +29,11 @@ test.each([
 	[11, 'severe', 'critical', ['3-4-more', 'blood-alone', 'severe', 'severe']],
 	[12, 'severe', 'critical', ['5-or-more', 'blood-alone', 'severe', 'severe']],
 ])('labels a total of %d as %s', (value, key, severity, options) => {
-	expect(calculate(options)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(options)).toMatchObject({ value, band: { key, severity } })
 })
 
 test('does not label a total of 2 from one item as remission', () => {
-	expect(calculate(['normal', 'none', 'moderate', 'normal'])).toMatchObject({
+	expect(calculateScore(['normal', 'none', 'moderate', 'normal'])).toMatchObject({
 		value: 2,
 		band: { key: 'remissionNotMet', severity: 'moderate' },
 	})

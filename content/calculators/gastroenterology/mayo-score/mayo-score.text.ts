@@ -193,7 +193,7 @@ export const text = {
 			},
 			patient: {
 				en: 'Your colitis appears to be quiet at present. Talk to your bowel team before changing anything, and tell them if blood returns.',
-				de: 'Ihre Colitis scheint derzeit zu ruhen. Sprechen Sie mit Ihrem Darmteam, bevor Sie etwas ändern, und melden Sie erneutes Blut im Stuhl.',
+				de: 'Ihre Colitis scheint derzeit zu ruhen. Sprechen Sie mit Ihrem Behandlungsteam, bevor Sie etwas ändern, und melden Sie erneutes Blut im Stuhl.',
 				ar: 'يبدو التهاب القولون لديك هادئًا حاليًا. تحدث مع فريق الجهاز الهضمي قبل أي تغيير، وأخبره إذا عاد الدم.',
 			},
 		},
@@ -206,7 +206,7 @@ export const text = {
 			},
 			patient: {
 				en: 'Most signs of your colitis are quiet, but one is not. Point that one out to your bowel team.',
-				de: 'Die meisten Zeichen Ihrer Colitis sind ruhig, eines jedoch nicht. Weisen Sie Ihr Darmteam darauf hin.',
+				de: 'Die meisten Zeichen Ihrer Colitis sind ruhig, eines jedoch nicht. Weisen Sie Ihr Behandlungsteam darauf hin.',
 				ar: 'معظم علامات التهاب القولون لديك هادئة باستثناء واحدة. نبّه فريق الجهاز الهضمي إليها.',
 			},
 		},
@@ -219,7 +219,7 @@ export const text = {
 			},
 			patient: {
 				en: 'The lining of the large bowel appears mildly inflamed. Let your bowel team know in the next few days.',
-				de: 'Die Schleimhaut des Dickdarms scheint leicht entzündet zu sein. Geben Sie Ihrem Darmteam in den nächsten Tagen Bescheid.',
+				de: 'Die Schleimhaut des Dickdarms scheint leicht entzündet zu sein. Geben Sie Ihrem Behandlungsteam in den nächsten Tagen Bescheid.',
 				ar: 'تبدو بطانة القولون ملتهبة التهابًا خفيفًا. أبلغ فريق الجهاز الهضمي خلال الأيام القليلة المقبلة.',
 			},
 		},
@@ -231,16 +231,16 @@ export const text = {
 				ar: 'يُعد المجموع من 6 إلى 10 التهاب قولون متوسط النشاط. قد تعطي العدوى المعوية الصورة نفسها؛ اتبع البروتوكول المحلي للهجمات.',
 			},
 			patient: {
-				en: 'The findings fit a clear flare of your colitis. Contact your bowel team today, and seek urgent care for fever or a racing pulse.',
-				de: 'Die Befunde passen zu einem deutlichen Schub Ihrer Colitis. Melden Sie sich heute bei Ihrem Darmteam, bei Fieber oder Herzrasen als Notfall.',
-				ar: 'تتوافق النتائج مع هجمة واضحة من التهاب القولون. تواصل مع فريق الجهاز الهضمي اليوم، واطلب رعاية عاجلة عند الحمى أو تسارع النبض.',
+				en: 'The findings fit a clear flare of your colitis. Contact your bowel team today. With fever, a racing pulse or a swollen, painful belly, get medical help now.',
+				de: 'Die Befunde passen zu einem deutlichen Schub Ihrer Colitis. Melden Sie sich heute bei Ihrem Behandlungsteam. Bei Fieber, Herzrasen oder geblähtem, schmerzhaftem Bauch holen Sie sofort ärztliche Hilfe.',
+				ar: 'تتوافق النتائج مع هجمة واضحة من التهاب القولون. تواصل مع فريق الجهاز الهضمي اليوم. عند الحمى أو تسارع النبض أو انتفاخ البطن المؤلم اطلب المساعدة الطبية الآن.',
 			},
 		},
 		severe: {
 			label: { en: 'Severe activity', de: 'Schwere Aktivität', ar: 'نشاط شديد' },
 			physician: {
 				en: 'Totals of 11 or 12 count as severely active colitis. Fever, tachycardia and anaemia are not scored; see your local pathway for acute severe colitis.',
-				de: '11 oder 12 Punkte gelten als schwer aktive Colitis. Fieber, Tachykardie und Anämie zählen nicht mit; siehe Ihren lokalen Standard für die akute schwere Colitis.',
+				de: '11 oder 12 Punkte gelten als hochaktive Colitis. Fieber, Tachykardie und Anämie zählen nicht mit; siehe Ihren lokalen Standard für die akute schwere Colitis.',
 				ar: 'يُعد المجموع 11 أو 12 التهاب قولون شديد النشاط. لا تُحتسب الحمى وتسرع القلب وفقر الدم؛ راجع البروتوكول المحلي لالتهاب القولون الحاد الشديد.',
 			},
 			patient: {

@@ -2,9 +2,10 @@ import { findRow, runCalculator } from '@/test/run-calculator'
 import { meld3 } from './meld-3'
 
 // Expected values: the equation of Kim 2021, evaluated separately from this implementation. Albumin is in g/L.
+// None of these cases is a published worked example.
 const TYPICAL_INPUTS = { sex: 'female', bilirubin: 4.2, inr: 1.8, creatinine: 1.9, sodium: 130, albumin: 26 }
 
-const calculate = ({ bilirubin = 1, creatinine = 1, ...inputs }) =>
+const calculateScore = ({ bilirubin = 1, creatinine = 1, ...inputs }) =>
 	runCalculator(meld3, {
 		sex: 'male',
 		inr: 1,
@@ -19,11 +20,11 @@ test.each([
 	['female', 30],
 	['male', 29],
 ])('scores a typical %s case as %d', (sex, expected) => {
-	expect(calculate({ ...TYPICAL_INPUTS, sex }).value).toBe(expected)
+	expect(calculateScore({ ...TYPICAL_INPUTS, sex }).value).toBe(expected)
 })
 
 test('lists every summand and the unrounded sum', () => {
-	expect(calculate(TYPICAL_INPUTS).breakdown).toEqual([
+	expect(calculateScore(TYPICAL_INPUTS).breakdown).toEqual([
 		{ input: 'sex', amount: 1.33 },
 		{ input: 'bilirubin', formula: '4.56 × ln(4.2 mg/dL)', amount: expect.closeTo(6.544) },
 		{ input: 'sodium', formula: '0.82 × (137 − 130)', amount: expect.closeTo(5.74) },
@@ -41,13 +42,13 @@ test.each([
 	['male', 6],
 	['female', 7],
 ])('scores a %s with normal values as %d', (sex, expected) => {
-	expect(calculate({ sex, bilirubin: 0.4, inr: 0.9, creatinine: 0.6, sodium: 142, albumin: 45 }).value).toBe(
-		expected,
-	)
+	expect(
+		calculateScore({ sex, bilirubin: 0.4, inr: 0.9, creatinine: 0.6, sodium: 142, albumin: 45 }).value,
+	).toBe(expected)
 })
 
 test('caps the score at 40', () => {
-	expect(calculate({ bilirubin: 30, inr: 4, creatinine: 3 }).value).toBe(40)
+	expect(calculateScore({ bilirubin: 30, inr: 4, creatinine: 3 }).value).toBe(40)
 })
 
 test.each([
@@ -60,11 +61,11 @@ test.each([
 	['albumin', 14, '1.85 × (3.5 − 1.5 g/dL)'],
 	['albumin', 36, '1.85 × (3.5 − 3.5 g/dL)'],
 ])('clamps %s %d', (key, value, formula) => {
-	expect(findRow(calculate({ [key]: value }), key)).toMatchObject({ formula, note: 'clamped' })
+	expect(findRow(calculateScore({ [key]: value }), key)).toMatchObject({ formula, note: 'clamped' })
 })
 
 test('sets creatinine to 3 mg/dL on dialysis', () => {
-	expect(findRow(calculate({ dialysis: true }), 'creatinine')).toMatchObject({
+	expect(findRow(calculateScore({ dialysis: true }), 'creatinine')).toMatchObject({
 		amount: expect.closeTo(12.239),
 		note: 'setByDialysis',
 	})
@@ -80,9 +81,9 @@ test.each([
 	[39, 'veryHigh', { inr: 10.3, creatinine: 3 }],
 	[40, 'highest', { inr: 10.4, creatinine: 3 }],
 ])('labels a score of %d as %s', (value, labelKey, inputs) => {
-	expect(calculate(inputs)).toMatchObject({ value, labelKey })
+	expect(calculateScore(inputs)).toMatchObject({ value, labelKey })
 })
 
 test('gives no score below age 18', () => {
-	expect(calculate({ ageUnder18: true }).reason).toBe('child')
+	expect(calculateScore({ ageUnder18: true }).reason).toBe('child')
 })

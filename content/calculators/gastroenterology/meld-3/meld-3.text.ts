@@ -105,7 +105,7 @@ export const text = {
 			},
 			patient: {
 				en: 'By this score, the liver disease poses little danger in the coming months. Tell your liver team about new belly swelling, yellow skin or confusion straight away.',
-				de: 'Nach diesem Wert geht von der Leberkrankheit in den nächsten Monaten wenig Gefahr aus. Melden Sie Ihrem Leberteam einen anschwellenden Bauch, gelbe Haut oder Verwirrtheit umgehend.',
+				de: 'Nach diesem Wert geht von der Leberkrankheit in den nächsten Monaten wenig Gefahr aus. Melden Sie Ihrem Behandlungsteam einen anschwellenden Bauch, gelbe Haut oder Verwirrtheit umgehend.',
 				ar: 'بحسب هذه النتيجة، خطر مرض الكبد في الأشهر المقبلة قليل. أخبر فريق الكبد فورًا إذا ظهر انتفاخ في البطن أو اصفرار في الجلد أو تشوش ذهني.',
 			},
 		},

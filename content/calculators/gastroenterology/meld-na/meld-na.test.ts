@@ -4,7 +4,7 @@ import { meldNa } from './meld-na'
 // Expected values: the formula of OPTN Policy 9 (2016), evaluated separately from this implementation.
 const TYPICAL_INPUTS = { bilirubin: 4.2, inr: 1.8, creatinine: 1.9, sodium: 130 }
 
-const calculate = ({ bilirubin = 1, creatinine = 1, ...inputs }) =>
+const calculateScore = ({ bilirubin = 1, creatinine = 1, ...inputs }) =>
 	runCalculator(meldNa, {
 		inr: 1,
 		sodium: 137,
@@ -14,7 +14,7 @@ const calculate = ({ bilirubin = 1, creatinine = 1, ...inputs }) =>
 	})
 
 test('scores a typical case as 28', () => {
-	expect(calculate(TYPICAL_INPUTS).value).toBe(28)
+	expect(calculateScore(TYPICAL_INPUTS).value).toBe(28)
 })
 
 test('converts bilirubin and creatinine from µmol/L', () => {
@@ -22,7 +22,7 @@ test('converts bilirubin and creatinine from µmol/L', () => {
 })
 
 test('lists the summands, the rounded MELD and the sodium adjustment', () => {
-	expect(calculate(TYPICAL_INPUTS).breakdown).toEqual([
+	expect(calculateScore(TYPICAL_INPUTS).breakdown).toEqual([
 		{ input: 'bilirubin', formula: '3.78 × ln(4.2 mg/dL)', amount: expect.closeTo(5.425) },
 		{ input: 'inr', formula: '11.2 × ln(1.8)', amount: expect.closeTo(6.583) },
 		{ input: 'creatinine', formula: '9.57 × ln(1.9 mg/dL)', amount: expect.closeTo(6.143) },
@@ -33,11 +33,11 @@ test('lists the summands, the rounded MELD and the sodium adjustment', () => {
 })
 
 test('scores the minimum of 6 with normal values', () => {
-	expect(calculate({ bilirubin: 0.4, inr: 0.9, creatinine: 0.6, sodium: 142 }).value).toBe(6)
+	expect(calculateScore({ bilirubin: 0.4, inr: 0.9, creatinine: 0.6, sodium: 142 }).value).toBe(6)
 })
 
 test('caps the score at 40', () => {
-	expect(calculate({ bilirubin: 30, inr: 4, creatinine: 4, sodium: 125 }).value).toBe(40)
+	expect(calculateScore({ bilirubin: 30, inr: 4, creatinine: 4, sodium: 125 }).value).toBe(40)
 })
 
 test('declares a whole number from 6 to 40', () => {
@@ -51,11 +51,11 @@ test.each([
 	[11, 11, 1.5],
 	[12, 23, 1.6],
 ])('turns a MELD of %d into %d at sodium 125', (_meld, expected, inr) => {
-	expect(calculate({ inr, sodium: 125 }).value).toBe(expected)
+	expect(calculateScore({ inr, sodium: 125 }).value).toBe(expected)
 })
 
 test('explains that sodium does not count at a MELD of 11', () => {
-	expect(findRow(calculate({ inr: 1.5, sodium: 125 }), 'sodium')).toEqual({
+	expect(findRow(calculateScore({ inr: 1.5, sodium: 125 }), 'sodium')).toEqual({
 		input: 'sodium',
 		amount: 0,
 		note: 'sodiumOmitted',
@@ -70,7 +70,7 @@ test.each([
 	['sodium', 124, '(1.32 − 0.033 × 25) × (137 − 125)'],
 	['sodium', 138, '(1.32 − 0.033 × 25) × (137 − 137)'],
 ])('clamps %s %d', (key, value, formula) => {
-	expect(findRow(calculate({ ...TYPICAL_INPUTS, [key]: value }), key)).toMatchObject({
+	expect(findRow(calculateScore({ ...TYPICAL_INPUTS, [key]: value }), key)).toMatchObject({
 		formula,
 		note: 'clamped',
 	})
@@ -84,11 +84,11 @@ test.each([
 	['sodium', 125],
 	['sodium', 137],
 ])('does not mark %s %d as clamped', (key, value) => {
-	expect(findRow(calculate({ ...TYPICAL_INPUTS, [key]: value }), key).note).toBeUndefined()
+	expect(findRow(calculateScore({ ...TYPICAL_INPUTS, [key]: value }), key).note).toBeUndefined()
 })
 
 test('sets creatinine to 4 mg/dL on dialysis', () => {
-	expect(findRow(calculate({ dialysis: true }), 'creatinine')).toMatchObject({
+	expect(findRow(calculateScore({ dialysis: true }), 'creatinine')).toMatchObject({
 		amount: expect.closeTo(13.267),
 		note: 'setByDialysis',
 	})
@@ -104,7 +104,7 @@ test.each([
 	[39, 'veryHigh', 'critical', 19],
 	[40, 'highest', 'critical', 20],
 ])('labels a score of %d as %s', (value, key, severity, inr) => {
-	expect(calculate({ inr })).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore({ inr })).toMatchObject({ value, band: { key, severity } })
 })
 
 test.each([
@@ -113,9 +113,9 @@ test.each([
 	[20, 'computed'],
 	[20.01, 'invalid'],
 ])('treats INR %d as %s', (inr, status) => {
-	expect(calculate({ inr }).status).toBe(status)
+	expect(calculateScore({ inr }).status).toBe(status)
 })
 
 test('gives no score below age 12', () => {
-	expect(calculate({ ageUnder12: true }).reason).toBe('child')
+	expect(calculateScore({ ageUnder12: true }).reason).toBe('child')
 })

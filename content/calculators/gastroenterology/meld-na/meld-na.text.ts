@@ -49,9 +49,14 @@ export const text = {
 			ar: 'فرط سكر الدم الشديد يخفض الصوديوم، ولا يصحح هذا الحساب ذلك.',
 		},
 		{
-			en: 'The bands and their mortality figures come from the original MELD, without sodium.',
-			de: 'Die Bereiche und ihre Sterblichkeitszahlen stammen vom ursprünglichen MELD ohne Natrium.',
-			ar: 'الفئات وأرقام الوفيات مأخوذة من MELD الأصلي دون الصوديوم.',
+			en: 'The bands and their mortality figures come from the original MELD, without sodium, on the US waiting list (Wiesner 2003).',
+			de: 'Die Bereiche und ihre Sterblichkeitszahlen stammen vom ursprünglichen MELD ohne Natrium auf der US-Warteliste (Wiesner 2003).',
+			ar: 'الفئات وأرقام الوفيات مأخوذة من MELD الأصلي دون الصوديوم في قائمة الانتظار الأمريكية (Wiesner 2003).',
+		},
+		{
+			en: 'Anticoagulants and kidney disease of another cause raise the score without worse liver function.',
+			de: 'Antikoagulanzien und Nierenkrankheiten anderer Ursache erhöhen den Score, ohne dass die Leberfunktion schlechter ist.',
+			ar: 'ترفع مضادات التخثر وأمراض الكلى الناجمة عن سبب آخر النتيجة دون تدهور في وظيفة الكبد.',
 		},
 	],
 	inputs: {
@@ -99,7 +104,7 @@ export const text = {
 			},
 			patient: {
 				en: 'The blood tests suggest that the liver is working less well than it should. Ask your liver team how this compares with your earlier scores.',
-				de: 'Die Blutwerte sprechen dafür, dass die Leber schlechter arbeitet als sie sollte. Fragen Sie Ihr Leberteam, wie sich der Wert gegenüber früher verändert hat.',
+				de: 'Die Blutwerte sprechen dafür, dass die Leber schlechter arbeitet, als sie sollte. Fragen Sie Ihr Behandlungsteam, wie sich der Wert gegenüber früher verändert hat.',
 				ar: 'تشير التحاليل إلى أن الكبد يعمل بأقل مما ينبغي. اسأل فريق الكبد عن مقارنة هذه النتيجة بنتائجك السابقة.',
 			},
 		},
@@ -112,7 +117,7 @@ export const text = {
 			},
 			patient: {
 				en: 'The blood tests suggest that the liver is seriously weakened. Contact your liver team today unless they already know this score.',
-				de: 'Die Blutwerte sprechen für eine stark geschwächte Leber. Melden Sie sich heute bei Ihrem Leberteam, falls es diesen Wert noch nicht kennt.',
+				de: 'Die Blutwerte sprechen für eine stark geschwächte Leber. Melden Sie sich heute bei Ihrem Behandlungsteam, falls es diesen Wert noch nicht kennt.',
 				ar: 'تشير التحاليل إلى ضعف شديد في الكبد. تواصل مع فريق الكبد اليوم ما لم يكن على علم بهذه النتيجة.',
 			},
 		},

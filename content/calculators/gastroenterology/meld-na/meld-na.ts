@@ -81,6 +81,11 @@ export const meldNa = defineCalculator({
 			citation:
 				'Organ Procurement and Transplantation Network. Policy 9: Allocation of Livers and Liver-Intestines. OPTN; 2016.',
 		},
+		{
+			citation:
+				'Wiesner R, et al. Model for end-stage liver disease (MELD) and allocation of donor livers. Gastroenterology. 2003;124(1):91-96.',
+			doi: '10.1053/gast.2003.50016',
+		},
 	],
 	relatedIds: ['meld-3', 'child-pugh', 'maddrey'],
 	text,

@@ -96,3 +96,35 @@ describe('steps', () => {
 		expect(runSteps(ranson, { hoursSinceAdmission: 'under-48' }).followUp.reason).toBe('before48Hours')
 	})
 })
+
+// The switches hold no numbers, so these tests compare the text with published tables.
+describe('published tables', () => {
+	// World J Gastrointest Pathophysiol. 2014;5(3):158-168, table 1. doi:10.4291/wjgp.v5.i3.158
+	test.each([
+		['ageOver55', /above 55\b/],
+		['leukocytosis', /Above 16000\b/],
+		['elevatedGlucose', /Above 11\.1 mmol/],
+		['elevatedLdh', /above 350 U/],
+		['elevatedAst', /above 250 U/],
+		['hematocritFall', /more than 10 percent/],
+		['ureaRise', /more than 1\.8 mmol/],
+		['lowCalcium', /Below 2\.0 mmol/],
+		['hypoxemia', /below 60 mmHg/],
+		['baseDeficit', /above 4 mmol/],
+		['fluidSequestration', /above 6 L/],
+	])('states the cut-off of %s as %s', (key, cutoffPattern) => {
+		const { label, hint } = ranson.text.inputs[key]
+		expect([label.en, hint?.en].join(' ')).toMatch(cutoffPattern)
+	})
+
+	// World J Clin Cases. 2025;13(17):101008, table 2. doi:10.12998/wjcc.v13.i17.101008
+	test.each([
+		[3, '15%'],
+		[4, '15%'],
+		[5, '40%'],
+		[6, '40%'],
+	])('gives a total of %d a mortality of %s', (total, mortality) => {
+		const { labelKey } = runCalculator(ranson, createInputs(ITEMS.slice(0, total)))
+		expect(ranson.text.bands[labelKey].physician.en).toContain(mortality)
+	})
+})

@@ -187,9 +187,9 @@ export const text = {
 	},
 	reasons: {
 		before48Hours: {
-			en: 'Six criteria can still be met until 48 hours after admission, so there is no total yet. BISAP needs only the first 24 hours.',
-			de: 'Sechs Kriterien können bis 48 Stunden nach der Aufnahme noch hinzukommen, daher gibt es noch keine Summe. BISAP benötigt nur die ersten 24 Stunden.',
-			ar: 'قد تتحقق ستة معايير حتى مرور 48 ساعة على الدخول، لذا لا يوجد مجموع بعد. يكتفي مقياس BISAP بأول 24 ساعة.',
+			en: 'Six criteria can still be met until 48 hours after admission, so there is no total yet. If three are already met, a severe course is predicted. BISAP needs only the first 24 hours.',
+			de: 'Sechs Kriterien können bis 48 Stunden nach der Aufnahme noch hinzukommen, daher gibt es noch keine Summe. Sind schon drei erfüllt, ist ein schwerer Verlauf zu erwarten. BISAP benötigt nur die ersten 24 Stunden.',
+			ar: 'قد تتحقق ستة معايير حتى مرور 48 ساعة على الدخول، لذا لا يوجد مجموع بعد. إذا تحققت ثلاثة معايير بالفعل فيُتوقع سير شديد. يكتفي مقياس BISAP بأول 24 ساعة.',
 		},
 	},
 	bands: {
@@ -207,7 +207,7 @@ export const text = {
 			},
 		},
 		increased: {
-			label: { en: 'Increased risk', de: 'Erhöhtes Risiko', ar: 'خطر متزايد' },
+			label: { en: 'Increased risk', de: 'Erhöhtes Risiko', ar: 'خطر زائد' },
 			physician: {
 				en: '3 or 4 criteria predict a severe course, with a historical mortality of about 15%. Your local pancreatitis pathway sets the level of monitoring.',
 				de: '3 oder 4 Kriterien sagen einen schweren Verlauf voraus, historisch mit einer Letalität von etwa 15%. Den Umfang der Überwachung regelt Ihr lokaler Pankreatitis-Standard.',
@@ -216,7 +216,7 @@ export const text = {
 			patient: {
 				en: 'The inflammation of the pancreas may take a severe course. If no hospital team is caring for you, get medical help now.',
 				de: 'Die Entzündung der Bauchspeicheldrüse könnte schwer verlaufen. Wenn Sie nicht von einem Klinikteam betreut werden, holen Sie sofort ärztliche Hilfe.',
-				ar: 'قد يأخذ التهاب البنكرياس مسارًا شديدًا. إذا لم تكن تحت رعاية فريق في المستشفى، اطلب المساعدة الطبية الآن.',
+				ar: 'قد يأخذ التهاب البنكرياس مسارًا شديدًا. إذا لم تكن تحت رعاية فريق في المستشفى، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		high: {

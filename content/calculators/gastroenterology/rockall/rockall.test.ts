@@ -15,7 +15,7 @@ const MAXIMUM_CLINICAL_INPUTS = {
 	comorbidity: 'renal-failure-liver-failure-or-metastatic-cancer',
 }
 
-const calculate = (inputs) => runCalculator(rockall, { ...MINIMUM_INPUTS, ...inputs })
+const calculateScore = (inputs) => runCalculator(rockall, { ...MINIMUM_INPUTS, ...inputs })
 
 test.each([
 	['ageGroup', '60-79', 1],
@@ -28,12 +28,12 @@ test.each([
 	['diagnosis', 'upper-gi-malignancy', 2],
 	['stigmataOfRecentHemorrhage', 'blood-clot-or-vessel', 2],
 ])('scores %s %s as %d', (key, option, expected) => {
-	expect(calculate({ [key]: option }).value).toBe(expected)
+	expect(calculateScore({ [key]: option }).value).toBe(expected)
 })
 
 test('scores the maximum of 11', () => {
 	const endoscopy = { diagnosis: 'upper-gi-malignancy', stigmataOfRecentHemorrhage: 'blood-clot-or-vessel' }
-	expect(calculate({ ...MAXIMUM_CLINICAL_INPUTS, ...endoscopy }).value).toBe(11)
+	expect(calculateScore({ ...MAXIMUM_CLINICAL_INPUTS, ...endoscopy }).value).toBe(11)
 })
 
 test('declares the range 0 to 11', () => {
@@ -47,5 +47,5 @@ test.each([
 	[7, 'increased', 'high', MAXIMUM_CLINICAL_INPUTS],
 	[8, 'high', 'critical', { ...MAXIMUM_CLINICAL_INPUTS, diagnosis: 'other' }],
 ])('labels a total of %d as %s', (value, key, severity, inputs) => {
-	expect(calculate(inputs)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(inputs)).toMatchObject({ value, band: { key, severity } })
 })

@@ -53,6 +53,11 @@ export const text = {
 			de: 'Diese Bereiche gelten nicht für den präendoskopischen Score mit höchstens 7 Punkten.',
 			ar: 'لا تنطبق هذه الفئات على مقياس ما قبل التنظير الذي حده الأقصى 7.',
 		},
+		{
+			en: 'The three bands are a convention; the audit reported outcomes by total.',
+			de: 'Die drei Bereiche sind eine Konvention; die Erhebung berichtete die Verläufe je Punktwert.',
+			ar: 'الفئات الثلاث اصطلاحية، وقد عرضت الدراسة النتائج بحسب المجموع.',
+		},
 	],
 	inputs: {
 		ageGroup: {
@@ -184,11 +189,11 @@ export const text = {
 			patient: {
 				en: 'Most people with these findings recover well from a bleed in the stomach or gullet. If blood or black stool appears again, get medical help now.',
 				de: 'Die meisten Menschen mit diesen Befunden erholen sich gut von einer Blutung in Magen oder Speiseröhre. Treten erneut Blut oder schwarzer Stuhl auf, holen Sie sofort ärztliche Hilfe.',
-				ar: 'يتعافى معظم أصحاب هذه النتائج جيدًا من نزف المعدة أو المريء. إذا ظهر الدم أو البراز الأسود مجددًا، اطلب المساعدة الطبية الآن.',
+				ar: 'يتعافى معظم أصحاب هذه النتائج جيدًا من نزف المعدة أو المريء. إذا ظهر الدم أو البراز الأسود مجددًا، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		increased: {
-			label: { en: 'Increased risk', de: 'Erhöhtes Risiko', ar: 'خطر متزايد' },
+			label: { en: 'Increased risk', de: 'Erhöhtes Risiko', ar: 'خطر زائد' },
 			physician: {
 				en: 'From 3 to 7 points, mortality and rebleeding rose steeply with each point, so the range is not uniform. Follow your local pathway for bleeding with adverse features.',
 				de: 'Von 3 bis 7 Punkten stiegen Letalität und Rezidivblutungen mit jedem Punkt steil an; der Bereich ist also nicht einheitlich. Folgen Sie Ihrem lokalen Standard für Blutungen mit Risikomerkmalen.',
@@ -197,7 +202,7 @@ export const text = {
 			patient: {
 				en: 'Your age, other illnesses or the camera test make this bleed more serious. If you are not in hospital and feel weak or see signs of bleeding, get medical help now.',
 				de: 'Alter, andere Erkrankungen oder der Befund der Spiegelung machen diese Blutung ernster. Wenn Sie nicht im Krankenhaus sind und Schwäche oder Blutungszeichen bemerken, holen Sie sofort ärztliche Hilfe.',
-				ar: 'العمر أو الأمراض الأخرى أو نتيجة المنظار تجعل هذا النزف أكثر خطورة. إذا كنت خارج المستشفى وشعرت بضعف أو لاحظت علامات نزف، اطلب المساعدة الطبية الآن.',
+				ar: 'العمر أو الأمراض الأخرى أو نتيجة المنظار تجعل هذا النزف أكثر خطورة. إذا كنت خارج المستشفى وشعرت بضعف أو لاحظت علامات نزف، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		high: {

@@ -152,7 +152,7 @@ export const text = {
 			},
 			patient: {
 				en: 'Tests show a slight slowing of thinking that you may not notice. Ask your liver team whether driving and using machines are safe for you.',
-				de: 'Tests zeigen eine leichte Verlangsamung des Denkens, die Sie vielleicht nicht bemerken. Fragen Sie Ihr Leberteam, ob Autofahren und Maschinenarbeit für Sie sicher sind.',
+				de: 'Tests zeigen eine leichte Verlangsamung des Denkens, die Sie vielleicht nicht bemerken. Fragen Sie Ihr Behandlungsteam, ob Autofahren und Maschinenarbeit für Sie sicher sind.',
 				ar: 'تُظهر الاختبارات بطئًا طفيفًا في التفكير قد لا تلاحظه. اسأل فريق الكبد هل القيادة وتشغيل الآلات آمنان لك.',
 			},
 		},
@@ -165,7 +165,7 @@ export const text = {
 			},
 			patient: {
 				en: 'Changes in attention, mood or sleep can be an early sign that the liver is affecting the brain. Tell your liver team about them today.',
-				de: 'Veränderungen von Aufmerksamkeit, Stimmung oder Schlaf können früh anzeigen, dass die Leber das Gehirn beeinträchtigt. Berichten Sie Ihrem Leberteam noch heute davon.',
+				de: 'Veränderungen von Aufmerksamkeit, Stimmung oder Schlaf können früh anzeigen, dass die Leber das Gehirn beeinträchtigt. Berichten Sie Ihrem Behandlungsteam noch heute davon.',
 				ar: 'قد يكون تغير الانتباه أو المزاج أو النوم علامة مبكرة على تأثير الكبد في الدماغ. أخبر فريق الكبد بذلك اليوم.',
 			},
 		},

@@ -84,13 +84,27 @@ export const text = {
 	terms: {
 		neutrophilFraction: { en: 'Share of neutrophils', de: 'Anteil der Neutrophilen', ar: 'نسبة العدلات' },
 	},
+	alerts: {
+		hyperleukocytosis: {
+			physician: {
+				en: 'The white cell count is above 100 ×10⁹/L. Check the unit: a count per µL entered as ×10⁹/L or ×10³/µL hides a neutropenia. A true count this high is itself urgent.',
+				de: 'Die Leukozytenzahl liegt über 100 ×10⁹/L. Prüfen Sie die Einheit: Ein Wert pro µL, der als ×10⁹/L oder ×10³/µL eingegeben wird, verdeckt eine Neutropenie. Trifft die hohe Zahl zu, ist sie selbst ein dringlicher Befund.',
+				ar: 'عدد الكريات البيض أعلى من 100 ×10⁹/L. تحقق من الوحدة، فإدخال العدد لكل µL بوحدة ×10⁹/L أو ×10³/µL يخفي قلة العدلات. وإن صح هذا الارتفاع فهو بذاته حالة عاجلة.',
+			},
+			patient: {
+				en: 'This white cell count is extremely high, so check that its unit matches your report. If it does and your care team has not seen it, get medical help now.',
+				de: 'Diese Zahl weißer Blutzellen ist extrem hoch; prüfen Sie, ob die Einheit zu Ihrem Befund passt. Wenn ja und Ihr Behandlungsteam den Wert noch nicht kennt, holen Sie sofort ärztliche Hilfe.',
+				ar: 'عدد الخلايا البيضاء هذا مرتفع للغاية، فتحقق من مطابقة وحدته لتقريرك. إذا كانت مطابقة ولم يطّلع عليه فريقك الطبي فاطلب المساعدة الطبية الآن.',
+			},
+		},
+	},
 	bands: {
 		severe: {
 			label: { en: 'Severe neutropenia', de: 'Schwere Neutropenie', ar: 'قلة عدلات شديدة' },
 			physician: {
 				en: 'Below 0.5 ×10⁹/L (500/µL) the risk of serious infection is high and grows with duration. Signs can be muted; your local neutropenic sepsis pathway applies to any fever or deterioration.',
 				de: 'Unter 0.5 ×10⁹/L (500/µL) ist das Risiko schwerer Infektionen hoch und wächst mit der Dauer. Infektzeichen können fehlen; bei Fieber oder Verschlechterung gilt Ihr lokaler Standard zur febrilen Neutropenie.',
-				ar: 'دون 0.5 ×10⁹/L (500/µL) يرتفع خطر العدوى الخطيرة ويزداد بطول المدة. قد تكون العلامات خافتة، وينطبق البروتوكول المحلي لحمى قلة العدلات عند أي حمى أو تدهور.',
+				ar: 'عند عدد أقل من 0.5 ×10⁹/L (500/µL) يرتفع خطر العدوى الخطيرة ويزداد بطول المدة. قد تكون العلامات خافتة، وينطبق البروتوكول المحلي لحمى قلة العدلات عند أي حمى أو تدهور.',
 			},
 			patient: {
 				en: 'You have very few of the white cells that fight infection. If this result is new, or you have a fever or chills or feel unwell, get medical help now.',
@@ -103,7 +117,7 @@ export const text = {
 			physician: {
 				en: 'Infection becomes more frequent below 1.0 ×10⁹/L (1000/µL). After chemotherapy the count may still be falling; check how your local neutropenia pathway treats this range.',
 				de: 'Unter 1.0 ×10⁹/L (1000/µL) werden Infektionen häufiger. Nach Chemotherapie kann der Wert weiter fallen; prüfen Sie, wie Ihr lokaler Neutropenie-Standard diesen Bereich einordnet.',
-				ar: 'تزداد العدوى تواترًا دون 1.0 ×10⁹/L (1000/µL). قد يواصل العدد الهبوط بعد العلاج الكيميائي، فراجع حكم البروتوكول المحلي لقلة العدلات في هذا المجال.',
+				ar: 'تزداد العدوى تواترًا عند عدد أقل من 1.0 ×10⁹/L (1000/µL). قد يواصل العدد الهبوط بعد العلاج الكيميائي، فراجع حكم البروتوكول المحلي لقلة العدلات في هذا المجال.',
 			},
 			patient: {
 				en: 'Your defence against infection is weakened, and your care team should know this result today. With a fever or chills, get medical help now.',

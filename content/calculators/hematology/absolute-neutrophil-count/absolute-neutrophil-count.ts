@@ -6,8 +6,12 @@ import { isAbove } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { text } from './absolute-neutrophil-count.text'
 
+/** In ×10⁹/L. A neutropenic count per µL that is entered in the wrong unit also exceeds it. */
+const HYPERLEUKOCYTOSIS_CUTOFF = 100
+
 const inputs = {
-	whiteBloodCellCount: { kind: 'number', quantity: quantities.whiteBloodCellCount },
+	// Laboratories report 0.0 in aplasia.
+	whiteBloodCellCount: { kind: 'number', quantity: quantities.whiteBloodCellCount, min: 0 },
 	neutrophilPercent: { kind: 'number', quantity: quantities.percentage },
 	bandPercent: { kind: 'number', quantity: quantities.percentage },
 } as const satisfies Inputs
@@ -31,6 +35,7 @@ function computeCount({
 				factor: neutrophilFraction,
 			},
 		],
+		alerts: isAbove(whiteBloodCellCount, HYPERLEUKOCYTOSIS_CUTOFF) ? ['hyperleukocytosis'] : [],
 	}
 }
 

@@ -13,14 +13,14 @@ const OPTIONS = {
 	otherCauses: ['definite', 'possible', 'none-apparent'],
 }
 
-function calculate(itemPoints) {
+function calculateScore(itemPoints) {
 	const answers = Object.entries(OPTIONS).map(([key, options], index) => [key, options[itemPoints[index]]])
 	return runCalculator(fourTs, Object.fromEntries(answers))
 }
 
 test.each([0, 1, 2])('scores the %d-point option of every item', (points) => {
 	const itemPoints = [points, points, points, points]
-	expect(calculate(itemPoints).breakdown.map((row) => row.points)).toEqual(itemPoints)
+	expect(calculateScore(itemPoints).breakdown.map((row) => row.points)).toEqual(itemPoints)
 })
 
 test('declares the range 0 to 8', () => {
@@ -35,5 +35,5 @@ test.each([
 	[6, 'high', 'critical', [2, 2, 0, 2]],
 	[8, 'high', 'critical', [2, 2, 2, 2]],
 ])('labels a total of %d as %s', (value, key, severity, itemPoints) => {
-	expect(calculate(itemPoints)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(itemPoints)).toMatchObject({ value, band: { key, severity } })
 })

@@ -97,9 +97,9 @@ export const text = {
 				'clear-onset': {
 					label: { en: 'Clearly on days 5–10', de: 'Eindeutig an Tag 5–10', ar: 'بوضوح في الأيام 5–10' },
 					hint: {
-						en: 'Or within a day, after heparin in the last 30 days',
-						de: 'Oder binnen eines Tages nach Heparin in den letzten 30 Tagen',
-						ar: 'أو خلال يوم مع تعرض للهيبارين في آخر 30 يومًا',
+						en: 'Or within a day of restarting, with earlier heparin in the last 30 days',
+						de: 'Oder binnen eines Tages nach erneuter Gabe, bei Vorexposition in den letzten 30 Tagen',
+						ar: 'أو خلال يوم من إعادة الهيبارين مع تعرض سابق له في آخر 30 يومًا',
 					},
 				},
 				'consistent-but-unclear': {
@@ -109,16 +109,16 @@ export const text = {
 						ar: 'على الأرجح في الأيام 5–10، أو بعدها',
 					},
 					hint: {
-						en: 'Counts are missing, onset is after day 10, or within a day after heparin 30–100 days ago',
-						de: 'Werte fehlen, Beginn nach Tag 10 oder binnen eines Tages nach Heparin vor 30–100 Tagen',
-						ar: 'تعدادات ناقصة، أو بدء بعد اليوم 10، أو خلال يوم مع تعرض للهيبارين قبل 30–100 يوم',
+						en: 'Counts are missing, onset is after day 10, or within a day of restarting, with earlier heparin 30–100 days ago',
+						de: 'Werte fehlen, Beginn nach Tag 10 oder binnen eines Tages nach erneuter Gabe, bei Vorexposition vor 30–100 Tagen',
+						ar: 'تعدادات ناقصة، أو بدء بعد اليوم 10، أو خلال يوم من إعادة الهيبارين مع تعرض سابق له قبل 30–100 يوم',
 					},
 				},
 				'early-without-recent-exposure': {
 					label: {
-						en: 'Within 4 days, without recent heparin',
-						de: 'Binnen 4 Tagen ohne kürzliche Heparingabe',
-						ar: 'خلال 4 أيام دون تعرض حديث للهيبارين',
+						en: 'Within 4 days, without recent earlier heparin',
+						de: 'Binnen 4 Tagen ohne kürzliche Vorexposition',
+						ar: 'خلال 4 أيام دون تعرض سابق قريب للهيبارين',
 					},
 				},
 			},
@@ -141,7 +141,7 @@ export const text = {
 				'progressive-recurrent-or-suspected': {
 					label: {
 						en: 'Progressive, recurrent or suspected thrombosis',
-						de: 'Progrediente, rezidivierte oder vermutete Thrombose',
+						de: 'Progrediente, rezidivierende oder vermutete Thrombose',
 						ar: 'خثار مترقٍّ أو ناكس أو مشتبه به',
 					},
 					hint: {
@@ -166,7 +166,7 @@ export const text = {
 			},
 			options: {
 				'none-apparent': { label: { en: 'None apparent', de: 'Keine erkennbar', ar: 'لا سبب ظاهر' } },
-				possible: { label: { en: 'Possible', de: 'Möglich', ar: 'محتمل' } },
+				possible: { label: { en: 'Possible', de: 'Möglich', ar: 'ممكن' } },
 				definite: { label: { en: 'Definite', de: 'Gesichert', ar: 'مؤكد' } },
 			},
 		},

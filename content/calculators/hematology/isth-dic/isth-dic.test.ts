@@ -8,7 +8,7 @@ const NORMAL_RESULTS = {
 	prothrombinTimeProlongation: 'under-3',
 }
 
-const calculate = (findings) => runCalculator(isthDic, { ...NORMAL_RESULTS, ...findings })
+const calculateScore = (findings) => runCalculator(isthDic, { ...NORMAL_RESULTS, ...findings })
 
 test.each([
 	['plateletCountRange', '50-99', 1],
@@ -19,7 +19,7 @@ test.each([
 	['prothrombinTimeProlongation', '6-or-over', 2],
 	['lowFibrinogen', true, 1],
 ])('scores %s %s as %d', (key, answer, points) => {
-	expect(calculate({ [key]: answer }).value).toBe(points)
+	expect(calculateScore({ [key]: answer }).value).toBe(points)
 })
 
 test('scores the maximum of 8', () => {
@@ -29,7 +29,7 @@ test('scores the maximum of 8', () => {
 		prothrombinTimeProlongation: '6-or-over',
 		lowFibrinogen: true,
 	}
-	expect(calculate(findings).value).toBe(8)
+	expect(calculateScore(findings).value).toBe(8)
 })
 
 test('declares the range 0 to 8', () => {
@@ -41,9 +41,9 @@ test.each([
 	[4, 'belowThreshold', 'moderate', { fibrinMarker: 'strong-increase', plateletCountRange: '50-99' }],
 	[5, 'overt', 'critical', { fibrinMarker: 'strong-increase', plateletCountRange: 'under-50' }],
 ])('labels a total of %d as %s', (value, key, severity, items) => {
-	expect(calculate(items)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(items)).toMatchObject({ value, band: { key, severity } })
 })
 
 test('gives no score without a predisposing disorder', () => {
-	expect(calculate({ noPredisposingDisorder: true }).reason).toBe('noPredisposingDisorder')
+	expect(calculateScore({ noPredisposingDisorder: true }).reason).toBe('noPredisposingDisorder')
 })

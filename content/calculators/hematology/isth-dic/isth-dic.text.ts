@@ -141,7 +141,11 @@ export const text = {
 	},
 	bands: {
 		belowThreshold: {
-			label: { en: 'Below the overt threshold', de: 'Unter der DIC-Schwelle', ar: 'دون عتبة التخثر الصريح' },
+			label: {
+				en: 'Below the overt threshold',
+				de: 'Unter der Schwelle zur manifesten DIC',
+				ar: 'دون عتبة التخثر المنتثر الصريح',
+			},
 			physician: {
 				en: 'Fewer than 5 points do not meet the ISTH criteria for overt DIC, but an early phase remains possible. The trend matters; your local pathway sets the interval for rescoring.',
 				de: 'Weniger als 5 Punkte erfüllen die ISTH-Kriterien der manifesten DIC nicht, eine Frühphase bleibt aber möglich. Entscheidend ist der Verlauf; das Kontrollintervall nennt Ihr lokaler Standard.',

@@ -64,7 +64,7 @@ export const text = {
 			hint: {
 				en: 'The index applies only below 80 fL',
 				de: 'Der Index gilt nur unter 80 fL',
-				ar: 'لا ينطبق المؤشر إلا دون 80 fL',
+				ar: 'لا ينطبق المؤشر إلا عند قيمة أقل من 80 fL',
 			},
 		},
 		redBloodCellCount: {
@@ -85,16 +85,16 @@ export const text = {
 			physician: {
 				en: 'Below 13 the red cells are numerous for their size, the pattern of thalassaemia trait. It is a screening clue only; confirmation follows your local haemoglobinopathy guideline.',
 				de: 'Unter 13 sind die Erythrozyten für ihre Größe zahlreich, wie bei Thalassaemia minor. Das ist nur ein Hinweis; die Bestätigung folgt Ihrer lokalen Leitlinie zu Hämoglobinopathien.',
-				ar: 'دون 13 تكون الكريات كثيرة قياسًا بحجمها، وهو نمط سمة الثلاسيميا. هذه قرينة للتحري فقط، ويتم التأكيد وفق الإرشادات المحلية لاعتلالات الهيموغلوبين.',
+				ar: 'عند قيمة أقل من 13 تكون الكريات كثيرة قياسًا بحجمها، وهو نمط سمة الثلاسيميا. هذه قرينة للتحري فقط، ويتم التأكيد وفق الإرشادات المحلية لاعتلالات الهيموغلوبين.',
 			},
 			patient: {
 				en: 'Your red cells are small but plentiful, as is often seen in carriers of an inherited blood trait. Only further tests can show that, and it can matter for family planning.',
-				de: 'Ihre roten Blutkörperchen sind klein, aber zahlreich, wie oft bei Trägern einer erblichen Blutanlage. Zeigen können das nur weitere Tests; für die Familienplanung kann es wichtig sein.',
+				de: 'Ihre roten Blutkörperchen sind klein, aber zahlreich, wie oft bei Trägern einer erblichen Besonderheit des Blutes. Zeigen können das nur weitere Tests; für die Familienplanung kann es wichtig sein.',
 				ar: 'كرياتك الحمراء صغيرة لكنها كثيرة، كما يُرى غالبًا لدى حاملي صفة دم وراثية. لا تثبت ذلك إلا فحوص إضافية، وقد يهم عند التخطيط للإنجاب.',
 			},
 		},
 		indeterminate: {
-			label: { en: 'Indeterminate', de: 'Unentschieden', ar: 'غير حاسم' },
+			label: { en: 'Indeterminate', de: 'Nicht eindeutig', ar: 'غير حاسم' },
 			physician: {
 				en: 'An index of exactly 13 lies on the dividing line and favours neither cause of microcytosis.',
 				de: 'Ein Index von genau 13 liegt auf der Trennlinie und spricht für keine der beiden Ursachen der Mikrozytose.',
@@ -111,7 +111,7 @@ export const text = {
 			physician: {
 				en: 'Above 13 the red cells are few for their size, the pattern of iron deficiency. A coexisting thalassaemia trait stays possible; see your local guideline on microcytic anaemia.',
 				de: 'Über 13 ist die Erythrozytenzahl für die Zellgröße niedrig, wie bei Eisenmangel. Eine zusätzliche Thalassaemia minor bleibt möglich; siehe Ihre lokale Leitlinie zur mikrozytären Anämie.',
-				ar: 'فوق 13 تكون الكريات قليلة قياسًا بحجمها، وهو نمط نقص الحديد. تبقى سمة الثلاسيميا المرافقة ممكنة، فراجع الإرشادات المحلية لفقر الدم صغير الكريات.',
+				ar: 'عند قيمة أعلى من 13 تكون الكريات قليلة قياسًا بحجمها، وهو نمط نقص الحديد. تبقى سمة الثلاسيميا المرافقة ممكنة، فراجع الإرشادات المحلية لفقر الدم صغير الكريات.',
 			},
 			patient: {
 				en: 'Your small red cells look more like a shortage of iron than an inherited trait. A doctor needs to confirm this and find out why.',

@@ -12,10 +12,11 @@ const ITEMS = [
 	'lowCreatinine',
 ]
 
-const calculate = (items) => runCalculator(plasmic, Object.fromEntries(items.map((item) => [item, true])))
+const calculateScore = (items) =>
+	runCalculator(plasmic, Object.fromEntries(items.map((item) => [item, true])))
 
 test.each(ITEMS)('scores 1 point for %s', (item) => {
-	expect(calculate([item]).value).toBe(1)
+	expect(calculateScore([item]).value).toBe(1)
 })
 
 test('declares the range 0 to 7', () => {
@@ -23,11 +24,19 @@ test('declares the range 0 to 7', () => {
 })
 
 test.each([
-	[0, 'low', 'low'],
-	[4, 'low', 'low'],
+	[0, 'low', 'moderate'],
+	[4, 'low', 'moderate'],
 	[5, 'intermediate', 'high'],
 	[6, 'high', 'critical'],
 	[7, 'high', 'critical'],
 ])('labels a total of %d as %s', (value, key, severity) => {
-	expect(calculate(ITEMS.slice(0, value))).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(ITEMS.slice(0, value))).toMatchObject({ value, band: { key, severity } })
+})
+
+test.each([
+	[['noActiveCancer', 'noTransplantHistory'], []],
+	[['noActiveCancer'], ['cancerOrTransplantAssumed']],
+	[['noTransplantHistory'], ['cancerOrTransplantAssumed']],
+])('gives %j the alerts %j', (items, alerts) => {
+	expect(calculateScore(items).alerts).toEqual(alerts)
 })

@@ -55,6 +55,11 @@ export const text = {
 			de: 'Verwenden Sie die frühesten Laborwerte, da Transfusionen und Plasma sie verändern.',
 			ar: 'استعمل أبكر القيم المخبرية، لأن نقل الدم والبلازما يغيّرانها.',
 		},
+		{
+			en: 'It misses TTP more often in older patients.',
+			de: 'Bei älteren Menschen übersieht der Score eine TTP häufiger.',
+			ar: 'يُغفل الفرفرية الخثارية بتواتر أكبر لدى كبار السن.',
+		},
 	],
 	formNote: {
 		en: 'For adults with thrombocytopenia and schistocytes. Two items score for absence: switch them on if there is no cancer or no transplant.',
@@ -111,6 +116,20 @@ export const text = {
 			hint: { en: 'Below 177 µmol/L', de: 'Unter 177 µmol/L', ar: 'أقل من 177 µmol/L' },
 		},
 	},
+	alerts: {
+		cancerOrTransplantAssumed: {
+			physician: {
+				en: 'This total assumes active cancer or an earlier transplant. If the patient has neither, switch on both items, or the total is too low.',
+				de: 'Diese Summe setzt eine aktive Tumorerkrankung oder eine frühere Transplantation voraus. Liegt beides nicht vor, schalten Sie beide Kriterien ein, sonst ist die Summe zu niedrig.',
+				ar: 'يفترض هذا المجموع وجود سرطان نشط أو زرع سابق. إذا لم يوجد أي منهما ففعّل البندين، وإلا كان المجموع أقل من حقيقته.',
+			},
+			patient: {
+				en: 'Your answers say that you have cancer or have had a transplant. If neither is true, switch on both statements, or the score is too low.',
+				de: 'Nach Ihren Angaben haben Sie Krebs oder hatten eine Transplantation. Trifft beides nicht zu, schalten Sie beide Aussagen ein, sonst ist der Wert zu niedrig.',
+				ar: 'تفيد إجاباتك بأنك مصاب بالسرطان أو خضعت لزرع. إذا لم يصح أي منهما ففعّل العبارتين، وإلا كانت النتيجة أقل من حقيقتها.',
+			},
+		},
+	},
 	bands: {
 		low: {
 			label: { en: 'Low probability', de: 'Niedrige Wahrscheinlichkeit', ar: 'احتمال منخفض' },
@@ -120,9 +139,9 @@ export const text = {
 				ar: 'عند 4 نقاط فأقل وُجد عوز ADAMTS13 الشديد لدى 0% إلى 4% في مجموعات الدراسة الثلاث. اعتلالات الأوعية الدقيقة الأخرى عاجلة أيضًا، فتابع وفق بروتوكولها المحلي.',
 			},
 			patient: {
-				en: 'The rare clotting disease TTP is a less likely reason for your blood results. The other possible reasons also need urgent hospital assessment.',
-				de: 'Die seltene Gerinnungskrankheit TTP ist als Grund für Ihre Blutwerte weniger wahrscheinlich. Auch die anderen möglichen Gründe müssen dringend im Krankenhaus geklärt werden.',
-				ar: 'مرض التخثر النادر TTP سبب أقل احتمالًا لنتائج دمك. الأسباب الممكنة الأخرى تحتاج أيضًا إلى تقييم عاجل في المستشفى.',
+				en: 'The rare clotting disease TTP is a less likely reason for your blood results. The other possible reasons are urgent too, so unless a doctor is already dealing with this, get medical help now.',
+				de: 'Die seltene Gerinnungskrankheit TTP ist als Grund für Ihre Blutwerte weniger wahrscheinlich. Auch die anderen möglichen Gründe dulden keinen Aufschub; falls Sie deswegen noch nicht betreut werden, holen Sie sofort ärztliche Hilfe.',
+				ar: 'مرض التخثر النادر TTP سبب أقل احتمالًا لنتائج دمك. الأسباب الممكنة الأخرى عاجلة أيضًا، فإن لم يكن طبيب يتابع ذلك فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		intermediate: {

@@ -1,5 +1,6 @@
 import { defineCalculator } from '@/lib/calculation/calculator'
-import type { Inputs } from '@/lib/calculation/input'
+import type { Inputs, Values } from '@/lib/calculation/input'
+import type { Outcome } from '@/lib/calculation/outcome'
 import { sumPoints } from '@/lib/calculation/points'
 import { text } from './plasmic.text'
 
@@ -13,13 +14,19 @@ const inputs = {
 	lowCreatinine: { kind: 'boolean', points: 1 },
 } as const satisfies Inputs
 
+function computePlasmicScore(values: Values<typeof inputs>): Outcome<typeof text> {
+	// Both switches start at No, so each one that is overlooked lowers the total.
+	const hasCancerOrTransplant = !values.noActiveCancer || !values.noTransplantHistory
+	return { ...sumPoints(inputs, values), alerts: hasCancerOrTransplant ? ['cancerOrTransplantAssumed'] : [] }
+}
+
 export const plasmic = defineCalculator({
 	id: 'plasmic',
 	inputs,
-	compute: (values) => sumPoints(inputs, values),
+	compute: computePlasmicScore,
 	result: { kind: 'points', min: 0, max: 7 },
 	bands: [
-		{ key: 'low', severity: 'low' },
+		{ key: 'low', severity: 'moderate' },
 		{ key: 'intermediate', from: 5, severity: 'high' },
 		{ key: 'high', from: 6, severity: 'critical' },
 	],

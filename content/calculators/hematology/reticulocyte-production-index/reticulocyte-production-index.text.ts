@@ -59,6 +59,11 @@ export const text = {
 			de: 'Auf einen akuten Blutverlust reagiert das Mark erst nach Tagen, und eine Transfusion verfälscht beide Werte.',
 			ar: 'يحتاج النخاع أيامًا ليستجيب للنزف الحاد، ونقل الدم يشوّه القيمتين.',
 		},
+		{
+			en: 'The limits of 2 and 3 are a textbook convention.',
+			de: 'Die Grenzen 2 und 3 sind eine Lehrbuchkonvention.',
+			ar: 'الحدّان 2 و3 اصطلاح متّبع في الكتب المرجعية.',
+		},
 	],
 	formNote: {
 		en: 'Only for patients with anaemia. Without it, an index near 1 is normal.',
@@ -87,6 +92,20 @@ export const text = {
 			en: 'Divided by the maturation factor',
 			de: 'Geteilt durch den Reifungsfaktor',
 			ar: 'بعد القسمة على عامل النضج',
+		},
+	},
+	alerts: {
+		possiblyNotAnemic: {
+			physician: {
+				en: 'A haematocrit of 36% (0.36 L/L) or more can be normal. Without anaemia, an index near 1 is expected and the bands do not apply.',
+				de: 'Ein Hämatokrit ab 36% (0.36 L/L) kann normal sein. Ohne Anämie ist ein Index um 1 zu erwarten, und die Bereiche gelten nicht.',
+				ar: 'قد يكون الهيماتوكريت البالغ 36% (0.36 L/L) فأكثر طبيعيًا. في غياب فقر الدم يُتوقع مؤشر قريب من 1 ولا تنطبق الفئات.',
+			},
+			patient: {
+				en: 'Your share of red cells may be normal. If you are not short of red cells, a low index does not mean that your bone marrow is weak.',
+				de: 'Ihr Anteil roter Blutkörperchen kann normal sein. Ohne Blutarmut bedeutet ein niedriger Index nicht, dass Ihr Knochenmark zu wenig leistet.',
+				ar: 'قد تكون نسبة كرياتك الحمراء طبيعية. إذا لم يكن لديك فقر دم فلا يعني انخفاض المؤشر ضعف نخاع العظم.',
+			},
 		},
 	},
 	bands: {

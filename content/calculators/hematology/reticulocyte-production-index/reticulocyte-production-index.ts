@@ -2,13 +2,15 @@ import * as quantities from '@/content/quantities'
 import { defineCalculator } from '@/lib/calculation/calculator'
 import type { Inputs, Values } from '@/lib/calculation/input'
 import type { Outcome } from '@/lib/calculation/outcome'
-import { isAbove } from '@/lib/numbers/compare'
+import { isAbove, isAtLeast } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { findRange, formatRange } from '@/lib/numbers/ranges'
 import { defineQuantity } from '@/lib/units/quantity'
 import { text } from './reticulocyte-production-index.text'
 
 const NORMAL_HEMATOCRIT = 45
+/** The usual lower limit for women. That for men is higher. */
+const MIN_NORMAL_HEMATOCRIT = 36
 
 /** Maturation time of reticulocytes in the blood, by hematocrit in percent. */
 const MATURATION_RANGES = [
@@ -63,6 +65,7 @@ function computeIndex({ reticulocytePercent, hematocrit }: Values<typeof inputs>
 			},
 		],
 		secondaryValues: [{ term: 'maturationFactor', amount: maturation.days }],
+		alerts: isAtLeast(hematocrit, MIN_NORMAL_HEMATOCRIT) ? ['possiblyNotAnemic'] : [],
 	}
 }
 

@@ -108,9 +108,9 @@ export const text = {
 		low: {
 			label: { en: 'Low saturation', de: 'Niedrige Sättigung', ar: 'تشبع منخفض' },
 			physician: {
-				en: 'Below 20%, little iron is available for erythropoiesis, from either empty stores or inflammation. Read it with ferritin and CRP, as your local iron guideline describes.',
-				de: 'Unter 20% steht der Erythropoese wenig Eisen zur Verfügung, durch leere Speicher oder Entzündung. Bewerten Sie den Wert nach lokaler Leitlinie mit Ferritin und CRP.',
-				ar: 'دون 20% يقل الحديد المتاح لتكوين الكريات الحمر، إما لنفاد المخزون أو للالتهاب. فسّره مع الفيريتين وCRP وفق الإرشادات المحلية للحديد.',
+				en: 'Below 20%, little iron is available for erythropoiesis, from either empty stores or inflammation. Saturation alone does not separate the two; see your local iron guideline.',
+				de: 'Unter 20% steht der Erythropoese wenig Eisen zur Verfügung, durch leere Speicher oder Entzündung. Die Sättigung allein trennt beides nicht; siehe Ihre lokale Leitlinie zum Eisenmangel.',
+				ar: 'عند تشبع أقل من 20% يقل الحديد المتاح لتكوين الكريات الحمر، إما لنفاد المخزون أو للالتهاب. لا يفرّق التشبع وحده بينهما؛ راجع الإرشادات المحلية للحديد.',
 			},
 			patient: {
 				en: 'Your blood is carrying little iron. That can come from a shortage or from inflammation, which your doctor can tell apart.',

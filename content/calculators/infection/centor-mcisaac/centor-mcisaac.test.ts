@@ -9,19 +9,19 @@ const ITEMS = [
 	'tonsillarSwellingOrExudate',
 ]
 
-const calculate = (ageGroup, items) =>
+const calculateScore = (ageGroup, items) =>
 	runCalculator(centorMcIsaac, { ageGroup, ...Object.fromEntries(items.map((item) => [item, true])) })
 
 test.each(ITEMS)('scores 1 point for %s', (item) => {
-	expect(calculate('15-44', [item]).value).toBe(1)
+	expect(calculateScore('15-44', [item]).value).toBe(1)
 })
 
 test('scores the minimum of −1 from age 45 without findings', () => {
-	expect(calculate('45-or-over', [])).toMatchObject({ value: -1, labelKey: 'veryLow' })
+	expect(calculateScore('45-or-over', [])).toMatchObject({ value: -1, labelKey: 'veryLow' })
 })
 
 test('scores the maximum of 5 for a child with every finding', () => {
-	expect(calculate('3-14', ITEMS)).toMatchObject({ value: 5, labelKey: 'high' })
+	expect(calculateScore('3-14', ITEMS)).toMatchObject({ value: 5, labelKey: 'high' })
 })
 
 test('declares the range −1 to 5', () => {
@@ -35,9 +35,9 @@ test.each([
 	[3, 'increased', 'moderate'],
 	[4, 'high', 'high'],
 ])('labels a total of %d as %s', (value, key, severity) => {
-	expect(calculate('15-44', ITEMS.slice(0, value))).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore('15-44', ITEMS.slice(0, value))).toMatchObject({ value, band: { key, severity } })
 })
 
 test('gives no score below age 3', () => {
-	expect(calculate('under-3', ITEMS).reason).toBe('ageUnder3')
+	expect(calculateScore('under-3', ITEMS).reason).toBe('ageUnder3')
 })

@@ -45,6 +45,11 @@ export const centorMcIsaac = defineCalculator({
 			citation:
 				'Centor RM, et al. The diagnosis of strep throat in adults in the emergency room. Med Decis Making. 1981;1(3):239-246.',
 		},
+		{
+			citation:
+				'Fine AM, et al. Large-scale validation of the Centor and McIsaac scores to predict group A streptococcal pharyngitis. Arch Intern Med. 2012;172(11):847-852.',
+			doi: '10.1001/archinternmed.2012.950',
+		},
 	],
 	relatedIds: ['feverpain'],
 	text,

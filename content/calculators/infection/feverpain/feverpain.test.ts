@@ -10,10 +10,11 @@ const ITEMS = [
 	'noCoughOrCoryza',
 ]
 
-const calculate = (items) => runCalculator(feverPain, Object.fromEntries(items.map((item) => [item, true])))
+const calculateScore = (items) =>
+	runCalculator(feverPain, Object.fromEntries(items.map((item) => [item, true])))
 
 test.each(ITEMS)('scores 1 point for %s', (item) => {
-	expect(calculate([item]).value).toBe(1)
+	expect(calculateScore([item]).value).toBe(1)
 })
 
 test('declares the range 0 to 5', () => {
@@ -28,9 +29,9 @@ test.each([
 	[4, 'high', 'high'],
 	[5, 'high', 'high'],
 ])('labels a total of %d as %s', (value, key, severity) => {
-	expect(calculate(ITEMS.slice(0, value))).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(ITEMS.slice(0, value))).toMatchObject({ value, band: { key, severity } })
 })
 
 test('gives no score below age 3', () => {
-	expect(calculate(['ageUnder3']).reason).toBe('ageUnder3')
+	expect(calculateScore(['ageUnder3']).reason).toBe('ageUnder3')
 })

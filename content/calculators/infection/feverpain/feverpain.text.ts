@@ -94,7 +94,7 @@ export const text = {
 			label: {
 				en: 'Cough and runny nose are both absent',
 				de: 'Husten und Schnupfen fehlen beide',
-				ar: 'غياب السعال والزكام معًا',
+				ar: 'غياب كلٍّ من السعال وسيلان الأنف',
 			},
 		},
 		ageUnder3: {
@@ -117,9 +117,9 @@ export const text = {
 				ar: 'عند المجموع 0 أو 1 عُزلت العقديات في 13 إلى 18%، وهذا قريب من نسبة حاملي الجرثومة. علامات الخطر في الإرشادات المحلية مقدَّمة على المقياس.',
 			},
 			patient: {
-				en: 'With these signs, strep bacteria are found hardly more often than in healthy throats. Seek advice if you cannot drink enough or become much more unwell.',
-				de: 'Bei diesen Zeichen finden sich Streptokokken kaum häufiger als in einem gesunden Hals. Holen Sie Rat ein, wenn Sie nicht genug trinken können oder deutlich kränker werden.',
-				ar: 'مع هذه العلامات لا تكاد البكتيريا العقدية توجد أكثر مما توجد في الحلق السليم. اطلب المشورة إذا لم تستطع شرب ما يكفي أو ساءت حالتك كثيرًا.',
+				en: 'With these signs, strep bacteria are found hardly more often than in healthy throats. Seek advice if you cannot drink enough or become much more unwell. If you cannot swallow saliva or breathe freely, get medical help now.',
+				de: 'Bei diesen Zeichen finden sich Streptokokken kaum häufiger als in einem gesunden Hals. Holen Sie Rat ein, wenn Sie nicht genug trinken können oder deutlich kränker werden. Wenn Sie Speichel nicht schlucken oder nicht frei atmen können, holen Sie sofort ärztliche Hilfe.',
+				ar: 'مع هذه العلامات لا تكاد البكتيريا العقدية توجد أكثر مما توجد في الحلق السليم. اطلب المشورة إذا لم تستطع شرب ما يكفي أو ساءت حالتك كثيرًا. إذا تعذر عليك بلع اللعاب أو التنفس بحرية فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		intermediate: {
@@ -130,9 +130,9 @@ export const text = {
 				ar: 'عند المجموع 2 أو 3 عُزلت العقديات في 34 إلى 40%. تبيّن الإرشادات المحلية لالتهاب الحلق كيفية متابعة هذه الفئة الوسطى.',
 			},
 			patient: {
-				en: 'Either a virus or strep bacteria could be causing the sore throat. Speak to a doctor if it worsens or does not ease within a few days.',
-				de: 'Die Halsschmerzen können von einem Virus oder von Streptokokken kommen. Fragen Sie ärztlich nach, wenn sie zunehmen oder in wenigen Tagen nicht nachlassen.',
-				ar: 'قد يكون سبب ألم الحلق فيروسًا أو بكتيريا عقدية. تحدث مع الطبيب إذا اشتد أو لم يخفّ خلال أيام قليلة.',
+				en: 'Either a virus or strep bacteria could be causing the sore throat. Speak to a doctor if it worsens or does not ease within a few days. If your throat feels as if it is closing, get medical help now.',
+				de: 'Die Halsschmerzen können von einem Virus oder von Streptokokken kommen. Fragen Sie ärztlich nach, wenn sie zunehmen oder in wenigen Tagen nicht nachlassen. Wenn der Hals zuzuschwellen scheint, holen Sie sofort ärztliche Hilfe.',
+				ar: 'قد يكون سبب ألم الحلق فيروسًا أو بكتيريا عقدية. تحدث مع الطبيب إذا اشتد أو لم يخفّ خلال أيام قليلة. إذا شعرت بأن حلقك يضيق فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		high: {

@@ -33,6 +33,10 @@ export const feverPain = defineCalculator({
 				'Little P, et al. Clinical score and rapid antigen detection test to guide antibiotic use for sore throats: randomised controlled trial of PRISM (primary care streptococcal management). BMJ. 2013;347:f5806.',
 			doi: '10.1136/bmj.f5806',
 		},
+		{
+			citation:
+				'National Institute for Health and Care Excellence. Sore throat (acute): antimicrobial prescribing. NICE guideline NG84; 2018.',
+		},
 	],
 	relatedIds: ['centor-mcisaac'],
 	text,

@@ -2,7 +2,7 @@ import { runCalculator } from '@/test/run-calculator'
 import { lrinec } from './lrinec'
 
 // Expected values: Wong 2004.
-const calculate = (inputs) =>
+const calculateScore = (inputs) =>
 	runCalculator(lrinec, { whiteBloodCellCountRange: 'under-15', hemoglobinRange: 'over-13.5', ...inputs })
 
 test.each([
@@ -15,7 +15,7 @@ test.each([
 	['elevatedCreatinine', true, 2],
 	['elevatedGlucose', true, 1],
 ])('scores %s %s as %d', (key, answer, expected) => {
-	expect(calculate({ [key]: answer }).value).toBe(expected)
+	expect(calculateScore({ [key]: answer }).value).toBe(expected)
 })
 
 test('scores the maximum of 13', () => {
@@ -26,7 +26,7 @@ test('scores the maximum of 13', () => {
 		elevatedCreatinine: true,
 		elevatedGlucose: true,
 	}
-	expect(calculate({ ...bloodCount, ...chemistry }).value).toBe(13)
+	expect(calculateScore({ ...bloodCount, ...chemistry }).value).toBe(13)
 })
 
 test('declares the range 0 to 13', () => {
@@ -40,5 +40,5 @@ test.each([
 	[7, 'intermediate', 'high', { elevatedCrp: true, sodiumUnder135: true, elevatedGlucose: true }],
 	[8, 'high', 'critical', { elevatedCrp: true, sodiumUnder135: true, elevatedCreatinine: true }],
 ])('labels a total of %d as %s', (value, key, severity, inputs) => {
-	expect(calculate(inputs)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(inputs)).toMatchObject({ value, band: { key, severity } })
 })

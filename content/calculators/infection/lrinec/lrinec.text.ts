@@ -142,7 +142,7 @@ export const text = {
 			label: {
 				en: 'Lower risk, not excluded',
 				de: 'Geringeres Risiko, kein Ausschluss',
-				ar: 'خطر أدنى دون استبعاد',
+				ar: 'خطر أقل دون استبعاد',
 			},
 			physician: {
 				en: 'Totals of 5 or less formed the low-risk group, yet a later prospective study found over half of its cases here. Clinical suspicion takes priority under your local surgical pathway.',

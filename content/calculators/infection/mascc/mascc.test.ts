@@ -12,7 +12,7 @@ const MAXIMUM_INPUTS = {
 	ageUnder60: true,
 }
 
-const calculate = (inputs) => runCalculator(mascc, { burdenOfIllness: 'severe', ...inputs })
+const calculateIndex = (inputs) => runCalculator(mascc, { burdenOfIllness: 'severe', ...inputs })
 
 test.each([
 	['burdenOfIllness', 'none-or-mild', 5],
@@ -24,7 +24,7 @@ test.each([
 	['outpatient', true, 3],
 	['ageUnder60', true, 2],
 ])('scores %s %s as %d', (key, answer, expected) => {
-	expect(calculate({ [key]: answer }).value).toBe(expected)
+	expect(calculateIndex({ [key]: answer }).value).toBe(expected)
 })
 
 test('declares the range 0 to 26', () => {
@@ -37,5 +37,5 @@ test.each([
 	[21, 'low', 'moderate', { ...MAXIMUM_INPUTS, outpatient: false, ageUnder60: false }],
 	[26, 'low', 'moderate', MAXIMUM_INPUTS],
 ])('labels a total of %d as %s', (value, key, severity, inputs) => {
-	expect(calculate(inputs)).toMatchObject({ value, band: { key, severity } })
+	expect(calculateIndex(inputs)).toMatchObject({ value, band: { key, severity } })
 })

@@ -30,7 +30,7 @@ export const text = {
 	purpose: {
 		en: 'Risk of complications in febrile neutropenia',
 		de: 'Komplikationsrisiko bei febriler Neutropenie',
-		ar: 'خطر المضاعفات في حمى نقص العدلات',
+		ar: 'خطر المضاعفات في حمى قلة العدلات',
 	},
 	variant: {
 		en: 'Klastersky 2000, seven items',
@@ -40,13 +40,13 @@ export const text = {
 	population: {
 		en: 'Adults with cancer, at the onset of fever during neutropenia from chemotherapy.',
 		de: 'Erwachsene mit Krebs bei Fieberbeginn in einer Neutropenie nach Chemotherapie.',
-		ar: 'البالغون المصابون بالسرطان عند بدء الحمى أثناء نقص العدلات الناجم عن العلاج الكيميائي.',
+		ar: 'البالغون المصابون بالسرطان عند بدء الحمى أثناء قلة العدلات الناجمة عن العلاج الكيميائي.',
 	},
 	pitfalls: [
 		{
 			en: 'The depth and expected duration of neutropenia do not score.',
 			de: 'Tiefe und erwartete Dauer der Neutropenie zählen nicht.',
-			ar: 'لا تُحتسب شدة نقص العدلات ولا مدته المتوقعة.',
+			ar: 'لا تُحتسب شدة قلة العدلات ولا مدتها المتوقعة.',
 		},
 		{
 			en: 'The symptom burden is a subjective rating and can decide the band.',
@@ -104,7 +104,7 @@ export const text = {
 			label: {
 				en: 'Solid tumour, or blood cancer without earlier fungal infection',
 				de: 'Solider Tumor oder hämatologische Neoplasie ohne frühere Pilzinfektion',
-				ar: 'ورم صلب، أو سرطان دم دون عدوى فطرية سابقة',
+				ar: 'ورم صلب، أو ورم دموي خبيث دون عدوى فطرية سابقة',
 			},
 			hint: {
 				en: 'A suspected fungal infection that was treated counts as an infection',
@@ -135,7 +135,7 @@ export const text = {
 			physician: {
 				en: 'Below 21 points, serious complications and death were markedly more frequent. Follow your local emergency pathway for high-risk febrile neutropenia.',
 				de: 'Unter 21 Punkten waren schwere Komplikationen und Todesfälle deutlich häufiger. Folgen Sie Ihrem lokalen Notfallstandard für die febrile Neutropenie mit hohem Risiko.',
-				ar: 'دون 21 نقطة كانت المضاعفات الخطيرة والوفيات أكثر بوضوح. اتبع بروتوكول الطوارئ المحلي لحمى نقص العدلات عالية الخطر.',
+				ar: 'عند أقل من 21 نقطة كانت المضاعفات الخطيرة والوفيات أكثر بوضوح. اتبع بروتوكول الطوارئ المحلي لحمى قلة العدلات عالية الخطر.',
 			},
 			patient: {
 				en: 'With so few defence cells in the blood, this fever carries a high risk of serious complications. Get medical help now.',
@@ -144,16 +144,16 @@ export const text = {
 			},
 		},
 		low: {
-			label: { en: 'Lower risk', de: 'Niedrigeres Risiko', ar: 'خطر أدنى' },
+			label: { en: 'Lower risk', de: 'Niedrigeres Risiko', ar: 'خطر أقل' },
 			physician: {
 				en: 'With 21 or more points, 91% of patients in the validation set had no serious complication. Febrile neutropenia is time-critical at any total; your local pathway applies.',
 				de: 'Ab 21 Punkten blieben in der Validierung 91% ohne schwere Komplikation. Die febrile Neutropenie ist bei jeder Summe zeitkritisch; es gilt Ihr lokaler Standard.',
-				ar: 'عند 21 نقطة فأكثر لم تحدث مضاعفة خطيرة لدى 91% من مرضى مجموعة التحقق. حمى نقص العدلات حالة عاجلة عند أي مجموع، والمرجع هو البروتوكول المحلي.',
+				ar: 'عند 21 نقطة فأكثر لم تحدث مضاعفة خطيرة لدى 91% من مرضى مجموعة التحقق. حمى قلة العدلات حالة عاجلة عند أي مجموع، والمرجع هو البروتوكول المحلي.',
 			},
 			patient: {
 				en: 'Complications are less likely at this score, but fever during chemotherapy is always an emergency. Unless your cancer team has already assessed this fever, get medical help now.',
 				de: 'Komplikationen sind bei diesem Wert seltener, doch Fieber unter Chemotherapie ist immer ein Notfall. Falls Ihr onkologisches Team dieses Fieber noch nicht beurteilt hat, holen Sie sofort ärztliche Hilfe.',
-				ar: 'المضاعفات أقل احتمالًا عند هذه النتيجة، لكن الحمى أثناء العلاج الكيميائي حالة طارئة دائمًا. ما لم يكن فريق الأورام قد قيّم هذه الحمى، اطلب المساعدة الطبية الآن.',
+				ar: 'المضاعفات أقل احتمالًا عند هذه النتيجة، لكن الحمى أثناء العلاج الكيميائي حالة طارئة دائمًا. ما لم يكن فريق الأورام قد قيّم هذه الحمى، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 	},

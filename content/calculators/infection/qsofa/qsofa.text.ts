@@ -83,6 +83,20 @@ export const text = {
 			},
 		},
 	},
+	alerts: {
+		singleCriterion: {
+			physician: {
+				en: 'One criterion is met. Hypotension, tachypnoea or altered mentation can signal organ dysfunction on its own.',
+				de: 'Ein Kriterium ist erfüllt. Hypotonie, Tachypnoe oder eine Bewusstseinsveränderung kann schon allein eine Organdysfunktion anzeigen.',
+				ar: 'تحقق معيار واحد. قد يدل انخفاض الضغط أو تسرع التنفس أو تبدّل الحالة الذهنية وحده على خلل في وظائف الأعضاء.',
+			},
+			patient: {
+				en: 'Even one of these signs can be serious during an infection. If it is new and no clinician has assessed it, get medical help now.',
+				de: 'Schon eines dieser Zeichen kann bei einer Infektion ernst sein. Wenn es neu ist und noch nicht untersucht wurde, holen Sie sofort ärztliche Hilfe.',
+				ar: 'قد تكون علامة واحدة من هذه العلامات خطيرة أثناء العدوى. إذا كانت جديدة ولم يقيّمها طبيب فاطلب المساعدة الطبية الآن.',
+			},
+		},
+	},
 	bands: {
 		belowThreshold: {
 			label: { en: 'Below the threshold', de: 'Unter dem Schwellenwert', ar: 'دون العتبة' },

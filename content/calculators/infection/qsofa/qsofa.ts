@@ -1,5 +1,6 @@
 import { defineCalculator } from '@/lib/calculation/calculator'
-import type { Inputs } from '@/lib/calculation/input'
+import type { Inputs, Values } from '@/lib/calculation/input'
+import type { Outcome } from '@/lib/calculation/outcome'
 import { sumPoints } from '@/lib/calculation/points'
 import { text } from './qsofa.text'
 
@@ -9,10 +10,15 @@ const inputs = {
 	systolicBloodPressure100OrUnder: { kind: 'boolean', points: 1 },
 } as const satisfies Inputs
 
+function computeQsofa(values: Values<typeof inputs>): Outcome<typeof text> {
+	const score = sumPoints(inputs, values)
+	return { ...score, alerts: score.value === 1 ? ['singleCriterion'] : [] }
+}
+
 export const qsofa = defineCalculator({
 	id: 'qsofa',
 	inputs,
-	compute: (values) => sumPoints(inputs, values),
+	compute: computeQsofa,
 	result: { kind: 'points', min: 0, max: 3 },
 	bands: [
 		{ key: 'belowThreshold', severity: 'low' },

@@ -9,10 +9,10 @@ const ITEMS = [
 	'abnormalWhiteBloodCellCount',
 ]
 
-const calculate = (items) => runCalculator(sirs, Object.fromEntries(items.map((item) => [item, true])))
+const calculateScore = (items) => runCalculator(sirs, Object.fromEntries(items.map((item) => [item, true])))
 
 test.each(ITEMS)('scores 1 point for %s', (item) => {
-	expect(calculate([item]).value).toBe(1)
+	expect(calculateScore([item]).value).toBe(1)
 })
 
 test('declares the range 0 to 4', () => {
@@ -25,5 +25,5 @@ test.each([
 	[2, 'met', 'high'],
 	[4, 'met', 'high'],
 ])('labels a total of %d as %s', (value, key, severity) => {
-	expect(calculate(ITEMS.slice(0, value))).toMatchObject({ value, band: { key, severity } })
+	expect(calculateScore(ITEMS.slice(0, value))).toMatchObject({ value, band: { key, severity } })
 })

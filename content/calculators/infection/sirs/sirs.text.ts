@@ -88,9 +88,9 @@ export const text = {
 				ar: 'يشترط الإجماع تحقق 2 من 4 معايير. قد تحدث عدوى مع خلل الأعضاء دونها، لذا يبقى البروتوكول المحلي للإنتان مرجعًا عند الاشتباه.',
 			},
 			patient: {
-				en: 'These measurements do not show an inflammatory reaction of the whole body. You can be seriously ill without one, so seek care if you feel very unwell.',
-				de: 'Diese Messwerte zeigen keine Entzündungsreaktion des ganzen Körpers. Man kann auch ohne sie ernsthaft krank sein; suchen Sie Hilfe, wenn es Ihnen sehr schlecht geht.',
-				ar: 'لا تُظهر هذه القياسات تفاعلًا التهابيًا في الجسم كله. قد يكون المرض خطيرًا دونه، فاطلب الرعاية إذا شعرت بتوعك شديد.',
+				en: 'These measurements do not show an inflammatory reaction of the whole body. You can be seriously ill without one, so if you feel very unwell, get medical help now.',
+				de: 'Diese Messwerte zeigen keine Entzündungsreaktion des ganzen Körpers. Man kann auch ohne sie ernsthaft krank sein; wenn es Ihnen sehr schlecht geht, holen Sie sofort ärztliche Hilfe.',
+				ar: 'لا تُظهر هذه القياسات تفاعلًا التهابيًا في الجسم كله. قد يكون المرض خطيرًا دونه، فإذا شعرت بتوعك شديد فاطلب المساعدة الطبية الآن.',
 			},
 		},
 		met: {
@@ -103,7 +103,7 @@ export const text = {
 			patient: {
 				en: 'The whole body is reacting to something, such as an infection or an injury. If you feel ill and no clinician has seen these values, get medical help now.',
 				de: 'Der ganze Körper reagiert auf etwas, etwa eine Infektion oder Verletzung. Wenn Sie sich krank fühlen und noch niemand diese Werte beurteilt hat, holen Sie sofort ärztliche Hilfe.',
-				ar: 'يتفاعل الجسم كله مع سبب ما، كعدوى أو إصابة. إذا كنت تشعر بالمرض ولم يطّلع طبيب على هذه القيم، اطلب المساعدة الطبية الآن.',
+				ar: 'يتفاعل الجسم كله مع سبب ما، كعدوى أو إصابة. إذا كنت تشعر بالمرض ولم يطّلع طبيب على هذه القيم، فاطلب المساعدة الطبية الآن.',
 			},
 		},
 	},
