@@ -1,6 +1,30 @@
+import { mkdir, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
 import type { ExpoConfig } from 'expo/config'
+import { withDangerousMod } from 'expo/config-plugins'
 
 const APPLICATION_ID = 'app.gradus.scores'
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
+	<uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
+`
+
+/**
+ * Removes the INTERNET permission from Android's release build. `blockedPermissions` would also
+ * remove it from debug builds, which load their JavaScript from Metro.
+ */
+function withOfflineRelease(expoConfig: ExpoConfig): ExpoConfig {
+	return withDangerousMod(expoConfig, [
+		'android',
+		async (modConfig) => {
+			const directory = join(modConfig.modRequest.platformProjectRoot, 'app/src/release')
+			await mkdir(directory, { recursive: true })
+			await writeFile(join(directory, 'AndroidManifest.xml'), RELEASE_MANIFEST)
+			return modConfig
+		},
+	])
+}
 
 const config: ExpoConfig = {
 	name: 'Gradus',
@@ -11,7 +35,27 @@ const config: ExpoConfig = {
 	orientation: 'portrait',
 	userInterfaceStyle: 'automatic',
 	icon: './assets/icon.png',
-	ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+	ios: {
+		bundleIdentifier: APPLICATION_ID,
+		supportsTablet: true,
+		config: { usesNonExemptEncryption: false },
+		// The share sheet's Save Image action requires this key.
+		infoPlist: {
+			NSPhotoLibraryAddUsageDescription:
+				'Gradus adds a result card to your photos when you choose to save it.',
+		},
+	},
+	locales: {
+		de: {
+			ios: {
+				NSPhotoLibraryAddUsageDescription:
+					'Gradus legt eine Ergebniskarte in Ihren Fotos ab, wenn Sie sie sichern.',
+			},
+		},
+		ar: {
+			ios: { NSPhotoLibraryAddUsageDescription: 'يضيف Gradus بطاقة النتيجة إلى صورك عندما تختار حفظها.' },
+		},
+	},
 	android: {
 		package: APPLICATION_ID,
 		adaptiveIcon: {
@@ -19,9 +63,8 @@ const config: ExpoConfig = {
 			monochromeImage: './assets/adaptive-icon.png',
 			backgroundColor: '#006B68',
 		},
-		// The template and libraries declare these. Only VIBRATE, for haptics, has a use.
+		// The template and libraries declare these. A release build keeps only VIBRATE, for haptics.
 		blockedPermissions: [
-			'android.permission.INTERNET',
 			'android.permission.READ_EXTERNAL_STORAGE',
 			'android.permission.SYSTEM_ALERT_WINDOW',
 			'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -44,4 +87,4 @@ const config: ExpoConfig = {
 	extra: { feedbackEmail: process.env.GRADUS_FEEDBACK_EMAIL },
 }
 
-export default config
+export default withOfflineRelease(config)

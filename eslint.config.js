@@ -15,6 +15,12 @@ const frameworkImports = {
 	message: 'lib/ and content/ import neither React nor Expo.',
 }
 
+/** Selectors for the calls that return an iterator. `Object.keys(object)` returns an array. */
+const ITERATOR_CALLS = [
+	'CallExpression[callee.property.name=/^(keys|values|entries)$/][arguments.length=0]',
+	'CallExpression[callee.property.name="matchAll"]',
+]
+
 function createLayerConfig(layer, layerIndex) {
 	const patterns = LAYERS.slice(0, layerIndex).map((upperLayer) => ({
 		regex: `^(@|\\.\\.)(/\\.\\.)*/${upperLayer}/`,
@@ -43,11 +49,23 @@ module.exports = defineConfig([
 				{ property: 'toSorted', message: 'Hermes lacks toSorted.' },
 				{ property: 'groupBy', message: 'Hermes lacks Object.groupBy and Map.groupBy.' },
 				{ object: 'Array', property: 'fromAsync', message: 'Hermes lacks Array.fromAsync.' },
+				{ property: 'formatToParts', message: 'Hermes lacks NumberFormat.formatToParts on iOS.' },
 				...['Locale', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
 					object: 'Intl',
 					property,
 					message: `Hermes lacks Intl.${property}.`,
 				})),
+			],
+			'no-restricted-syntax': [
+				'error',
+				...ITERATOR_CALLS.map((call) => ({
+					selector: `MemberExpression[property.name!="next"] > ${call}.object`,
+					message: 'Hermes lacks iterator helpers. Spread the iterator into an array.',
+				})),
+				{
+					selector: 'Property[key.name=/^(signDisplay|numberingSystem)$/]',
+					message: 'Hermes lacks the Intl options signDisplay and numberingSystem on iOS.',
+				},
 			],
 		},
 	},

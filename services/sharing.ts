@@ -48,7 +48,8 @@ export const deviceSharing: Sharing = {
 		await shareFile(location.replace(/^\//, 'file:///'), baseName, 'png')
 	},
 	async sharePdf(html, baseName) {
-		const { uri } = await printToFileAsync({ html, ...A4_POINTS })
+		// Without `textZoom`, Android scales the text by the system font size, and the report exceeds one page.
+		const { uri } = await printToFileAsync({ html, ...A4_POINTS, textZoom: 100 })
 		await shareFile(uri, baseName, 'pdf')
 	},
 	removeTemporaryFiles,
