@@ -32,8 +32,9 @@ export function useBilling(onUnlock?: () => void): BillingActions {
 		}
 
 		if (entitlement.getState().proActive) {
-			showToast(t`Gradus Pro is active`)
 			onUnlock?.()
+			// `onUnlock` can close a sheet, which would take a toast shown in this frame with it.
+			requestAnimationFrame(() => showToast(t`Gradus Pro is active`))
 		} else {
 			showToast(
 				wasPro ? t`The store reports no active purchase. Your saved data is kept.` : t`No purchase found`,

@@ -5,6 +5,7 @@ import { formatDateKey } from '@/lib/quota/quota'
 import { submitForm } from '@/stores/form-submission'
 import { activateEmergency } from '@/stores/quota'
 import { useServices, useStores } from './use-app-context'
+import { useExclusiveTask } from './use-exclusive-task'
 import { useFormStore } from './use-form'
 
 interface FormSubmission {
@@ -18,6 +19,7 @@ export function useFormSubmission(): FormSubmission {
 	const form = useFormStore()
 	const stores = useStores()
 	const { clock, system } = useServices()
+	const { runTask } = useExclusiveTask()
 	const [isLimitSheetOpen, setIsLimitSheetOpen] = useState(false)
 
 	function submit(): void {
@@ -28,8 +30,11 @@ export function useFormSubmission(): FormSubmission {
 	}
 
 	function submitWithEmergency(): void {
-		activateEmergency(stores, formatDateKey(clock.getNow()))
-		submit()
+		// Exclusive, because a second tap would advance a wizard by another step.
+		void runTask('emergency', async () => {
+			activateEmergency(stores, formatDateKey(clock.getNow()))
+			submit()
+		})
 	}
 
 	return { submit, submitWithEmergency, isLimitSheetOpen, closeLimitSheet: () => setIsLimitSheetOpen(false) }

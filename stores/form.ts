@@ -89,6 +89,8 @@ export function resetForm(store: FormStore, preferences: UnitPreferences): () =>
 	const previousState = store.getState()
 	clearEntries(store, Object.keys(previousState.entries), preferences)
 	store.setState({ stepIndex: 0, isRunCounted: false, completedFingerprints: [] })
+	// A wizard's fingerprint covers only its first step, which a new run can share with the previous one.
+	if (previousState.calculator.steps) store.setState({ countedFingerprints: [] })
 	return () => store.setState(previousState, true)
 }
 

@@ -10,7 +10,10 @@ const usageSchema = v.object({
 		v.object({ date: v.string(), completedCount: countSchema, emergencyActive: v.boolean() }),
 	),
 })
-const ledgerSchema = v.object({ usesTotal: countSchema, lastUsedDate: v.optional(v.string()) })
+const ledgerSchema = v.object({
+	usesTotal: countSchema,
+	lastUsedDate: v.fallback(v.optional(v.string()), undefined),
+})
 
 export interface QuotaStores {
 	usage: StoreApi<{ days: DailyUsage[] }>

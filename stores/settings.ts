@@ -34,5 +34,5 @@ export function rememberUnit(store: SettingsStore, quantityId: string, unitId: s
 }
 
 export function setDefaultUnits(store: SettingsStore, defaultUnits: UnitSystem): void {
-	store.setState({ defaultUnits, rememberedUnits: {} })
+	if (defaultUnits !== store.getState().defaultUnits) store.setState({ defaultUnits, rememberedUnits: {} })
 }

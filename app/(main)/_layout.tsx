@@ -1,5 +1,10 @@
-export { MainNavigator as default } from '@/components/shell/MainNavigator'
-export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen'
+import { ErrorScreen } from '@/components/shell/ErrorScreen'
 
-/** Back from a deep link leads to the tabs. */
-export const unstable_settings = { anchor: '(tabs)' }
+export { MainNavigator as default } from '@/components/shell/MainNavigator'
+
+export const unstable_settings = {
+	// Back from a deep link leads to the tabs.
+	anchor: '(tabs)',
+	// A boundary around the whole navigator would discard its stack, and every open form with it.
+	screenErrorBoundary: ErrorScreen,
+}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Screen } from '@/components/ui/Screen'
-import { restartAtHome } from '@/services/navigation'
+import { goHome } from '@/services/navigation'
 
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
 	const { t } = useLingui()
@@ -15,7 +15,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
 				icon={TriangleAlert}
 				title={t`Something went wrong`}
 				message={t`This screen could not be shown. Your saved data is safe.`}
-				action={{ label: t`Back to the start`, onPress: restartAtHome }}
+				action={{ label: t`Back to the start`, onPress: goHome }}
 			/>
 			<Button variant="plain" label={t`Try again`} onPress={retry} />
 		</Screen>

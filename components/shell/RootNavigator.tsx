@@ -32,6 +32,7 @@ export function RootNavigator(): ReactNode {
 				<Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
 					<Stack.Protected guard={isOnboarded}>
 						<Stack.Screen name="(main)" />
+						<Stack.Screen name="+not-found" />
 					</Stack.Protected>
 					<Stack.Protected guard={!isOnboarded}>
 						<Stack.Screen name="onboarding" />
