@@ -18,6 +18,7 @@ test.each([
 	['an exact abbreviation', 'gcs', 'en', 'gcs'],
 	['another language than the current one', 'gcs', 'ar', 'gcs'],
 	['Arabic digits', 'curb ٦٥', 'ar', 'curb-65'],
+	['a filler word after an abbreviation', 'gcs score', 'en', 'gcs'],
 	['filler words', 'calculate the apgar score', 'en', 'apgar'],
 ])('ranks the named tool first despite %s', (_description, query, language, expectedId) => {
 	expect(findIds(query, language)[0]).toBe(expectedId)
@@ -33,6 +34,14 @@ test.each([
 	['part of a compound', 'flimmern', 'de', 'cha2ds2-vasc'],
 	['a word without its article', 'غيبوبة', 'ar', 'gcs'],
 	['a word without its hamza', 'انتان', 'ar', 'qsofa'],
+	['an inflected word', 'sedated', 'en', 'rass'],
+	['synonyms', 'renal ca', 'en', 'tnm-kidney'],
+	['a phrase with an unknown word', 'psoriasis xyzzy', 'en', 'pasi'],
+	['a new compound', 'Nierenkarzinom', 'de', 'tnm-kidney'],
+	['a compound with an unknown part', 'Urosepsis', 'de', 'qsofa'],
+	['a dialect word', 'ترجيع دم', 'ar', 'glasgow-blatchford'],
+	['a regional spelling of an eponym', 'قلاسكو', 'ar', 'gcs'],
+	['an English word in Arabic script', 'ستروك', 'ar', 'nihss'],
 	['a word with vowel marks', 'الغَيْبُوبَة', 'ar', 'gcs'],
 ])('finds %s in the top 3', (_description, query, language, expectedId) => {
 	expect(findIds(query, language).slice(0, 3)).toContain(expectedId)

@@ -9,10 +9,11 @@ export interface TextSegment {
 export function splitByMatches(text: string, terms: readonly string[]): TextSegment[] {
 	const segments: TextSegment[] = []
 	let offset = 0
-	for (const { 0: word, index } of text.matchAll(WORD_PATTERN)) {
+	for (const match of text.matchAll(WORD_PATTERN)) {
+		const [word] = match
 		if (!terms.includes(compactText(word))) continue
-		segments.push({ text: text.slice(offset, index), isMatch: false }, { text: word, isMatch: true })
-		offset = index + word.length
+		segments.push({ text: text.slice(offset, match.index), isMatch: false }, { text: word, isMatch: true })
+		offset = match.index + word.length
 	}
 	return [...segments, { text: text.slice(offset), isMatch: false }].filter((segment) => segment.text !== '')
 }

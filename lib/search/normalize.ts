@@ -2,8 +2,11 @@ import { normalizeDigits } from '@/lib/numbers/parse'
 
 export const WORD_PATTERN = /[\p{L}\p{N}\p{M}]+/gu
 
-/** The Arabic article, alone or after a one-letter conjunction or preposition. */
-const ARABIC_ARTICLE_PATTERN = /^(?:[وب]?ال|لل)(?=..)/
+/**
+ * The Arabic article, alone or after a one-letter conjunction or preposition. A word that itself
+ * starts with these letters (التهاب) loses them with and without the article, so both forms are equal.
+ */
+const ARABIC_ARTICLE_PATTERN = /^(?:[وب]?ال|لل)(?:ال)?(?=..)/
 
 /** Folds case, subscripts, accents, hamza, vowel marks and the spellings of umlauts. */
 function foldText(text: string): string {

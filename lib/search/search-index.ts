@@ -1,14 +1,17 @@
-import MiniSearch, { type SearchOptions } from 'minisearch'
-import { LANGUAGES, type Language, type Translated } from '@/lib/language/language'
+import MiniSearch, { type Query } from 'minisearch'
+import { LANGUAGES, mapLanguages, type Language, type Translated } from '@/lib/language/language'
 import { compactText, tokenizeText } from './normalize'
-import { MAX_QUERY_LENGTH, parseQuery } from './query'
+import { getTermWeight, MAX_QUERY_LENGTH, parseQuery } from './query'
 import { Vocabulary } from './vocabulary'
 
 const FIELD_WEIGHTS = { names: 3, keywords: 2, purpose: 1.5, category: 0.7 }
 const FIELDS = ['names', 'keywords', 'purpose', 'category'] as const
 const OTHER_LANGUAGE_WEIGHT = 0.3
 /** Multiplies the score where the whole query equals a name or a keyword. */
-const PHRASE_WEIGHTS = { names: 100, keywords: 3, purpose: 1, category: 1 }
+const PHRASE_WEIGHTS: Partial<Record<Field, number>> = { names: 100, keywords: 3 }
+/** The share of the best score that a hit needs if another hit matches more of the query. */
+const MIN_PARTIAL_SCORE_RATIO = 0.3
+const BM25_PARAMETERS = { k: 1.2, b: 0.3, d: 0.5 }
 
 type Field = (typeof FIELDS)[number]
 
@@ -20,24 +23,50 @@ export interface SearchHit {
 	terms: string[]
 }
 
-function getFieldBoosts(currentLanguage: Language): Record<string, number> {
-	return Object.fromEntries(
+interface ScoredHit extends SearchHit {
+	score: number
+}
+
+interface Candidate extends ScoredHit {
+	/** The sum of the weights of the query terms that matched. */
+	coverage: number
+}
+
+const FIELD_BOOSTS = mapLanguages((currentLanguage) =>
+	Object.fromEntries(
 		LANGUAGES.flatMap((language) =>
 			FIELDS.map((field) => [
 				`${field}:${language}`,
 				FIELD_WEIGHTS[field] * (language === currentLanguage ? 1 : OTHER_LANGUAGE_WEIGHT),
 			]),
 		),
-	)
+	),
+)
+
+function addHits(candidates: Map<string, Candidate>, hits: readonly ScoredHit[], weight: number): void {
+	for (const { id, score, terms } of hits) {
+		const candidate = candidates.get(id) ?? { id, score: 0, terms: [], coverage: 0 }
+		candidate.score += score * weight
+		candidate.coverage += weight
+		candidate.terms.push(...terms)
+		candidates.set(id, candidate)
+	}
+}
+
+function rankCandidates(candidates: readonly Candidate[], requiredCoverage: number): SearchHit[] {
+	const minPartialScore = Math.max(...candidates.map(({ score }) => score)) * MIN_PARTIAL_SCORE_RATIO
+	return candidates
+		.filter(({ coverage, score }) => coverage >= requiredCoverage || score > minPartialScore)
+		.sort((left, right) => right.score - left.score)
 }
 
 /** One index over all languages. The current language only changes the ranking. */
 export class SearchIndex {
 	private readonly vocabulary = new Vocabulary()
-	/** The weight and words of each phrase, keyed by document id and compact phrase. */
+	/** The weight and words of each name and keyword, keyed by document id and compact phrase. */
 	private readonly phrases = new Map<string, { weight: number; terms: string[] }>()
 	private readonly engine = new MiniSearch({
-		fields: Object.keys(getFieldBoosts('en')),
+		fields: Object.keys(FIELD_BOOSTS.en),
 		tokenize: (normalizedText) => normalizedText.split(' '),
 		processTerm: (term) => term,
 	})
@@ -55,22 +84,44 @@ export class SearchIndex {
 	}
 
 	findHits(query: string, language: Language): SearchHit[] {
+		const terms = parseQuery(query)
 		const phrase = compactText(query.slice(0, MAX_QUERY_LENGTH))
-		const termQueries = parseQuery(query).map((term) => this.vocabulary.createTermQuery(term))
-		const options: SearchOptions = { boost: getFieldBoosts(language), bm25: { k: 1.2, b: 0.3, d: 0.5 } }
+		const significantPhrase = terms.join('')
 
-		const completeMatches = this.engine.search(
-			{ queries: [{ combineWith: 'AND', queries: termQueries }, phrase] },
-			options,
-		)
-		const matches =
-			completeMatches.length > 0 ? completeMatches : this.engine.search({ queries: termQueries }, options)
-		return matches
-			.map(({ id, score, terms }) => {
-				const phraseMatch = this.phrases.get(`${id} ${phrase}`) ?? { weight: 1, terms: [] }
-				return { id, score: score * phraseMatch.weight, terms: [...terms, ...phraseMatch.terms] }
-			})
-			.sort((left, right) => right.score - left.score)
+		const candidates = new Map<string, Candidate>()
+		for (const term of terms) addHits(candidates, this.findTermHits(term, language), getTermWeight(term))
+		const maxTermCoverage = Math.max(...Array.from(candidates.values(), ({ coverage }) => coverage))
+		// The compact phrase finds a word typed with extra spaces, such as `q sofa`.
+		if (!terms.includes(phrase)) addHits(candidates, this.runQuery(phrase, language), 1)
+
+		for (const [id, candidate] of candidates) {
+			const phraseMatch =
+				this.phrases.get(`${id} ${phrase}`) ?? this.phrases.get(`${id} ${significantPhrase}`)
+			candidate.score *= candidate.coverage
+			if (!phraseMatch) continue
+			candidate.score *= phraseMatch.weight
+			candidate.terms.push(...phraseMatch.terms)
+		}
+		return rankCandidates([...candidates.values()], maxTermCoverage)
+	}
+
+	/** Returns the hits of the strictest query for `term` that has any. */
+	private findTermHits(term: string, language: Language): ScoredHit[] {
+		for (const query of this.vocabulary.generateQueries(term)) {
+			const hits = this.runQuery(query, language)
+			if (hits.length > 0) return hits
+		}
+		return []
+	}
+
+	private runQuery(query: Query, language: Language): ScoredHit[] {
+		const results = this.engine.search(query, { boost: FIELD_BOOSTS[language], bm25: BM25_PARAMETERS })
+		// MiniSearch multiplies by the count of matched query terms, which here are variants of one term.
+		return results.map(({ id, score, terms, queryTerms }) => ({
+			id,
+			score: score / queryTerms.length,
+			terms,
+		}))
 	}
 
 	/** Registers `phrase` and returns the terms to index for it. */
@@ -78,7 +129,8 @@ export class SearchIndex {
 		const terms = tokenizeText(phrase)
 		const compactPhrase = terms.join('')
 		const key = `${documentId} ${compactPhrase}`
-		if (!this.phrases.has(key)) this.phrases.set(key, { weight: PHRASE_WEIGHTS[field], terms })
+		const weight = PHRASE_WEIGHTS[field]
+		if (weight && !this.phrases.has(key)) this.phrases.set(key, { weight, terms })
 		this.vocabulary.addWords(terms)
 		return field === 'names' ? [...terms, compactPhrase] : terms
 	}

@@ -1,13 +1,19 @@
 import type { Query } from 'minisearch'
+import { listInflections } from './inflections'
 import { compactText } from './normalize'
+import { listSynonyms } from './synonyms'
+import { findTransliterations } from './transliteration'
 
+/** The weight of an inflection, synonym or transliteration, relative to the typed term. */
+const VARIANT_WEIGHT = 0.6
 const COMPOUND_WEIGHT = 0.4
-const MIN_COMPOUND_PART_LENGTH = 4
-const MIN_WORD_LENGTH = 3
-/** Edit distance as a share of the term's length. */
-const TYPO_TOLERANCE = 0.25
+const MIN_INFIX_LENGTH = 4
+const MIN_HEAD_LENGTH = 3
+const MIN_TAIL_LENGTH = 2
+const MIN_EMBEDDED_WORD_LENGTH = 5
 /** A shorter Latin term is an abbreviation, in which another letter means another tool. */
-const TYPO_CANDIDATE_PATTERN = /^(.{4,}|[\u0600-\u06ff]{3})$/
+const ONE_EDIT_PATTERN = /.{4}|[\u0600-\u06ff]{3}/
+const MIN_TWO_EDIT_LENGTH = 6
 
 function listTranspositions(term: string): string[] {
 	return Array.from(
@@ -16,51 +22,89 @@ function listTranspositions(term: string): string[] {
 	)
 }
 
-/** The indexed words. It turns a typed term into the query for the words that the term can mean. */
+function createWeightedQuery(words: readonly string[], weight: number): Query {
+	return { queries: [...new Set(words)], boostTerm: () => weight }
+}
+
+/** The indexed words. It turns a typed term into queries for the words that the term can mean. */
 export class Vocabulary {
 	private readonly words = new Set<string>()
+	/** The words between spaces. Scanning one string is several times faster than scanning each word. */
+	private joinedWords = ' '
 
 	addWords(words: readonly string[]): void {
-		for (const word of words) this.words.add(word)
+		for (const word of words) {
+			if (!this.words.has(word)) this.joinedWords += `${word} `
+			this.words.add(word)
+		}
 	}
 
-	/** Matches `term` as a prefix and inside compounds or, if no word contains it, as a misspelling. */
-	createTermQuery(term: string): Query {
-		const containingWords = [...this.words].filter((word) => word.includes(term))
-		if (containingWords.length === 0 && TYPO_CANDIDATE_PATTERN.test(term)) return this.createTypoQuery(term)
+	/** Yields the queries for `term` from the strictest to the most tolerant. */
+	*generateQueries(term: string): Generator<Query> {
+		yield this.createWordQuery(term)
+		if (!ONE_EDIT_PATTERN.test(term)) return
+		yield this.createSpellingQuery(term)
+		yield* this.generateSplitQueries(term)
+		if (term.length >= MIN_TWO_EDIT_LENGTH) yield { queries: [term], fuzzy: 2 }
+		yield this.createEmbeddedWordQuery(term)
+	}
 
-		const compounds = containingWords.filter(
-			(word) => term.length >= MIN_COMPOUND_PART_LENGTH && !word.startsWith(term),
+	/** Matches a correctly spelled `term` as a prefix, inside compounds, inflected or by a synonym. */
+	private createWordQuery(term: string): Query {
+		const variants = [...listInflections(term), ...listSynonyms(term)].filter(
+			(word) => word !== term && this.words.has(word),
 		)
+		const compounds = term.length >= MIN_INFIX_LENGTH ? this.findCompounds(term) : []
 		return {
 			combineWith: 'OR',
 			queries: [
 				{ queries: [term], prefix: true },
-				{ queries: compounds, boostTerm: () => COMPOUND_WEIGHT },
+				createWeightedQuery(variants, VARIANT_WEIGHT),
+				createWeightedQuery(compounds, COMPOUND_WEIGHT),
 			],
 		}
 	}
 
-	private createTypoQuery(term: string): Query {
-		return {
-			combineWith: 'OR',
-			queries: [
-				{ queries: [term], prefix: true, fuzzy: TYPO_TOLERANCE },
-				{ queries: listTranspositions(term) },
-				{ queries: this.splitTerm(term), boostTerm: () => COMPOUND_WEIGHT },
-			],
+	/** Matches `term` with one typo, or as a Latin word written in Arabic script. */
+	private createSpellingQuery(term: string): Query {
+		const variants = [...listTranspositions(term), ...findTransliterations(term, this.words)]
+		return { queries: [{ queries: [term], fuzzy: 1 }, createWeightedQuery(variants, VARIANT_WEIGHT)] }
+	}
+
+	/** Matches both parts of an unknown compound, or of two words typed without a space. */
+	private *generateSplitQueries(term: string): Generator<Query> {
+		for (let index = term.length - MIN_TAIL_LENGTH; index >= MIN_HEAD_LENGTH; index--) {
+			const parts = [term.slice(0, index), compactText(term.slice(index))]
+			if (parts.every((part) => this.hasWordForm(part))) {
+				yield { combineWith: 'AND', queries: parts.map((part) => this.createWordQuery(part)) }
+			}
 		}
 	}
 
-	/** Splits a new compound, or two words typed without a space, after the longest known word. */
-	private splitTerm(term: string): string[] {
-		for (let length = term.length - 1; length >= MIN_WORD_LENGTH; length--) {
-			const head = term.slice(0, length)
-			const tail = compactText(term.slice(length))
-			if (!this.words.has(head)) continue
-			if (tail.length > 1 && this.words.has(tail)) return [head, tail]
-			if (head.length > MIN_COMPOUND_PART_LENGTH && head.length >= tail.length) return [head]
+	/** Matches the indexed words that occur inside `term`. */
+	private createEmbeddedWordQuery(term: string): Query {
+		const embeddedWords = [...this.words].filter(
+			(word) => word.length >= MIN_EMBEDDED_WORD_LENGTH && term.includes(word),
+		)
+		return createWeightedQuery(embeddedWords, COMPOUND_WEIGHT)
+	}
+
+	/** Returns the words that contain `term` after their first letter. */
+	private findCompounds(term: string): string[] {
+		const { joinedWords } = this
+		const compounds: string[] = []
+		for (
+			let index = joinedWords.indexOf(term);
+			index !== -1;
+			index = joinedWords.indexOf(term, index + term.length)
+		) {
+			const startIndex = joinedWords.lastIndexOf(' ', index) + 1
+			if (startIndex < index) compounds.push(joinedWords.slice(startIndex, joinedWords.indexOf(' ', index)))
 		}
-		return []
+		return compounds
+	}
+
+	private hasWordForm(word: string): boolean {
+		return this.words.has(word) || listInflections(word).some((inflection) => this.words.has(inflection))
 	}
 }

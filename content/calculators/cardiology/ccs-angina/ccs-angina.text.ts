@@ -14,6 +14,8 @@ export const text = {
 			'chronic coronary syndrome',
 			'CAD',
 			'chest tightness',
+			'ischaemic heart disease',
+			'IHD',
 		],
 		de: [
 			'stabile Angina pectoris',
@@ -23,6 +25,10 @@ export const text = {
 			'Brustenge',
 			'chronisches Koronarsyndrom',
 			'Brustschmerz bei Belastung',
+			'Stenokardie',
+			'Herzkranzgefäße',
+			'AP-Symptomatik',
+			'pektanginöse Beschwerden',
 		],
 		ar: [
 			'ذبحة صدرية',

@@ -13,6 +13,7 @@ export const text = {
 			'ESC 2024',
 			'sexless score',
 			'thromboembolism',
+			'DOAC',
 		],
 		de: [
 			'Vorhofflimmern',
@@ -22,6 +23,7 @@ export const text = {
 			'ESC 2024',
 			'geschlechtsneutral',
 			'Thromboembolie',
+			'OAK',
 		],
 		ar: [
 			'الرجفان الأذيني',

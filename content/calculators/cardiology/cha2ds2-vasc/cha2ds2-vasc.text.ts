@@ -19,6 +19,8 @@ export const text = {
 			'irregular heartbeat',
 			'thromboembolism',
 			'atrial flutter',
+			'NOAC',
+			'DOAC',
 		],
 		de: [
 			'Vorhofflimmern',
@@ -29,6 +31,9 @@ export const text = {
 			'unregelmäßiger Herzschlag',
 			'Thromboembolie',
 			'Vorhofflattern',
+			'OAK',
+			'NOAK',
+			'absolute Arrhythmie',
 		],
 		ar: [
 			'الرجفان الأذيني',
@@ -38,6 +43,7 @@ export const text = {
 			'عدم انتظام ضربات القلب',
 			'جلطة دماغية',
 			'الذبذبة الأذينية',
+			'رفرفة أذينية',
 		],
 	},
 	purpose: {

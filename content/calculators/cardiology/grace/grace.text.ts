@@ -24,6 +24,8 @@ export const text = {
 			'heart attack',
 			'unstable angina',
 			'hospital mortality',
+			'MI',
+			'AMI',
 		],
 		de: [
 			'akutes Koronarsyndrom',
@@ -41,6 +43,7 @@ export const text = {
 			'جلطة القلب',
 			'ذبحة غير مستقرة',
 			'خطر الوفاة',
+			'أزمة قلبية',
 		],
 	},
 	purpose: {

@@ -13,6 +13,8 @@ export const text = {
 			'MACE',
 			'emergency department',
 			'chest tightness',
+			'MI',
+			'myocardial infarction',
 		],
 		de: [
 			'Brustschmerz',
@@ -23,8 +25,18 @@ export const text = {
 			'Troponin',
 			'Notaufnahme',
 			'Brustenge',
+			'Myokardinfarkt',
 		],
-		ar: ['ألم الصدر', 'متلازمة الشريان التاجي الحادة', 'نوبة قلبية', 'جلطة القلب', 'تروبونين', 'الطوارئ'],
+		ar: [
+			'ألم الصدر',
+			'متلازمة الشريان التاجي الحادة',
+			'نوبة قلبية',
+			'جلطة القلب',
+			'تروبونين',
+			'الطوارئ',
+			'أزمة قلبية',
+			'آلام الصدر',
+		],
 	},
 	purpose: {
 		en: 'Risk of cardiac events in acute chest pain',

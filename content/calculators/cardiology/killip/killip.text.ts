@@ -17,6 +17,7 @@ export const text = {
 			'heart attack',
 			'STEMI',
 			'crackles',
+			'MI',
 		],
 		de: [
 			'Myokardinfarkt',

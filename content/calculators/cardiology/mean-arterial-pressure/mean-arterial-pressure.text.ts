@@ -18,6 +18,7 @@ export const text = {
 			'pulse pressure',
 			'haemodynamics',
 			'hemodynamics',
+			'systolic and diastolic',
 		],
 		de: [
 			'Blutdruck',
@@ -28,8 +29,17 @@ export const text = {
 			'Kreislauf',
 			'Pulsdruck',
 			'Hämodynamik',
+			'RR',
 		],
-		ar: ['ضغط الدم', 'ضغط التروية', 'هبوط الضغط', 'انخفاض الضغط', 'صدمة', 'ضغط النبض'],
+		ar: [
+			'ضغط الدم',
+			'ضغط التروية',
+			'هبوط الضغط',
+			'انخفاض الضغط',
+			'صدمة',
+			'ضغط النبض',
+			'الانقباضي والانبساطي',
+		],
 	},
 	purpose: {
 		en: 'Average pressure over one heartbeat',

@@ -33,6 +33,7 @@ export const text = {
 			'bradycardia',
 			'heart block',
 			'CRT',
+			'PPM',
 		],
 		de: [
 			'Herzschrittmacher',
@@ -44,6 +45,7 @@ export const text = {
 			'Schrittmacherausweis',
 			'Bradykardie',
 			'AV-Block',
+			'HSM',
 		],
 		ar: [
 			'منظم ضربات القلب',

@@ -36,6 +36,7 @@ export const text = {
 			'cholesterol',
 			'CVD',
 			'hypertension',
+			'high blood pressure',
 		],
 		de: [
 			'kardiovaskuläres Risiko',
@@ -46,6 +47,8 @@ export const text = {
 			'Statin',
 			'Cholesterin',
 			'Bluthochdruck',
+			'Hypertonie',
+			'hoher Blutdruck',
 		],
 		ar: [
 			'الخطر القلبي الوعائي',

@@ -20,6 +20,7 @@ export const text = {
 			'CVD',
 			'smoking',
 			'Europe',
+			'atherosclerosis',
 		],
 		de: [
 			'kardiovaskuläres Risiko',
@@ -30,6 +31,7 @@ export const text = {
 			'Herzinfarktrisiko',
 			'Statin',
 			'Check-up',
+			'Arteriosklerose',
 		],
 		ar: [
 			'الخطر القلبي الوعائي',

@@ -22,6 +22,7 @@ export const text = {
 			'heart attack',
 			'myocardial infarction',
 			'chest pain',
+			'MI',
 		],
 		de: [
 			'NSTEMI',
@@ -30,6 +31,7 @@ export const text = {
 			'Nicht-ST-Hebungsinfarkt',
 			'Herzinfarkt',
 			'Brustschmerz',
+			'Myokardinfarkt',
 		],
 		ar: [
 			'ذبحة غير مستقرة',

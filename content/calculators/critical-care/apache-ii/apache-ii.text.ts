@@ -16,6 +16,7 @@ export const text = {
 			'critically ill',
 			'ICU admission',
 			'prognosis',
+			'ITU',
 		],
 		de: [
 			'Intensivstation',
@@ -24,8 +25,18 @@ export const text = {
 			'Letalität',
 			'kritisch krank',
 			'Prognose',
+			'ITS',
 		],
-		ar: ['العناية المركزة', 'شدة المرض', 'وفيات العناية المركزة', 'حالة حرجة', 'العناية المشددة', 'المآل'],
+		ar: [
+			'العناية المركزة',
+			'شدة المرض',
+			'وفيات العناية المركزة',
+			'حالة حرجة',
+			'العناية المشددة',
+			'المآل',
+			'الرعاية المركزة',
+			'العناية الفائقة',
+		],
 	},
 	purpose: {
 		en: 'Severity of illness on admission to intensive care',

@@ -14,6 +14,9 @@ export const text = {
 			'pre-op',
 			'comorbidity',
 			'operation',
+			'anaesthetic assessment',
+			'anesthetic assessment',
+			'surgical risk',
 		],
 		de: [
 			'Prämedikation',
@@ -23,8 +26,17 @@ export const text = {
 			'Anästhesie',
 			'Operation',
 			'Vorerkrankungen',
+			'OP-Risiko',
 		],
-		ar: ['تقييم ما قبل الجراحة', 'تخدير', 'اللياقة للجراحة', 'بنج', 'عملية جراحية', 'أمراض مرافقة'],
+		ar: [
+			'تقييم ما قبل الجراحة',
+			'تخدير',
+			'اللياقة للجراحة',
+			'بنج',
+			'عملية جراحية',
+			'أمراض مرافقة',
+			'مخاطر التخدير',
+		],
 	},
 	purpose: {
 		en: 'Overall health before anaesthesia',

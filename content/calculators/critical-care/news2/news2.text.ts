@@ -17,6 +17,8 @@ export const text = {
 			'sepsis',
 			'escalation',
 			'rapid response',
+			'vitals',
+			'obs',
 		],
 		de: [
 			'Verschlechterung',

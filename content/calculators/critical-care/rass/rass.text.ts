@@ -17,7 +17,17 @@ export const text = {
 		ar: ['RASS', 'راس', 'ريتشموند'],
 	},
 	keywords: {
-		en: ['sedation', 'agitation', 'depth of sedation', 'ventilated', 'arousal', 'delirium', 'ICU', 'drowsy'],
+		en: [
+			'sedation',
+			'agitation',
+			'depth of sedation',
+			'ventilated',
+			'arousal',
+			'delirium',
+			'ICU',
+			'drowsy',
+			'restlessness',
+		],
 		de: [
 			'Sedierung',
 			'Sedierungstiefe',
@@ -27,8 +37,10 @@ export const text = {
 			'Beatmung',
 			'Delir',
 			'künstliches Koma',
+			'sediert',
+			'agitiert',
 		],
-		ar: ['التهدئة', 'التركين', 'هياج', 'عمق التهدئة', 'تهوية آلية', 'هذيان', 'نعاس'],
+		ar: ['التهدئة', 'التركين', 'هياج', 'عمق التهدئة', 'تهوية آلية', 'هذيان', 'نعاس', 'مهدئات'],
 	},
 	purpose: {
 		en: 'Level of agitation or sedation',

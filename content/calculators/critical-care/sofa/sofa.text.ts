@@ -16,6 +16,8 @@ export const text = {
 			'ICU',
 			'septic shock',
 			'multi-organ failure',
+			'MODS',
+			'ITU',
 		],
 		de: [
 			'Organversagen',
@@ -25,8 +27,18 @@ export const text = {
 			'Intensivstation',
 			'septischer Schock',
 			'Blutvergiftung',
+			'MOV',
+			'ITS',
 		],
-		ar: ['فشل الأعضاء', 'الإنتان', 'خلل وظائف الأعضاء', 'العناية المركزة', 'صدمة إنتانية', 'تسمم الدم'],
+		ar: [
+			'فشل الأعضاء',
+			'الإنتان',
+			'خلل وظائف الأعضاء',
+			'العناية المركزة',
+			'صدمة إنتانية',
+			'تسمم الدم',
+			'الرعاية المركزة',
+		],
 	},
 	purpose: {
 		en: 'Dysfunction of six organ systems in critical illness',

@@ -7,7 +7,17 @@ export const text = {
 		ar: ['أنجل', 'آنغل'],
 	},
 	keywords: {
-		en: ['malocclusion', 'orthodontics', 'overbite', 'underbite', 'overjet', 'molar relationship', 'braces'],
+		en: [
+			'malocclusion',
+			'orthodontics',
+			'overbite',
+			'underbite',
+			'overjet',
+			'molar relationship',
+			'braces',
+			'crooked teeth',
+			'bite',
+		],
 		de: [
 			'Zahnfehlstellung',
 			'Kieferorthopädie',
@@ -18,6 +28,8 @@ export const text = {
 			'Progenie',
 			'Deckbiss',
 			'Okklusion',
+			'KFO',
+			'schiefe Zähne',
 		],
 		ar: [
 			'سوء الإطباق',
@@ -27,6 +39,7 @@ export const text = {
 			'عضة عميقة',
 			'تقدم الفك السفلي',
 			'علاقة الأرحاء',
+			'اعوجاج الأسنان',
 		],
 	},
 	purpose: {

@@ -14,6 +14,8 @@ export const text = {
 			'facial droop',
 			'eye closure',
 			'synkinesis',
+			'seventh cranial nerve',
+			'CN VII',
 		],
 		de: [
 			'Fazialisparese',
@@ -23,6 +25,7 @@ export const text = {
 			'hängender Mundwinkel',
 			'Lidschluss',
 			'Synkinesien',
+			'Facialisparese',
 		],
 		ar: ['شلل العصب الوجهي', 'العصب السابع', 'شلل بيل', 'شلل الوجه', 'اللقوة', 'أبو وجه', 'إغلاق العين'],
 	},

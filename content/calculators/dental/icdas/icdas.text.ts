@@ -23,6 +23,7 @@ export const text = {
 			'Dentinkaries',
 			'Loch im Zahn',
 			'Kreidefleck',
+			'Zahnfäule',
 		],
 		ar: [
 			'تسوس الأسنان',
@@ -32,6 +33,7 @@ export const text = {
 			'بقعة بيضاء',
 			'حفرة في السن',
 			'درجات التسوس',
+			'سوسة الأسنان',
 		],
 	},
 	purpose: {

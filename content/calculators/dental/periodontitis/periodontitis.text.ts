@@ -22,6 +22,9 @@ export const text = {
 			'gum pockets',
 			'loose teeth',
 			'alveolar bone loss',
+			'receding gums',
+			'bleeding gums',
+			'inflamed gums',
 		],
 		de: [
 			'Parodontitis',
@@ -32,6 +35,8 @@ export const text = {
 			'Knochenabbau',
 			'lockere Zähne',
 			'Zahnfleischschwund',
+			'Zahnfleischbluten',
+			'Entzündung am Zahnfleisch',
 		],
 		ar: [
 			'التهاب دواعم السن',
@@ -41,6 +46,7 @@ export const text = {
 			'فقد الارتباط',
 			'تخلخل الأسنان',
 			'انحسار اللثة',
+			'نزيف اللثة',
 		],
 	},
 	purpose: {

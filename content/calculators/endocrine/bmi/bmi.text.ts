@@ -16,6 +16,7 @@ export const text = {
 			'weight for height',
 			'too fat',
 			'too thin',
+			'morbidly obese',
 		],
 		de: [
 			'Adipositas',
@@ -25,8 +26,10 @@ export const text = {
 			'Fettleibigkeit',
 			'zu dick',
 			'zu dünn',
+			'Fettsucht',
+			'adipös',
 		],
-		ar: ['سمنة', 'زيادة الوزن', 'نحافة', 'بدانة', 'وزن صحي', 'الوزن والطول'],
+		ar: ['سمنة', 'زيادة الوزن', 'نحافة', 'بدانة', 'وزن صحي', 'الوزن والطول', 'تخن'],
 	},
 	purpose: {
 		en: 'Weight category from height and weight',

@@ -16,6 +16,7 @@ export const text = {
 			'cardiac index',
 			'body size',
 			'indexing',
+			'm2',
 		],
 		de: [
 			'Chemotherapie-Dosierung',
@@ -24,6 +25,7 @@ export const text = {
 			'Herzindex',
 			'Körpermaße',
 			'Indexierung',
+			'm2',
 		],
 		ar: [
 			'جرعة العلاج الكيميائي',

@@ -21,6 +21,8 @@ export const text = {
 			'glycated haemoglobin',
 			'glycated hemoglobin',
 			'glycaemic control',
+			'diabetic',
+			'DM',
 		],
 		de: [
 			'HbA1c',
@@ -29,6 +31,7 @@ export const text = {
 			'Diabetes',
 			'Zuckerkrankheit',
 			'Blutzuckereinstellung',
+			'Diabetiker',
 		],
 		ar: [
 			'السكر التراكمي',

@@ -16,6 +16,7 @@ export const text = {
 			'blood sugar',
 			'waist circumference',
 			'will I get diabetes',
+			'T2DM',
 		],
 		de: [
 			'Diabetesrisiko',
@@ -25,6 +26,7 @@ export const text = {
 			'Alterszucker',
 			'Diabetes-Test',
 			'Bauchumfang',
+			'Diabetes mellitus',
 		],
 		ar: ['خطر السكري', 'السكري من النوع الثاني', 'ما قبل السكري', 'مرض السكر', 'تحري السكري', 'محيط الخصر'],
 	},

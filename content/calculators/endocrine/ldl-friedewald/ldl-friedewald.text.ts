@@ -22,6 +22,7 @@ export const text = {
 			'hyperlipidemia',
 			'non-HDL',
 			'blood fats',
+			'dyslipidemia',
 		],
 		de: [
 			'schlechtes Cholesterin',
@@ -31,6 +32,7 @@ export const text = {
 			'Hypercholesterinämie',
 			'Fettstoffwechselstörung',
 			'Non-HDL',
+			'Dyslipidämie',
 		],
 		ar: [
 			'الكوليسترول الضار',

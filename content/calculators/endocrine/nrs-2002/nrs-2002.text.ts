@@ -21,6 +21,8 @@ export const text = {
 			'poor appetite',
 			'not eating',
 			'cachexia',
+			'malnourished',
+			'undernourished',
 		],
 		de: [
 			'Mangelernährung',
@@ -30,6 +32,7 @@ export const text = {
 			'Gewichtsverlust',
 			'Appetitlosigkeit',
 			'Kachexie',
+			'unterernährt',
 		],
 		ar: ['سوء التغذية', 'نقص التغذية', 'الحالة التغذوية', 'فقدان الوزن', 'ضعف الشهية', 'هزال'],
 	},

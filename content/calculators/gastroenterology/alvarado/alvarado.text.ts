@@ -13,6 +13,8 @@ export const text = {
 			'acute abdomen',
 			'belly pain',
 			'McBurney',
+			'RLQ',
+			'RIF',
 		],
 		de: [
 			'Appendizitis',
@@ -30,6 +32,7 @@ export const text = {
 			'الحفرة الحرقفية اليمنى',
 			'بطن حاد',
 			'المصران الأعور',
+			'آلام البطن',
 		],
 	},
 	purpose: {

@@ -17,6 +17,7 @@ export const text = {
 			'ascites',
 			'liver failure',
 			'jaundice',
+			'CLD',
 		],
 		de: [
 			'Leberzirrhose',

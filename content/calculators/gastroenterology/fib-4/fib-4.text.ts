@@ -19,6 +19,8 @@ export const text = {
 			'liver scarring',
 			'liver enzymes',
 			'cirrhosis',
+			'steatosis',
+			'LFTs',
 		],
 		de: [
 			'Leberfibrose',
@@ -29,6 +31,7 @@ export const text = {
 			'Hepatitis C',
 			'Leberwerte',
 			'Leberzirrhose',
+			'Transaminasen',
 		],
 		ar: ['تليف الكبد', 'الكبد الدهني', 'دهون الكبد', 'تشحم الكبد', 'التهاب الكبد سي', 'إنزيمات الكبد'],
 	},

@@ -11,6 +11,9 @@ export const text = {
 			'upper GI bleed',
 			'endoscopy',
 			'visible vessel',
+			'PUD',
+			'OGD',
+			'EGD',
 		],
 		de: [
 			'Ulkusblutung',
@@ -21,6 +24,8 @@ export const text = {
 			'Magenblutung',
 			'Gastroskopie',
 			'Gefäßstumpf',
+			'ÖGD',
+			'Zwölffingerdarmgeschwür',
 		],
 		ar: [
 			'قرحة هضمية',

@@ -20,6 +20,8 @@ export const text = {
 			'vomiting blood',
 			'black stool',
 			'stomach bleeding',
+			'GIB',
+			'coffee-ground vomit',
 		],
 		de: [
 			'obere gastrointestinale Blutung',
@@ -31,6 +33,7 @@ export const text = {
 			'Teerstuhl',
 			'Bluterbrechen',
 			'schwarzer Stuhl',
+			'Kaffeesatzerbrechen',
 		],
 		ar: [
 			'نزف هضمي علوي',

@@ -21,6 +21,8 @@ export const text = {
 			'acid reflux',
 			'gastroscopy',
 			'endoscopy',
+			'OGD',
+			'EGD',
 		],
 		de: [
 			'Refluxösophagitis',
@@ -30,8 +32,18 @@ export const text = {
 			'Speiseröhrenentzündung',
 			'Magenspiegelung',
 			'Gastroskopie',
+			'ÖGD',
 		],
-		ar: ['التهاب المريء', 'ارتجاع المريء', 'الجزر المعدي المريئي', 'حرقة المعدة', 'حموضة', 'منظار المعدة'],
+		ar: [
+			'التهاب المريء',
+			'ارتجاع المريء',
+			'الجزر المعدي المريئي',
+			'حرقة المعدة',
+			'حموضة',
+			'منظار المعدة',
+			'حرقان',
+			'ارتداد المريء',
+		],
 	},
 	purpose: {
 		en: 'Endoscopic extent of reflux oesophagitis',

@@ -18,6 +18,7 @@ export const text = {
 			'transplant priority',
 			'waiting list',
 			'organ allocation',
+			'ESLD',
 		],
 		de: [
 			'Lebertransplantation',
@@ -26,6 +27,7 @@ export const text = {
 			'Leberversagen',
 			'Warteliste',
 			'Organvergabe',
+			'LTX',
 		],
 		ar: ['زراعة الكبد', 'تشمع الكبد', 'فشل كبدي', 'تليف الكبد', 'أولوية الزراعة', 'قائمة الانتظار'],
 	},

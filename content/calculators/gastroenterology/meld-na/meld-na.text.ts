@@ -15,6 +15,7 @@ export const text = {
 			'end-stage liver disease',
 			'waiting list',
 			'liver prognosis',
+			'ESLD',
 		],
 		de: [
 			'Lebertransplantation',
@@ -23,6 +24,7 @@ export const text = {
 			'Leberinsuffizienz',
 			'Warteliste',
 			'Leberprognose',
+			'LTX',
 		],
 		ar: ['زراعة الكبد', 'تشمع الكبد', 'تليف الكبد', 'فشل كبدي', 'قصور الكبد', 'قائمة الانتظار'],
 	},

@@ -14,6 +14,7 @@ export const text = {
 			'hepatic coma',
 			'cirrhosis',
 			'ammonia',
+			'HE',
 		],
 		de: [
 			'hepatische Enzephalopathie',
@@ -23,6 +24,7 @@ export const text = {
 			'Verwirrtheit',
 			'Leberzirrhose',
 			'Ammoniak',
+			'HE',
 		],
 		ar: ['الاعتلال الدماغي الكبدي', 'غيبوبة كبدية', 'سبات كبدي', 'رعاش خافق', 'تشمع الكبد', 'أمونيا'],
 	},

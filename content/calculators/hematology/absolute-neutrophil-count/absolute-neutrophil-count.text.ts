@@ -16,6 +16,9 @@ export const text = {
 			'differential count',
 			'neutropenic fever',
 			'leukopenia',
+			'WBC',
+			'CBC',
+			'FBC',
 		],
 		de: [
 			'Neutropenie',
@@ -25,6 +28,7 @@ export const text = {
 			'Differenzialblutbild',
 			'weiße Blutkörperchen',
 			'Leukopenie',
+			'Leukozyten',
 		],
 		ar: [
 			'قلة العدلات',
@@ -33,6 +37,7 @@ export const text = {
 			'العلاج الكيميائي',
 			'نقص كريات الدم البيضاء',
 			'الخلايا المتعادلة',
+			'صورة الدم',
 		],
 	},
 	purpose: {

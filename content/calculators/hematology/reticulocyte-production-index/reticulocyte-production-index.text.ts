@@ -21,6 +21,8 @@ export const text = {
 			'bone marrow response',
 			'haemolysis',
 			'hypoproliferative',
+			'hemolysis',
+			'low hemoglobin',
 		],
 		de: [
 			'Anämie',
@@ -30,8 +32,18 @@ export const text = {
 			'Knochenmark',
 			'Hämolyse',
 			'hyporegenerativ',
+			'niedriger Hb',
 		],
-		ar: ['فقر الدم', 'أنيميا', 'الخلايا الشبكية', 'استجابة نخاع العظم', 'انحلال الدم', 'إنتاج الكريات الحمر'],
+		ar: [
+			'فقر الدم',
+			'أنيميا',
+			'الخلايا الشبكية',
+			'استجابة نخاع العظم',
+			'انحلال الدم',
+			'إنتاج الكريات الحمر',
+			'تكسر الدم',
+			'نقص الهيموغلوبين',
+		],
 	},
 	purpose: {
 		en: 'Marrow response to anaemia',

@@ -24,6 +24,7 @@ export const text = {
 			'Angina tonsillaris',
 			'Halsweh',
 			'Antibiotika',
+			'Rachenentzündung',
 		],
 		ar: [
 			'التهاب الحلق',
@@ -33,6 +34,7 @@ export const text = {
 			'ألم الحلق',
 			'اللوز',
 			'مضاد حيوي',
+			'التهاب الزور',
 		],
 	},
 	purpose: {

@@ -24,6 +24,7 @@ export const text = {
 			'eitrige Mandeln',
 			'Rachenentzündung',
 			'Antibiotika',
+			'Halsweh',
 		],
 		ar: [
 			'التهاب الحلق',
@@ -33,6 +34,7 @@ export const text = {
 			'صديد اللوزتين',
 			'احتقان الحلق',
 			'مضاد حيوي',
+			'التهاب الزور',
 		],
 	},
 	purpose: {

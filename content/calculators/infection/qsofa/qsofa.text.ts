@@ -16,6 +16,7 @@ export const text = {
 			'septicaemia',
 			'septicemia',
 			'septic shock',
+			'bacteraemia',
 		],
 		de: [
 			'Sepsis',
@@ -24,6 +25,7 @@ export const text = {
 			'Infektionsverdacht',
 			'septischer Schock',
 			'schwere Infektion',
+			'Bakteriämie',
 		],
 		ar: ['الإنتان', 'تسمم الدم', 'تعفن الدم', 'خمج الدم', 'صدمة إنتانية', 'عدوى شديدة'],
 	},

@@ -6,7 +6,7 @@ export const text = {
 		ar: ['سيرس', 'متلازمة الاستجابة الالتهابية الجهازية'],
 	},
 	keywords: {
-		en: ['sepsis', 'systemic inflammation', 'infection', 'fever', 'leukocytosis', 'blood poisoning'],
+		en: ['sepsis', 'systemic inflammation', 'infection', 'fever', 'leukocytosis', 'blood poisoning', 'WBC'],
 		de: ['Sepsis', 'Entzündungsreaktion', 'Infektion', 'Fieber', 'Leukozytose', 'Blutvergiftung'],
 		ar: ['الإنتان', 'التهاب جهازي', 'عدوى', 'حمى', 'ارتفاع الكريات البيض', 'تسمم الدم'],
 	},

@@ -18,6 +18,8 @@ export const text = {
 			'binge drinking',
 			'alcoholism',
 			'alcohol misuse',
+			'EtOH',
+			'alcoholic',
 		],
 		de: [
 			'Alkohol',
@@ -27,6 +29,8 @@ export const text = {
 			'Rauschtrinken',
 			'Alkoholsucht',
 			'Trinkverhalten',
+			'C2-Abusus',
+			'Alkoholiker',
 		],
 		ar: ['كحول', 'شرب الكحول', 'إدمان الكحول', 'خمر', 'الإفراط في الشرب', 'تعاطي الكحول'],
 	},

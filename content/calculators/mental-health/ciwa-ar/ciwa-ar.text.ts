@@ -55,6 +55,7 @@ export const text = {
 			'the shakes',
 			'stopping drinking',
 			'AWS',
+			'EtOH',
 		],
 		de: [
 			'Alkoholentzug',
@@ -63,6 +64,7 @@ export const text = {
 			'Entgiftung',
 			'Entzugserscheinungen',
 			'Entzugsdelir',
+			'C2-Entzug',
 		],
 		ar: [
 			'انسحاب الكحول',

@@ -10,8 +10,8 @@ export const text = {
 		ar: ['GAD', 'مقياس اضطراب القلق العام', 'جاد'],
 	},
 	keywords: {
-		en: ['anxiety', 'worry', 'anxiety screening', 'anxious', 'nervousness', 'panic', 'tension'],
-		de: ['Angst', 'Angststörung', 'Sorgen', 'Ängstlichkeit', 'Nervosität', 'Panik', 'Anspannung'],
+		en: ['anxiety', 'worry', 'anxiety screening', 'anxious', 'nervousness', 'panic', 'tension', 'stress'],
+		de: ['Angst', 'Angststörung', 'Sorgen', 'Ängstlichkeit', 'Nervosität', 'Panik', 'Anspannung', 'Stress'],
 		ar: ['قلق', 'القلق المعمم', 'توتر', 'خوف', 'هلع', 'عصبية', 'هموم'],
 	},
 	purpose: { en: 'Severity of anxiety symptoms', de: 'Schwere von Angstsymptomen', ar: 'شدة أعراض القلق' },

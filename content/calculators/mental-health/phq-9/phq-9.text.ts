@@ -19,6 +19,7 @@ export const text = {
 			'suicidal thoughts',
 			'loss of interest',
 			'MDD',
+			'mental health questionnaire',
 		],
 		de: [
 			'Depression',
@@ -28,8 +29,19 @@ export const text = {
 			'Traurigkeit',
 			'Suizidgedanken',
 			'Antriebslosigkeit',
+			'Suizidalität',
+			'Stimmung',
 		],
-		ar: ['اكتئاب', 'كآبة', 'حزن', 'تدني المزاج', 'أفكار انتحارية', 'فقدان الاهتمام', 'الصحة النفسية'],
+		ar: [
+			'اكتئاب',
+			'كآبة',
+			'حزن',
+			'تدني المزاج',
+			'أفكار انتحارية',
+			'فقدان الاهتمام',
+			'الصحة النفسية',
+			'مكتئب',
+		],
 	},
 	purpose: {
 		en: 'Severity of depressive symptoms',

@@ -17,6 +17,8 @@ export const text = {
 			'car accident',
 			'cervical collar',
 			'broken neck',
+			'neck CT',
+			'neck pain',
 		],
 		de: [
 			'HWS-Trauma',

@@ -15,6 +15,9 @@ export const text = {
 			'bone spurs',
 			'wear and tear',
 			'knee X-ray',
+			'arthrosis',
+			'degenerative joint disease',
+			'knee pain',
 		],
 		de: [
 			'Arthrose',
@@ -24,6 +27,7 @@ export const text = {
 			'Gelenkspaltverschmälerung',
 			'Osteophyten',
 			'Knie Röntgen',
+			'Knieschmerzen',
 		],
 		ar: [
 			'خشونة الركبة',
@@ -33,6 +37,7 @@ export const text = {
 			'تضيق المسافة المفصلية',
 			'نوابت عظمية',
 			'تآكل الغضروف',
+			'ألم الركبة',
 		],
 	},
 	purpose: {

@@ -20,6 +20,7 @@ export const text = {
 			'cervical collar',
 			'broken neck',
 			'whiplash',
+			'neck CT',
 		],
 		de: [
 			'HWS-Trauma',
@@ -30,6 +31,7 @@ export const text = {
 			'Zervikalstütze',
 			'Halskrause',
 			'Schleudertrauma',
+			'Genickbruch',
 		],
 		ar: [
 			'إصابة العمود الرقبي',

@@ -20,6 +20,7 @@ export const text = {
 			'foot fracture',
 			'midfoot pain',
 			'fifth metatarsal',
+			'ankle radiograph',
 		],
 		de: [
 			'umgeknickt',
@@ -29,8 +30,17 @@ export const text = {
 			'verstauchter Knöchel',
 			'Verstauchung',
 			'Mittelfußfraktur',
+			'Bänderriss',
 		],
-		ar: ['التواء الكاحل', 'أشعة الكاحل', 'إصابة الكاحل', 'التواء القدم', 'كسر مشط القدم', 'ألم منتصف القدم'],
+		ar: [
+			'التواء الكاحل',
+			'أشعة الكاحل',
+			'إصابة الكاحل',
+			'التواء القدم',
+			'كسر مشط القدم',
+			'ألم منتصف القدم',
+			'جزع الكاحل',
+		],
 	},
 	purpose: {
 		en: 'Fracture criteria after an ankle or midfoot injury',

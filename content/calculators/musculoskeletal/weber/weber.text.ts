@@ -19,6 +19,7 @@ export const text = {
 			'syndesmosis',
 			'malleolar fracture',
 			'Maisonneuve',
+			'distal fibula',
 		],
 		de: [
 			'Sprunggelenkfraktur',
@@ -29,6 +30,7 @@ export const text = {
 			'Knöchelbruch',
 			'Wadenbeinbruch',
 			'Maisonneuve',
+			'gebrochener Knöchel',
 		],
 		ar: [
 			'كسر الكاحل',

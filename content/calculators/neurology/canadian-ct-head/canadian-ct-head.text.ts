@@ -21,6 +21,7 @@ export const text = {
 			'hit head',
 			'skull fracture',
 			'brain scan',
+			'fall on head',
 		],
 		de: [
 			'leichtes Schädel-Hirn-Trauma',
@@ -31,6 +32,7 @@ export const text = {
 			'Commotio',
 			'Sturz auf den Kopf',
 			'Schädelfraktur',
+			'Schädelprellung',
 		],
 		ar: [
 			'إصابة رأس خفيفة',

@@ -19,6 +19,9 @@ export const text = {
 			'TBI',
 			'unresponsive',
 			'drowsy',
+			'altered mental status',
+			'LOC',
+			'eye verbal motor',
 		],
 		de: [
 			'Bewusstsein',
@@ -29,6 +32,8 @@ export const text = {
 			'Vigilanz',
 			'Bewusstseinsstörung',
 			'Kopfverletzung',
+			'Somnolenz',
+			'Sopor',
 		],
 		ar: ['مستوى الوعي', 'غيبوبة', 'إصابة الرأس', 'فقدان الوعي', 'إصابة دماغية رضية', 'سبات', 'كوما'],
 	},

@@ -11,6 +11,7 @@ export const text = {
 			'haemorrhagic stroke',
 			'hemorrhagic stroke',
 			'cerebral haematoma',
+			'intracranial bleed',
 		],
 		de: [
 			'intrazerebrale Blutung',
@@ -19,6 +20,7 @@ export const text = {
 			'hämorrhagischer Schlaganfall',
 			'Ventrikeleinbruch',
 			'Hirnmassenblutung',
+			'intrakranielle Blutung',
 		],
 		ar: ['نزف داخل المخ', 'نزيف الدماغ', 'نزيف المخ', 'سكتة نزفية', 'ورم دموي دماغي', 'نزف داخل البطينات'],
 	},

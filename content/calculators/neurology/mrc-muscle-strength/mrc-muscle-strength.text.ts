@@ -14,6 +14,7 @@ export const text = {
 			'manual muscle testing',
 			'motor examination',
 			'nerve injury',
+			'limb weakness',
 		],
 		de: [
 			'Muskelkraft',

@@ -15,6 +15,9 @@ export const text = {
 			'pregnancy',
 			'overdue',
 			'vaginal examination',
+			'IOL',
+			'dilation and effacement',
+			'favourable cervix',
 		],
 		de: [
 			'Geburtseinleitung',
@@ -25,6 +28,7 @@ export const text = {
 			'Terminüberschreitung',
 			'Wehen',
 			'Portio',
+			'Einleitung',
 		],
 		ar: ['تحريض المخاض', 'الطلق الصناعي', 'نضج عنق الرحم', 'ولادة', 'حمل', 'توسع عنق الرحم', 'تأخر الولادة'],
 	},

@@ -15,6 +15,10 @@ export const text = {
 			'growth restriction',
 			'macrosomia',
 			'femur length',
+			'IUGR',
+			'FGR',
+			'SGA',
+			'fetus',
 		],
 		de: [
 			'Fetometrie',
@@ -25,6 +29,8 @@ export const text = {
 			'Wachstumsrestriktion',
 			'Makrosomie',
 			'Femurlänge',
+			'Fötus',
+			'IUGR',
 		],
 		ar: [
 			'قياسات الجنين',

@@ -19,6 +19,8 @@ export const text = {
 			'ultrasound',
 			'embryo',
 			'early pregnancy',
+			'GA',
+			'gestation',
 		],
 		de: [
 			'Schwangerschaftswoche',
@@ -28,6 +30,7 @@ export const text = {
 			'erstes Trimenon',
 			'Ultraschall',
 			'Embryo',
+			'schwanger',
 		],
 		ar: [
 			'أسابيع الحمل',
@@ -37,6 +40,8 @@ export const text = {
 			'سونار',
 			'طول الجنين',
 			'الأمواج فوق الصوتية',
+			'حامل',
+			'إيكو الحمل',
 		],
 	},
 	purpose: {

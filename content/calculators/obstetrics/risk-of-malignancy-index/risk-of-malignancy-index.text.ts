@@ -21,6 +21,7 @@ export const text = {
 			'Adnextumor',
 			'CA-125',
 			'Gynäkologie',
+			'ovariale Zyste',
 		],
 		ar: [
 			'كتلة مبيضية',

@@ -14,6 +14,7 @@ export const text = {
 			'self-care',
 			'bedridden',
 			'Karnofsky',
+			'KPS',
 		],
 		de: [
 			'Allgemeinzustand',
@@ -23,6 +24,7 @@ export const text = {
 			'Selbstversorgung',
 			'bettlägerig',
 			'Karnofsky',
+			'AZ',
 		],
 		ar: [
 			'حالة الأداء',

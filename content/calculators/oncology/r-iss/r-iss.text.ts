@@ -18,6 +18,7 @@ export const text = {
 			'bone marrow cancer',
 			'myeloma prognosis',
 			'FISH cytogenetics',
+			'MM',
 		],
 		de: [
 			'multiples Myelom',

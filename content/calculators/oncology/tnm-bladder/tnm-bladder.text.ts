@@ -30,6 +30,7 @@ export const text = {
 			'bladder tumor',
 			'TURBT',
 			'cancer staging',
+			'TCC',
 		],
 		de: [
 			'Blasenkrebs',

@@ -48,6 +48,7 @@ export const text = {
 			'Enddarmkrebs',
 			'Sigmakarzinom',
 			'Tumorstadium',
+			'Kolon-Ca',
 		],
 		ar: [
 			'سرطان القولون',

@@ -50,6 +50,7 @@ export const text = {
 			'Lungentumor',
 			'mediastinale Lymphknoten',
 			'Tumorstadium',
+			'Lungen-Ca',
 		],
 		ar: [
 			'سرطان الرئة',

@@ -21,6 +21,8 @@ export const text = {
 			'right lower quadrant',
 			'right iliac fossa',
 			'acute abdomen',
+			'RLQ',
+			'RIF',
 		],
 		de: [
 			'Appendizitis Kind',

@@ -25,7 +25,7 @@ export const text = {
 			'Säure-Basen-Haushalt',
 			'Übersäuerung',
 		],
-		ar: ['حماض استقلابي', 'حماض أيضي', 'حماض كيتوني', 'حماض لبني', 'شوارد', 'حموضة الدم'],
+		ar: ['حماض استقلابي', 'حماض أيضي', 'حماض كيتوني', 'حماض لبني', 'شوارد', 'حموضة الدم', 'أملاح الدم'],
 	},
 	purpose: {
 		en: 'Unmeasured anions in serum, with optional albumin correction',

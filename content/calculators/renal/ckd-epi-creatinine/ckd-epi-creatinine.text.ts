@@ -22,6 +22,7 @@ export const text = {
 			'CKD',
 			'kidney failure',
 			'renal impairment',
+			'kidney',
 		],
 		de: [
 			'Niere',
@@ -30,8 +31,10 @@ export const text = {
 			'Niereninsuffizienz',
 			'chronische Nierenkrankheit',
 			'Nierenschwäche',
+			'Retentionswerte',
+			'CNI',
 		],
-		ar: ['وظائف الكلى', 'كلية', 'مرض الكلى المزمن', 'قصور كلوي', 'فشل كلوي'],
+		ar: ['وظائف الكلى', 'كلية', 'مرض الكلى المزمن', 'قصور كلوي', 'فشل كلوي', 'الكلى'],
 	},
 	purpose: {
 		en: 'Kidney function in adults, from serum creatinine',

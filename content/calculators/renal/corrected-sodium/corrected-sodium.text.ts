@@ -23,6 +23,7 @@ export const text = {
 			'HHS',
 			'high blood sugar',
 			'low sodium',
+			'pseudohyponatremia',
 		],
 		de: [
 			'Hyperglykämie',
@@ -31,6 +32,7 @@ export const text = {
 			'hyperosmolares Koma',
 			'hoher Blutzucker',
 			'Natriummangel',
+			'Pseudohyponatriämie',
 		],
 		ar: [
 			'فرط سكر الدم',

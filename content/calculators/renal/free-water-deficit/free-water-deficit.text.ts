@@ -16,6 +16,7 @@ export const text = {
 			'dehydration',
 			'total body water',
 			'diabetes insipidus',
+			'fluid deficit',
 		],
 		de: [
 			'Hypernatriämie',
@@ -24,8 +25,17 @@ export const text = {
 			'Dehydratation',
 			'Austrocknung',
 			'Diabetes insipidus',
+			'Flüssigkeitsmangel',
 		],
-		ar: ['فرط صوديوم الدم', 'ارتفاع الصوديوم', 'تجفاف', 'جفاف', 'ماء الجسم الكلي', 'السكري الكاذب'],
+		ar: [
+			'فرط صوديوم الدم',
+			'ارتفاع الصوديوم',
+			'تجفاف',
+			'جفاف',
+			'ماء الجسم الكلي',
+			'السكري الكاذب',
+			'نقص السوائل',
+		],
 	},
 	purpose: {
 		en: 'Estimated lack of water in hypernatraemia',

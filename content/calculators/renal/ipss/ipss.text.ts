@@ -41,6 +41,7 @@ export const text = {
 			'nocturia',
 			'weak stream',
 			'trouble peeing',
+			'frequent urination',
 		],
 		de: [
 			'Prostatavergrößerung',
@@ -50,6 +51,7 @@ export const text = {
 			'Wasserlassen',
 			'Nykturie',
 			'Harndrang',
+			'schwacher Harnstrahl',
 		],
 		ar: [
 			'تضخم البروستاتا',
@@ -59,6 +61,7 @@ export const text = {
 			'صعوبة التبول',
 			'تبول ليلي',
 			'كثرة التبول',
+			'ضعف تدفق البول',
 		],
 	},
 	purpose: {

@@ -14,6 +14,7 @@ export const text = {
 			'oliguria',
 			'anuria',
 			'low urine output',
+			'ARF',
 		],
 		de: [
 			'akute Nierenschädigung',

@@ -15,6 +15,8 @@ export const text = {
 			'protein in urine',
 			'diabetic nephropathy',
 			'kidney disease stage',
+			'ESRD',
+			'microalbuminuria',
 		],
 		de: [
 			'chronische Nierenkrankheit',
@@ -23,6 +25,7 @@ export const text = {
 			'Proteinurie',
 			'Eiweiß im Urin',
 			'diabetische Nephropathie',
+			'CNI',
 		],
 		ar: [
 			'مرض الكلى المزمن',

@@ -22,6 +22,7 @@ export const text = {
 			'shunt',
 			'hypoventilation',
 			'gas exchange',
+			'hypoxia',
 		],
 		de: [
 			'Hypoxämie',
@@ -30,6 +31,7 @@ export const text = {
 			'Diffusionsstörung',
 			'Shunt',
 			'Hypoventilation',
+			'Hypoxie',
 		],
 		ar: [
 			'نقص الأكسجة',

@@ -36,6 +36,9 @@ export const text = {
 			'hypercapnia',
 			'CO2 retention',
 			'bicarbonate',
+			'pCO2',
+			'respiratory acidosis',
+			'metabolic alkalosis',
 		],
 		de: [
 			'Säure-Basen-Haushalt',
@@ -46,6 +49,8 @@ export const text = {
 			'Hyperkapnie',
 			'Übersäuerung',
 			'Blutgase',
+			'pCO2',
+			'respiratorische Azidose',
 		],
 		ar: [
 			'التوازن الحمضي القاعدي',
@@ -55,6 +60,8 @@ export const text = {
 			'حموضة الدم',
 			'احتباس ثاني أكسيد الكربون',
 			'بيكربونات',
+			'حماض تنفسي',
+			'قلوية الدم',
 		],
 	},
 	purpose: {

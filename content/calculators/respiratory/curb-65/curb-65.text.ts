@@ -4,9 +4,18 @@ export const text = {
 	name: { en: 'CURB-65', de: 'CURB-65', ar: 'مقياس CURB-65' },
 	aliases: { en: ['CURB score'], de: ['CURB-Index'], ar: ['كيرب'] },
 	keywords: {
-		en: ['pneumonia', 'CAP', 'chest infection', 'lung infection', 'cough', 'fever', 'mortality'],
+		en: ['pneumonia', 'CAP', 'chest infection', 'lung infection', 'cough', 'fever', 'mortality', 'LRTI'],
 		de: ['Pneumonie', 'Lungenentzündung', 'Atemwegsinfekt', 'Husten', 'Fieber', 'Letalität'],
-		ar: ['التهاب رئوي', 'ذات الرئة', 'التهاب الرئة', 'عدوى صدرية', 'سعال', 'حمى'],
+		ar: [
+			'التهاب رئوي',
+			'ذات الرئة',
+			'التهاب الرئة',
+			'عدوى صدرية',
+			'سعال',
+			'حمى',
+			'التهاب الصدر',
+			'نزلة صدرية',
+		],
 	},
 	purpose: {
 		en: 'Severity of community-acquired pneumonia',

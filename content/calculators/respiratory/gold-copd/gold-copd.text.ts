@@ -14,6 +14,8 @@ export const text = {
 			'spirometry',
 			'FEV1',
 			'exacerbation',
+			'lung function',
+			'PFT',
 		],
 		de: [
 			'COPD',
@@ -23,6 +25,7 @@ export const text = {
 			'Lungenfunktion',
 			'Spirometrie',
 			'Exazerbation',
+			'Lufu',
 		],
 		ar: [
 			'الداء الرئوي الانسدادي المزمن',
@@ -31,6 +34,7 @@ export const text = {
 			'نفاخ الرئة',
 			'التهاب القصبات المزمن',
 			'وظائف الرئة',
+			'قياس التنفس',
 		],
 	},
 	purpose: {

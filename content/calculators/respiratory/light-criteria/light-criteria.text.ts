@@ -9,6 +9,7 @@ export const text = {
 			'pleural fluid',
 			'thoracentesis',
 			'fluid around the lung',
+			'pleural tap',
 		],
 		de: ['Pleuraerguss', 'Exsudat', 'Transsudat', 'Pleurapunktion', 'Pleurapunktat', 'Wasser um die Lunge'],
 		ar: ['انصباب جنبي', 'نضحة', 'رشحة', 'سائل الجنب', 'بزل الصدر', 'ماء على الرئة', 'ارتشاح بلوري'],

@@ -6,9 +6,25 @@ export const text = {
 		ar: ['إم إم آر سي', 'مقياس مجلس البحوث الطبية المعدل'],
 	},
 	keywords: {
-		en: ['breathlessness', 'shortness of breath', 'dyspnoea', 'dyspnea', 'COPD', 'out of breath walking'],
+		en: [
+			'breathlessness',
+			'shortness of breath',
+			'dyspnoea',
+			'dyspnea',
+			'COPD',
+			'out of breath walking',
+			'SOB',
+		],
 		de: ['Atemnot', 'Luftnot', 'Kurzatmigkeit', 'Belastungsdyspnoe', 'Dyspnoe', 'COPD'],
-		ar: ['ضيق النفس', 'ضيق التنفس', 'زلة تنفسية', 'نهجان', 'كتمة', 'الداء الرئوي الانسدادي المزمن'],
+		ar: [
+			'ضيق النفس',
+			'ضيق التنفس',
+			'زلة تنفسية',
+			'نهجان',
+			'كتمة',
+			'الداء الرئوي الانسدادي المزمن',
+			'كرشة نفس',
+		],
 	},
 	purpose: {
 		en: 'How far breathlessness limits everyday activity',

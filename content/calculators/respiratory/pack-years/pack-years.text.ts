@@ -11,9 +11,17 @@ export const text = {
 		ar: ['علبة سنة', 'باكيت سنة', 'باك يير'],
 	},
 	keywords: {
-		en: ['smoking', 'smoking history', 'cigarettes', 'tobacco', 'smoker', 'lung cancer screening'],
+		en: [
+			'smoking',
+			'smoking history',
+			'cigarettes',
+			'tobacco',
+			'smoker',
+			'lung cancer screening',
+			'nicotine',
+		],
 		de: ['Rauchen', 'Raucheranamnese', 'Zigaretten', 'Tabak', 'Nikotinabusus', 'Lungenkrebs-Screening'],
-		ar: ['تدخين', 'سجائر', 'تبغ', 'مدخن', 'سنوات التدخين', 'الكشف المبكر عن سرطان الرئة'],
+		ar: ['تدخين', 'سجائر', 'تبغ', 'مدخن', 'سنوات التدخين', 'الكشف المبكر عن سرطان الرئة', 'دخان'],
 	},
 	purpose: {
 		en: 'Lifetime exposure to cigarettes',

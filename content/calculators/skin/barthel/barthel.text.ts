@@ -31,6 +31,7 @@ export const text = {
 			'rehabilitation',
 			'functional status',
 			'geriatric assessment',
+			'mobility',
 		],
 		de: [
 			'Aktivitäten des täglichen Lebens',
@@ -40,6 +41,8 @@ export const text = {
 			'Selbstversorgung',
 			'Reha',
 			'geriatrisches Assessment',
+			'Alltagskompetenz',
+			'Geriatrie',
 		],
 		ar: [
 			'أنشطة الحياة اليومية',

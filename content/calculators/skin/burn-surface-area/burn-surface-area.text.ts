@@ -31,7 +31,7 @@ export const text = {
 			'Brandverletzung',
 			'thermische Verletzung',
 		],
-		ar: ['حروق', 'نسبة الحرق', 'حرق', 'سمط', 'إصابة حرارية', 'حرق بالماء الساخن'],
+		ar: ['حروق', 'نسبة الحرق', 'حرق', 'سمط', 'إصابة حرارية', 'حرق بالماء الساخن', 'محروق'],
 	},
 	purpose: {
 		en: "Share of an adult's body surface that is burned",

@@ -10,6 +10,7 @@ export const text = {
 			'bedridden',
 			'immobility',
 			'nursing assessment',
+			'alternative to Braden',
 		],
 		de: [
 			'Dekubitusrisiko',
@@ -19,6 +20,7 @@ export const text = {
 			'bettlägerig',
 			'Immobilität',
 			'Pflegeassessment',
+			'Alternative zu Braden',
 		],
 		ar: [
 			'خطر قرحة الفراش',
@@ -27,6 +29,7 @@ export const text = {
 			'طريح الفراش',
 			'قلة الحركة',
 			'تقييم تمريضي',
+			'بديل برادن',
 		],
 	},
 	purpose: {

@@ -16,7 +16,16 @@ export const text = {
 			'eschar',
 			'heel ulcer',
 		],
-		de: ['Dekubitus', 'Druckgeschwür', 'Wundliegen', 'Druckstelle', 'Wundtiefe', 'Fersenulkus', 'Fingertest'],
+		de: [
+			'Dekubitus',
+			'Druckgeschwür',
+			'Wundliegen',
+			'Druckstelle',
+			'Wundtiefe',
+			'Fersenulkus',
+			'Fingertest',
+			'Deku',
+		],
 		ar: ['قرحة الفراش', 'قرحة الضغط', 'تقرحات السرير', 'قرحة الاستلقاء', 'عمق الجرح', 'ناقبة', 'خشارة'],
 	},
 	purpose: {

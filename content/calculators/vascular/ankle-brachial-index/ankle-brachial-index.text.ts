@@ -14,6 +14,8 @@ export const text = {
 			'Doppler',
 			'leg pain on walking',
 			'diabetic foot',
+			'PVD',
+			'peripheral vascular disease',
 		],
 		de: [
 			'pAVK',

@@ -16,6 +16,7 @@ export const text = {
 			'DVT prophylaxis',
 			'blood clot after surgery',
 			'venous thromboembolism',
+			'LMWH',
 		],
 		de: [
 			'Thromboserisiko',
@@ -24,6 +25,7 @@ export const text = {
 			'Thrombose nach Operation',
 			'Chirurgie',
 			'VTE',
+			'NMH',
 		],
 		ar: [
 			'جلطة بعد العملية',

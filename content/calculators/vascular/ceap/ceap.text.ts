@@ -14,6 +14,7 @@ export const text = {
 			'spider veins',
 			'leg ulcer',
 			'stasis dermatitis',
+			'varicosities',
 		],
 		de: [
 			'Krampfadern',
@@ -24,6 +25,7 @@ export const text = {
 			'offenes Bein',
 			'Besenreiser',
 			'Venenschwäche',
+			'Varizen',
 		],
 		ar: [
 			'دوالي الساقين',

@@ -14,6 +14,7 @@ export const text = {
 			'rest pain',
 			'critical limb ischemia',
 			'gangrene',
+			'PVD',
 		],
 		de: [
 			'pAVK',

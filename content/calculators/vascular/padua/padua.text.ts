@@ -17,6 +17,7 @@ export const text = {
 			'venous thromboembolism',
 			'blood clot prevention',
 			'bed rest',
+			'LMWH',
 		],
 		de: [
 			'Thromboserisiko',
@@ -25,6 +26,7 @@ export const text = {
 			'venöse Thromboembolie',
 			'VTE',
 			'Bettlägerigkeit',
+			'NMH',
 		],
 		ar: [
 			'خطر الجلطات',

@@ -17,6 +17,7 @@ export const text = {
 			'calf pain',
 			'venous thrombosis',
 			'pretest probability',
+			'VTE',
 		],
 		de: [
 			'tiefe Venenthrombose',
@@ -27,6 +28,7 @@ export const text = {
 			'Wadenschmerz',
 			'Phlebothrombose',
 			'Blutgerinnsel im Bein',
+			'TBVT',
 		],
 		ar: [
 			'خثار الأوردة العميقة',

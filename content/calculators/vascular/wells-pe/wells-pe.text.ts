@@ -17,6 +17,7 @@ export const text = {
 			'pleuritic chest pain',
 			'shortness of breath',
 			'VTE',
+			'CTPA',
 		],
 		de: [
 			'Lungenembolie',
@@ -26,8 +27,17 @@ export const text = {
 			'Vortestwahrscheinlichkeit',
 			'Atemnot',
 			'atemabhängiger Brustschmerz',
+			'Lungeninfarkt',
 		],
-		ar: ['الانصمام الرئوي', 'جلطة الرئة', 'جلطة رئوية', 'صمة رئوية', 'ضيق التنفس', 'ألم صدري جنبي'],
+		ar: [
+			'الانصمام الرئوي',
+			'جلطة الرئة',
+			'جلطة رئوية',
+			'صمة رئوية',
+			'ضيق التنفس',
+			'ألم صدري جنبي',
+			'انسداد الشريان الرئوي',
+		],
 	},
 	purpose: {
 		en: 'Clinical probability of pulmonary embolism',
