@@ -118,3 +118,11 @@ test.each([{ cardiacArrestAtAdmission: true }, { killipClass: 'class-iii' }, { k
 test.each(['class-i', 'class-ii'])('has no alert for Killip %s without cardiac arrest', (killipClass) => {
 	expect(calculateScore({ killipClass }).alerts).toEqual([])
 })
+
+test.each(['heartRate', 'systolicBloodPressure'])('refuses a negative %s', (key) => {
+	expect(calculateScore({ [key]: -1 }).status).toBe('invalid')
+})
+
+test('shows the Killip classes as Roman numerals', () => {
+	expect(grace.inputs.killipClass.options.map(({ symbol }) => symbol)).toEqual(['I', 'II', 'III', 'IV'])
+})

@@ -230,3 +230,7 @@ test.each([
 test.each(['heartRate', 'meanArterialPressure'])('scores a %s of 0 in cardiac arrest as 4', (key) => {
 	expect(calculate({ [key]: 0 }).value).toBe(4)
 })
+
+test.each(['heartRate', 'meanArterialPressure'])('refuses a negative %s', (key) => {
+	expect(runCalculator(apacheIi, { ...NORMAL_VALUES, [key]: -1 }).status).toBe('invalid')
+})

@@ -78,3 +78,15 @@ test.each([
 ])('scores the published example of %s as 25', (_injuries, grades) => {
 	expect(calculate(grades).value).toBe(25)
 })
+
+test('shows the AIS codes as symbols', () => {
+	expect(injurySeverityScore.inputs.chest.options.map(({ symbol }) => symbol)).toEqual([
+		'0',
+		'1',
+		'2',
+		'3',
+		'4',
+		'5',
+		'6',
+	])
+})

@@ -55,3 +55,9 @@ test('matches the lecture example of 4 + 3 + 9 among 28 teeth', () => {
 test('matches the lexicon example of 1 + 0 + 1', () => {
 	expect(calculateIndex(1, 0, 1).value).toBe(2)
 })
+
+// Course exercise "Trabajo de CPOD y CEO": es.scribd.com/document/513363209. It counts 9 + 3 teeth with
+// WHO codes 1 and 2 (decayed), 1 with code 4 (missing) and 2 with code 3 (filled).
+test('matches the course exercise of 12 + 1 + 2 among 28 teeth', () => {
+	expect(calculateIndex(12, 1, 2, true).value).toBe(15)
+})

@@ -42,3 +42,11 @@ test('refuses a swapped weight and height', () => {
 test('accepts a preterm infant of 0.4 kg and 28 cm', () => {
 	expect(calculate('mosteller', 0.4, 28).status).toBe('computed')
 })
+
+// 62.5 kg ÷ (0.5 m)² is 250 kg/m², the maximum body mass index.
+test.each([
+	[62.5, undefined],
+	[62.6, 'implausible'],
+])('gives %d kg at 50 cm the reason %s', (weight, expected) => {
+	expect(calculate('mosteller', weight, 50).reason).toBe(expected)
+})

@@ -51,3 +51,7 @@ test.each([
 test('shows the result with one decimal', () => {
 	expect(maddrey.result.decimals).toBe(1)
 })
+
+test('declares the prothrombin time with one decimal', () => {
+	expect(maddrey.inputs.prothrombinTime.quantity.units).toMatchObject([{ id: 's', decimals: 1 }])
+})

@@ -2,7 +2,6 @@ import { findRow, runCalculator } from '@/test/run-calculator'
 import { meld3 } from './meld-3'
 
 // Expected values: the equation of Kim 2021, evaluated separately from this implementation. Albumin is in g/L.
-// None of these cases is a published worked example.
 const TYPICAL_INPUTS = { sex: 'female', bilirubin: 4.2, inr: 1.8, creatinine: 1.9, sodium: 130, albumin: 26 }
 
 const calculateScore = ({ bilirubin = 1, creatinine = 1, ...inputs }) =>
@@ -87,3 +86,20 @@ test.each([
 test('gives no score below age 18', () => {
 	expect(calculateScore({ ageUnder18: true }).reason).toBe('child')
 })
+
+// Expected values: the cases of Kim 2021, table 4, as transcribed in the tests of pacharanero/clincalc.
+test.each([
+	['male', 2.5, 131, 1, 1.2, 38, 16],
+	['female', 2.5, 131, 1, 1.2, 38, 17],
+	['male', 6, 131, 1.5, 1.5, 35, 25],
+	['male', 6, 131, 1.5, 1.5, 22, 26],
+	['female', 6, 131, 1.5, 1.5, 22, 27],
+	['male', 12, 128, 2.2, 1.8, 20, 34],
+	['male', 12, 128, 2.2, 2.8, 20, 38],
+	['female', 12, 128, 2.2, 2.8, 20, 39],
+])(
+	'scores a %s with bilirubin %d, sodium %d, INR %d, creatinine %d and albumin %d as %d',
+	(sex, bilirubin, sodium, inr, creatinine, albumin, expected) => {
+		expect(calculateScore({ sex, bilirubin, sodium, inr, creatinine, albumin }).value).toBe(expected)
+	},
+)

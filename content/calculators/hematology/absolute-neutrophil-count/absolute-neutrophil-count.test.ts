@@ -46,3 +46,7 @@ test.each([
 ])('gives a white cell count of %d × 10⁹/L the alerts %j', (count, alerts) => {
 	expect(calculateCount(count, 50, 0).alerts).toEqual(alerts)
 })
+
+test('refuses a negative white cell count', () => {
+	expect(calculateCount(-1, 50, 0).status).toBe('invalid')
+})

@@ -65,3 +65,16 @@ test.each([
 		band: { key, severity },
 	})
 })
+
+test('shows the ratings as symbols', () => {
+	expect(ciwaAr.inputs.tremor.options.map(({ symbol }) => symbol)).toEqual([
+		'0',
+		'1',
+		'2',
+		'3',
+		'4',
+		'5',
+		'6',
+		'7',
+	])
+})

@@ -66,3 +66,7 @@ test.each([
 test('shows a minimal total in low severity when item 9 scores 0', () => {
 	expect(calculateScore([1, 0, 0, 0, 0, 0, 0, 0, 0]).band.severity).toBe('low')
 })
+
+test('shows the points of each frequency as its symbol', () => {
+	expect(phq9.inputs.anhedonia.options.map(({ symbol }) => symbol)).toEqual(['0', '1', '2', '3'])
+})

@@ -74,3 +74,7 @@ test.each([
 ])('classifies the published category "%s" as %s', (_category, expected, inputs) => {
 	expect(classifyFindings(inputs).value).toBe(expected)
 })
+
+test('declares its classes as unordered', () => {
+	expect(canadianCSpine.result.isUnordered).toBe(true)
+})

@@ -77,3 +77,7 @@ test('lists the CRP summands in mg/L when CRP is entered in mg/dL', () => {
 		{ term: 'crpConstant', amount: 0.96 },
 	])
 })
+
+test.each(['esr', 'patientGlobalAssessment'])('declares %s without decimals', (key) => {
+	expect(das28.inputs[key].quantity.units).toMatchObject([{ decimals: 0 }])
+})

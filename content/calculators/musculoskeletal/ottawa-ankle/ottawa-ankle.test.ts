@@ -76,3 +76,7 @@ describe('published cases', () => {
 		expect(classifyFindings(['malleolarZonePain', 'unreliableExamination']).status).toBe('not-computable')
 	})
 })
+
+test('declares its classes as unordered', () => {
+	expect(ottawaAnkle.result.isUnordered).toBe(true)
+})

@@ -58,3 +58,7 @@ test.each(Object.keys(NORMAL))('gives no total when %s is not testable', (key) =
 		reason: 'notTestable',
 	})
 })
+
+test('shows the untestable option as NT', () => {
+	expect(gcs.inputs.eyeOpening.options.map(({ symbol }) => symbol)).toEqual(['E4', 'E3', 'E2', 'E1', 'NT'])
+})

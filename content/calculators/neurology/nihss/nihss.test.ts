@@ -85,3 +85,7 @@ describe.each(['leftArmMotor', 'rightArmMotor', 'leftLegMotor', 'rightLegMotor',
 test('raises no alert when every item was tested', () => {
 	expect(calculateScore(MAXIMUM).alerts).toEqual([])
 })
+
+test('shows the untestable option as UN', () => {
+	expect(nihss.inputs.dysarthria.options.map(({ symbol }) => symbol)).toEqual(['0', '1', '2', 'UN'])
+})

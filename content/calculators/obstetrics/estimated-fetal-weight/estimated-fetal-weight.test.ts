@@ -88,3 +88,10 @@ test('declares whole grams from 0 to 15000', () => {
 		units: [{ id: 'g', decimals: 0 }, { id: 'lb' }],
 	})
 })
+
+test('declares a precision of 0.1 mm in both length units', () => {
+	expect(estimatedFetalWeight.inputs.femurLength.quantity.units).toMatchObject([
+		{ id: 'mm', decimals: 1 },
+		{ id: 'cm', decimals: 2 },
+	])
+})

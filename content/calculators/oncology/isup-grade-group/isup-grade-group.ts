@@ -18,9 +18,9 @@ const inputs = { primaryPattern: patternInput, secondaryPattern: patternInput } 
 
 /** Grade group by primary pattern, then by secondary pattern. */
 const GRADE_GROUPS = {
-	3: { 3: '1', 4: '2', 5: '4' },
-	4: { 3: '3', 4: '4', 5: '5' },
-	5: { 3: '4', 4: '5', 5: '5' },
+	'3': { '3': '1', '4': '2', '5': '4' },
+	'4': { '3': '3', '4': '4', '5': '5' },
+	'5': { '3': '4', '4': '5', '5': '5' },
 }
 
 function computeGradeGroup(values: Values<typeof inputs>): Outcome<typeof text> {

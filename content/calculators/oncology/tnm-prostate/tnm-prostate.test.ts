@@ -101,3 +101,7 @@ test.each(['t1', 't2b', 't3'])(
 		expect(breakdown.flatMap(({ neighborOption }) => neighborOption ?? [])).toEqual(['m1'])
 	},
 )
+
+test('declares PSA with two decimals in both units', () => {
+	expect(tnmProstate.inputs.psa.quantity.units).toMatchObject([{ decimals: 2 }, { decimals: 2 }])
+})

@@ -25,6 +25,7 @@ test.each([0, 1, 2])('scores each sign at the level of %d points', (points) => {
 test.each([
 	[[0, 0, 0, 0, 0], 0, 'low'],
 	[[1, 1, 1, 0, 0], 3, 'low'],
+	[[2, 1, 0, 0, 0], 3, 'low'],
 	[[2, 1, 1, 0, 0], 4, 'moderately-abnormal'],
 	[[2, 1, 1, 1, 1], 6, 'moderately-abnormal'],
 	[[2, 2, 1, 1, 1], 7, 'reassuring'],
@@ -57,4 +58,8 @@ test.each([
 	['weak breathing', 7, 'reassuring', [2, 1, 2, 1, 1]],
 ])('labels %s at a total of %d as %s', (_finding, value, labelKey, signPoints) => {
 	expect(calculateScore(signPoints)).toMatchObject({ value, labelKey })
+})
+
+test('declares the time since birth in whole minutes', () => {
+	expect(apgar.inputs.timeSinceBirth.quantity.units).toMatchObject([{ id: 'min', decimals: 0 }])
 })

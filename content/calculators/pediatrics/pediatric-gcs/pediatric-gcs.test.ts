@@ -52,3 +52,26 @@ test('shows the three components', () => {
 test.each(Object.keys(BEST_RESPONSES))('gives no total when %s is not testable', (key) => {
 	expect(calculateScore({ [key]: 'not-testable' }).reason).toBe('notTestable')
 })
+
+test('codes the verbal responses from V5 to V1', () => {
+	expect(pediatricGcs.inputs.verbalResponse.options.map(({ symbol }) => symbol)).toEqual([
+		'V5',
+		'V4',
+		'V3',
+		'V2',
+		'V1',
+		'NT',
+	])
+})
+
+test('codes the motor responses from M6 to M1', () => {
+	expect(pediatricGcs.inputs.motorResponse.options.map(({ symbol }) => symbol)).toEqual([
+		'M6',
+		'M5',
+		'M4',
+		'M3',
+		'M2',
+		'M1',
+		'NT',
+	])
+})

@@ -6,16 +6,16 @@ import { isBelow } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { convertFromSi } from '@/lib/units/convert'
 import { ADULT_AGE, sexInput } from '../../common-inputs'
+import { computeMarkerTerm } from '../ckd-epi'
 import { egfrResult, gfrBands } from '../gfr-bands'
 import { text } from './ckd-epi-creatinine-cystatin.text'
 
 const BASE_VALUE = 135
-const EXPONENT_ABOVE_KAPPA = -0.544
-const CYSTATIN = { knot: 0.8, exponentBelow: -0.323, exponentAbove: -0.778 }
+const CYSTATIN_SPLINE = { knot: 0.8, exponentBelow: -0.323, exponentAbove: -0.778 }
 const AGE_BASE = 0.9961
 const COEFFICIENTS = {
-	female: { kappa: 0.7, alpha: -0.219, sexFactor: 0.963 },
-	male: { kappa: 0.9, alpha: -0.144, sexFactor: 1 },
+	female: { creatinineSpline: { knot: 0.7, exponentBelow: -0.219, exponentAbove: -0.544 }, sexFactor: 0.963 },
+	male: { creatinineSpline: { knot: 0.9, exponentBelow: -0.144, exponentAbove: -0.544 }, sexFactor: 1 },
 }
 
 const inputs = {
@@ -28,28 +28,18 @@ const inputs = {
 function computeEgfr({ creatinine, cystatinC, age, sex }: Values<typeof inputs>): Outcome<typeof text> {
 	if (isBelow(age, ADULT_AGE)) return { reason: 'child' }
 
-	const { kappa, alpha, sexFactor } = COEFFICIENTS[sex]
+	const { creatinineSpline, sexFactor } = COEFFICIENTS[sex]
 	const creatinineMgDl = convertFromSi(creatinine, quantities.creatinine, 'mg/dL')
-	const creatinineExponent = isBelow(creatinineMgDl, kappa) ? alpha : EXPONENT_ABOVE_KAPPA
-	const creatinineFactor = (creatinineMgDl / kappa) ** creatinineExponent
-	const cystatinExponent = isBelow(cystatinC, CYSTATIN.knot) ? CYSTATIN.exponentBelow : CYSTATIN.exponentAbove
-	const cystatinFactor = (cystatinC / CYSTATIN.knot) ** cystatinExponent
+	const creatinineTerm = computeMarkerTerm(creatinineMgDl, 'mg/dL', creatinineSpline)
+	const cystatinTerm = computeMarkerTerm(cystatinC, 'mg/L', CYSTATIN_SPLINE)
 	const ageFactor = AGE_BASE ** age
 
 	return {
-		value: BASE_VALUE * creatinineFactor * cystatinFactor * ageFactor * sexFactor,
+		value: BASE_VALUE * creatinineTerm.factor * cystatinTerm.factor * ageFactor * sexFactor,
 		breakdown: [
 			{ term: 'baseValue', amount: BASE_VALUE },
-			{
-				input: 'creatinine',
-				formula: formatFormula`(${creatinineMgDl} mg/dL ÷ ${kappa})^${creatinineExponent}`,
-				factor: creatinineFactor,
-			},
-			{
-				input: 'cystatinC',
-				formula: formatFormula`(${cystatinC} mg/L ÷ ${CYSTATIN.knot})^${cystatinExponent}`,
-				factor: cystatinFactor,
-			},
+			{ input: 'creatinine', ...creatinineTerm },
+			{ input: 'cystatinC', ...cystatinTerm },
 			{ input: 'age', formula: formatFormula`${AGE_BASE}^${age}`, factor: ageFactor },
 			{ input: 'sex', factor: sexFactor },
 		],

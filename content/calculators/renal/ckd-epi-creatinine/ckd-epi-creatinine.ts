@@ -6,15 +6,15 @@ import { isBelow } from '@/lib/numbers/compare'
 import { formatFormula } from '@/lib/numbers/format'
 import { convertFromSi } from '@/lib/units/convert'
 import { ADULT_AGE, sexInput } from '../../common-inputs'
+import { computeMarkerTerm } from '../ckd-epi'
 import { egfrResult, gfrBands } from '../gfr-bands'
 import { text } from './ckd-epi-creatinine.text'
 
 const BASE_VALUE = 142
-const EXPONENT_ABOVE_KAPPA = -1.2
 const AGE_BASE = 0.9938
 const COEFFICIENTS = {
-	female: { kappa: 0.7, alpha: -0.241, sexFactor: 1.012 },
-	male: { kappa: 0.9, alpha: -0.302, sexFactor: 1 },
+	female: { creatinineSpline: { knot: 0.7, exponentBelow: -0.241, exponentAbove: -1.2 }, sexFactor: 1.012 },
+	male: { creatinineSpline: { knot: 0.9, exponentBelow: -0.302, exponentAbove: -1.2 }, sexFactor: 1 },
 }
 
 const inputs = {
@@ -26,21 +26,16 @@ const inputs = {
 function computeEgfr({ creatinine, age, sex }: Values<typeof inputs>): Outcome<typeof text> {
 	if (isBelow(age, ADULT_AGE)) return { reason: 'child' }
 
-	const { kappa, alpha, sexFactor } = COEFFICIENTS[sex]
+	const { creatinineSpline, sexFactor } = COEFFICIENTS[sex]
 	const creatinineMgDl = convertFromSi(creatinine, quantities.creatinine, 'mg/dL')
-	const exponent = isBelow(creatinineMgDl, kappa) ? alpha : EXPONENT_ABOVE_KAPPA
-	const creatinineFactor = (creatinineMgDl / kappa) ** exponent
+	const creatinineTerm = computeMarkerTerm(creatinineMgDl, 'mg/dL', creatinineSpline)
 	const ageFactor = AGE_BASE ** age
 
 	return {
-		value: BASE_VALUE * creatinineFactor * ageFactor * sexFactor,
+		value: BASE_VALUE * creatinineTerm.factor * ageFactor * sexFactor,
 		breakdown: [
 			{ term: 'baseValue', amount: BASE_VALUE },
-			{
-				input: 'creatinine',
-				formula: formatFormula`(${creatinineMgDl} mg/dL ÷ ${kappa})^${exponent}`,
-				factor: creatinineFactor,
-			},
+			{ input: 'creatinine', ...creatinineTerm },
 			{ input: 'age', formula: formatFormula`${AGE_BASE}^${age}`, factor: ageFactor },
 			{ input: 'sex', factor: sexFactor },
 		],

@@ -37,3 +37,7 @@ test('shows both creatinine values in one unit', () => {
 		{ term: 'creatinineRatio', formula: '200 µmol/L ÷ 5000 µmol/L', factor: 0.04 },
 	])
 })
+
+test('declares a result with two decimals', () => {
+	expect(fena.result.decimals).toBe(2)
+})

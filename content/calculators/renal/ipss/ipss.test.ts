@@ -66,3 +66,7 @@ test.each([
 		secondaryValues: [{ input: 'qualityOfLife', symbol }],
 	})
 })
+
+test.each(['urgency', 'nocturia'])('shows the points of %s as symbols', (key) => {
+	expect(ipss.inputs[key].options.map(({ symbol }) => symbol)).toEqual(['0', '1', '2', '3', '4', '5'])
+})

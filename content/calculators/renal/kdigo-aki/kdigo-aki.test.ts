@@ -139,6 +139,38 @@ test.each([
 	expect(calculate(creatinine, creatinine, overrides).alerts).toEqual(alerts)
 })
 
+test('counts a rise from 353 to 354 µmol/L with oliguria as a rise to 4 mg/dL', () => {
+	const inputs = {
+		baselineCreatinine: 353,
+		creatinine: 354,
+		interval: 'within-48-hours',
+		urineOutput: 'oliguria-6-hours',
+	}
+	expect(runCalculator(kdigoAki, inputs).value).toBe('3')
+})
+
+test('gives no alert for a normal urine output without creatinine', () => {
+	expect(runCalculator(kdigoAki, { urineOutput: 'no-oliguria' }).alerts).toEqual([])
+})
+
+test.each(['baselineCreatinine', 'creatinine'])('lists no creatinine change if only %s is entered', (key) => {
+	const { breakdown } = runCalculator(kdigoAki, { [key]: 400, urineOutput: 'anuria-12-hours' })
+	expect(breakdown).toMatchObject([
+		{ input: 'urineOutput' },
+		{ term: 'levelCriterion' },
+		{ input: 'pediatricEgfrUnder35' },
+		{ input: 'renalReplacementTherapy' },
+	])
+})
+
+test.each([
+	[1.5, '1'],
+	[2, '2'],
+	[3, '3'],
+])('shows %d times baseline with the symbol %s', (current, expected) => {
+	expect(calculate(1, current).band.symbol).toBe(expected)
+})
+
 describe('published case reports', () => {
 	// These reports do not date the rise, so it is entered as presumed within 7 days.
 	test.each([

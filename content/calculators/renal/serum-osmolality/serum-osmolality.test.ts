@@ -60,6 +60,7 @@ test.each([
 	[{ sodium: 159 }, []],
 	[{ sodium: 160 }, ['criticalSolute']],
 	[{ glucose: 2.8 }, ['criticalSolute']],
+	[{ glucose: 2.81 }, []],
 	[{ glucose: 2.9 }, []],
 	[{ glucose: 22.1 }, []],
 	[{ glucose: 22.2 }, ['criticalSolute']],

@@ -1,3 +1,4 @@
+import { getUnit } from '@/lib/units/quantity'
 import { runCalculator } from '@/test/run-calculator'
 import { convertToMmHg } from '../oxygenation-formulas'
 import { aaGradient } from './aa-gradient'
@@ -97,4 +98,12 @@ test.each([
 	[18, undefined],
 ])('gives age %d the reason %s', (age, reason) => {
 	expect(calculate(90, 40, { age }).reason).toBe(reason)
+})
+
+test('declares the atmospheric pressure in whole hPa', () => {
+	expect(getUnit(aaGradient.inputs.atmosphericPressure.quantity, 'hPa').decimals).toBe(0)
+})
+
+test('declares mmHg as the US unit of the atmospheric pressure', () => {
+	expect(aaGradient.inputs.atmosphericPressure.quantity.usUnit).toBe('mmHg')
 })

@@ -1,3 +1,4 @@
+import { listVisibleSteps } from '@/lib/calculation/wizard'
 import { runCalculator, runSteps } from '@/test/run-calculator'
 import { bloodGas } from './blood-gas'
 
@@ -45,6 +46,10 @@ describe('consistency', () => {
 		test('has no summary', () => {
 			expect(runCalculator(bloodGas, inputs).reason).toBe('inconsistent')
 		})
+	})
+
+	test('rates pH 7.29 against a calculated 7.3403 as nearlyConsistent', () => {
+		expect(runSteps(bloodGas, createSample(46, 24, { ph: 7.29 })).sample.finding).toBe('nearlyConsistent')
 	})
 
 	test('shows the calculated pH', () => {
@@ -149,6 +154,11 @@ describe('compensation', () => {
 		expect(runSteps(bloodGas, createSample(paco2, bicarbonate)).compensation.finding).toBe(finding)
 	})
 
+	test('widens the chronic range to 51 ± 3 mmol/L at PaCO₂ 100', () => {
+		const { rows } = runSteps(bloodGas, createSample(100, 51)).compensation
+		expect(rows[1].formula).toBe('24 + 0.45 × (100 mmHg − 40) ± 3')
+	})
+
 	test.each([
 		[40, 24, []],
 		[
@@ -209,6 +219,14 @@ describe('anion gap', () => {
 })
 
 describe('delta', () => {
+	test.each([{ sodium: 140 }, { chloride: 100 }])(
+		'is hidden while the anion gap has only %j',
+		(electrolytes) => {
+			const steps = listVisibleSteps(bloodGas, { ph: 7.3, paco2: 3.9, bicarbonate: 14, ...electrolytes })
+			expect(steps.map(({ section }) => section)).not.toContain('delta')
+		},
+	)
+
 	test.each([
 		[29, 14, 12],
 		[40, 24, 16],
@@ -253,6 +271,14 @@ describe('delta', () => {
 })
 
 describe('oxygenation', () => {
+	test('lists no expected gradient without an age', () => {
+		expect(runSteps(bloodGas, createOxygenSample(90, 21)).oxygenation.rows).toMatchObject([
+			{ term: 'pfRatio' },
+			{ term: 'alveolarOxygen' },
+			{ term: 'aaGradient' },
+		])
+	})
+
 	test.each([
 		[59.9, 21, 40, 'hypoxemia', 'critical'],
 		[60, 21, 40, 'lowPfRatio', 'high'],
@@ -366,4 +392,8 @@ describe('summary', () => {
 			'noOxygenationFailure',
 		])
 	})
+})
+
+test('declares its classes as unordered', () => {
+	expect(bloodGas.result.isUnordered).toBe(true)
 })

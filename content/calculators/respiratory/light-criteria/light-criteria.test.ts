@@ -67,3 +67,7 @@ describe('published cases', () => {
 		},
 	)
 })
+
+test('declares its classes as unordered', () => {
+	expect(lightCriteria.result.isUnordered).toBe(true)
+})

@@ -33,3 +33,7 @@ test('lists packs per day and years', () => {
 test('declares 0 to 1000 pack-years with one decimal', () => {
 	expect(packYears.result.quantity).toMatchObject({ units: [{ factor: 1, decimals: 1 }], min: 0, max: 1000 })
 })
+
+test('declares the daily cigarettes with one decimal', () => {
+	expect(packYears.inputs.cigarettesPerDay.quantity.units).toMatchObject([{ decimals: 1 }])
+})

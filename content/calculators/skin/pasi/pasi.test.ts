@@ -86,3 +86,19 @@ test('shows the arithmetic of every region', () => {
 		{ term: 'lowerLimbs', note, formula: '0.4 × 0 × (0 + 0 + 0)', amount: 0 },
 	])
 })
+
+test('shows the percentage range of each area score as its symbol', () => {
+	expect(pasi.inputs.headArea.options.map(({ symbol }) => symbol)).toEqual([
+		'0',
+		'<10',
+		'10–29',
+		'30–49',
+		'50–69',
+		'70–89',
+		'≥90',
+	])
+})
+
+test('shows the score of each severity as its symbol', () => {
+	expect(pasi.inputs.headErythema.options.map(({ symbol }) => symbol)).toEqual(['0', '1', '2', '3', '4'])
+})
