@@ -58,6 +58,8 @@ const config: ExpoConfig = {
 	},
 	android: {
 		package: APPLICATION_ID,
+		// Keeps the clinical values of the history out of cloud backups.
+		allowBackup: false,
 		adaptiveIcon: {
 			foregroundImage: './assets/adaptive-icon.png',
 			monochromeImage: './assets/adaptive-icon.png',

@@ -87,8 +87,10 @@ export class AppDriver {
 			() => {
 				const isUnchanged = window.previousMarkup === document.body.innerHTML
 				window.previousMarkup = document.body.innerHTML
+				const isModalOpening = document.querySelector('[aria-modal]:not([role])')
 				return (
 					isUnchanged &&
+					!isModalOpening &&
 					!document.getAnimations().some(({ effect }) => effect.getTiming().iterations < Infinity)
 				)
 			},

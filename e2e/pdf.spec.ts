@@ -9,7 +9,8 @@ import { AppDriver } from './app-driver'
 
 const SAMPLE_COUNT = 100
 const MIN_FONT_SIZE_PX = 12
-const A4_PIXELS = { width: 794, height: 1123 }
+/** WebKit prints 1.25 CSS pixels per point and Chromium 1.33, so iOS has the smaller page. */
+const A4_PIXELS = { width: 744, height: 1052 }
 /** Leaves room for a phone's fonts, which differ from the ones here. */
 const MAX_PAGE_FILL = 0.95
 

@@ -36,7 +36,7 @@ export function useConversion(quantity: Quantity): Conversion {
 	})
 
 	// The lower limits are those of serum and of whole people, and a converter also serves other uses.
-	const input: NumberInput = { kind: 'number', quantity, min: Math.min(0, quantity.min) }
+	const input: NumberInput = { kind: 'number', quantity, min: 0 }
 	const validation = validateNumber(input, entry)
 
 	function replaceEntry(newEntry: NumberEntry): void {

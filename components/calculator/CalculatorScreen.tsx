@@ -14,6 +14,9 @@ import { CalculatorFooter } from './CalculatorFooter'
 import { CalculatorHeader } from './CalculatorHeader'
 import { CalculatorIntroduction } from './CalculatorIntroduction'
 
+/** The height of a field's error message and one suggestion. */
+const ERROR_CLEARANCE = 96
+
 interface CalculatorScreenProps {
 	calculator: Calculator
 	/** The history record to reopen. */
@@ -33,6 +36,7 @@ export function CalculatorScreen({ calculator, recordId }: CalculatorScreenProps
 				<Screen
 					header={<CalculatorHeader calculator={calculator} />}
 					footer={(isWizard || !isResultSettled) && <CalculatorFooter isWizard={isWizard} />}
+					fieldClearance={ERROR_CLEARANCE}
 					formScrollRef={scrollRef}
 				>
 					<View ref={contentRef} collapsable={false} style={styles.content}>

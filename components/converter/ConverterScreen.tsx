@@ -15,6 +15,8 @@ import type { Quantity } from '@/lib/units/quantity'
 import { ConversionCard } from './ConversionCard'
 import { QuantityList } from './QuantityList'
 
+const CONVERTED_VALUE_CLEARANCE = 170
+
 function listSearchTexts({ id, name, units }: Quantity): string[] {
 	return [
 		...Object.values(name),
@@ -49,7 +51,7 @@ export function ConverterScreen(): ReactNode {
 		</>
 	)
 	return (
-		<Screen header={header} contentKey={`${quantity.id} ${query}`}>
+		<Screen header={header} fieldClearance={CONVERTED_VALUE_CLEARANCE} contentKey={`${quantity.id} ${query}`}>
 			{!isSearching && (
 				<>
 					<ConversionCard key={quantity.id} quantity={quantity} />

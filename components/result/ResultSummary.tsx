@@ -49,8 +49,9 @@ export function ResultSummary({ report, children }: { report: Report; children?:
 					aria-label={`${report.labels.result}: ${joinHeadline(report)}`}
 				>
 					<Headline report={report} />
-					{report.notation ? <Text variant="strong">{report.notation}</Text> : null}
 				</Column>
+				{report.notation ? <Text variant="strong">{report.notation}</Text> : null}
+
 				{report.drawing && (
 					<View style={styles.drawing}>
 						<DrawingView drawing={report.drawing} />

@@ -6,13 +6,15 @@ import History from 'lucide-react-native/icons/history'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import Settings from 'lucide-react-native/icons/settings'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { usePalette } from '@/hooks/use-theme'
 
 const TAB_BAR_HEIGHT = 62
+const MAX_LABEL_FONT_SIZE = 11
+const LONGEST_LABEL_WIDTH_EM = 6.8
 
 export function TabNavigator(): ReactNode {
 	const { t } = useLingui()
@@ -25,6 +27,11 @@ export function TabNavigator(): ReactNode {
 		{ name: 'specialty', title: t`Specialty`, icon: Compass },
 		{ name: 'settings', title: t`Settings`, icon: Settings },
 	]
+	const tabWidth = Math.floor(useWindowDimensions().width / tabs.length)
+	const labelStyle = {
+		width: tabWidth,
+		fontSize: Math.min(MAX_LABEL_FONT_SIZE, tabWidth / LONGEST_LABEL_WIDTH_EM),
+	}
 
 	return (
 		<Tabs
@@ -49,7 +56,7 @@ export function TabNavigator(): ReactNode {
 								tone={focused ? 'accent' : 'neutral'}
 								allowFontScaling={false}
 								isCentered
-								style={styles.label}
+								style={labelStyle}
 							>
 								{title}
 							</Text>
@@ -60,7 +67,3 @@ export function TabNavigator(): ReactNode {
 		</Tabs>
 	)
 }
-
-const styles = StyleSheet.create({
-	label: { width: 76, fontSize: 11 },
-})

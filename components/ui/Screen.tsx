@@ -9,26 +9,31 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createThemedStyles } from '@/hooks/use-theme'
 import { MAX_CONTENT_WIDTH, spacing } from '@/styles/tokens'
 
-/** Space below a focused field for its error message and a suggestion. */
-const FIELD_CLEARANCE = 96
-
 interface ScreenProps {
 	/** Stays above the scrolled content. */
 	header?: ReactNode
 	/** Stays below the scrolled content, and above the keyboard. */
 	footer?: ReactNode
-	/** Set on screens with text fields in the scrolled content, to keep the focused one visible. */
+	/** For content with text fields: the height below the focused one that stays above the keyboard. */
+	fieldClearance?: number
 	formScrollRef?: Ref<KeyboardAwareScrollViewRef>
 	/** The content starts at the top again when this changes. */
 	contentKey?: string | number
 	children: ReactNode
 }
 
-export function Screen({ header, footer, formScrollRef, contentKey, children }: ScreenProps): ReactNode {
+export function Screen({
+	header,
+	footer,
+	fieldClearance,
+	formScrollRef,
+	contentKey,
+	children,
+}: ScreenProps): ReactNode {
 	const styles = useStyles()
 	const insets = useSafeAreaInsets()
 	const [footerHeight, setFooterHeight] = useState(0)
-	const scrollRef = useRef<ScrollView>(null)
+	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
 	useEffect(() => () => scrollRef.current?.scrollTo({ y: 0, animated: false }), [contentKey])
 
 	const scrollProps: ScrollViewProps = {
@@ -49,11 +54,13 @@ export function Screen({ header, footer, formScrollRef, contentKey, children }: 
 			]}
 		>
 			<View style={[styles.column, styles.header]}>{header}</View>
-			{formScrollRef ? (
+			{fieldClearance ? (
 				<KeyboardAwareScrollView
-					ref={formScrollRef}
+					ref={formScrollRef ?? scrollRef}
+					// The default mode scrolls back while the keyboard closes, which cancels the scroll to a result.
+					mode="layout"
 					disableScrollOnKeyboardHide
-					bottomOffset={footerHeight + FIELD_CLEARANCE}
+					bottomOffset={footerHeight + fieldClearance}
 					{...scrollProps}
 				/>
 			) : (

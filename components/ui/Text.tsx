@@ -38,7 +38,7 @@ export function Text({
 }
 
 const useStyles = createThemedStyles(({ text, onAccent, tones }) => ({
-	base: { flexShrink: 1 },
+	base: { flexShrink: 1, minWidth: 0 },
 	centered: { textAlign: 'center' },
 	default: { color: text },
 	onAccent: { color: onAccent },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useDeferredValue, useLayoutEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
@@ -35,8 +35,15 @@ const toastConfig = { message: (params: ToastMessageProps) => <ToastMessage {...
 /** A toast takes the opposite color scheme, to stand out. */
 export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactNode {
 	const insets = useSafeAreaInsets()
+	const colorScheme = useAppColorScheme() === 'dark' ? 'light' : 'dark'
+
+	// The library sends a toast to the host that rendered last, so this one mounts after the others have hidden.
+	const isReady = useDeferredValue(true, false)
+	useLayoutEffect(() => Toast.hide(), [])
+	if (!isReady) return null
+
 	return (
-		<ColorSchemeContext value={useAppColorScheme() === 'dark' ? 'light' : 'dark'}>
+		<ColorSchemeContext value={colorScheme}>
 			<Toast
 				type="message"
 				config={toastConfig}

@@ -24,6 +24,10 @@ test('leaves the digits of strings and comments alone', () => {
 	expect(listReplacements("const id = 'curb-65' // Lim 2003")).toEqual([])
 })
 
+test('leaves a numeric property key alone', () => {
+	expect(listReplacements('const groups = { 7: 2 }')).toEqual([1, 3])
+})
+
 test('keeps the source valid when a negative replacement follows a minus', () => {
 	expect(createNumberMutants('total -0')[0].mutatedSource).toBe('total -(-1)')
 })

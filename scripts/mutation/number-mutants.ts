@@ -19,6 +19,14 @@ function listNodes(node: ts.Node): ts.Node[] {
 	return [node, ...node.getChildren().flatMap(listNodes)]
 }
 
+function isNumericValue(node: ts.Node): node is ts.NumericLiteral {
+	const isPropertyKey =
+		node.parent &&
+		(ts.isPropertyAssignment(node.parent) || ts.isBindingElement(node.parent)) &&
+		node.parent.initializer !== node
+	return ts.isNumericLiteral(node) && !isPropertyKey
+}
+
 /** Returns the operator, function name or property name that consumes `node`. */
 function getConsumer({ parent }: ts.Node): string {
 	if (ts.isPrefixUnaryExpression(parent) || ts.isParenthesizedExpression(parent)) return getConsumer(parent)
@@ -53,7 +61,7 @@ export function createNumberMutants(source: string): NumberMutant[] {
 	const sourceFile = ts.createSourceFile('source.ts', source, ts.ScriptTarget.Latest, true)
 	const nodes = listNodes(sourceFile)
 
-	return nodes.filter(ts.isNumericLiteral).flatMap((literal) => {
+	return nodes.filter(isNumericValue).flatMap((literal) => {
 		const shift = getShift(literal, nodes)
 		const { line, character } = sourceFile.getLineAndCharacterOfPosition(literal.getStart())
 		return [-shift, shift].map((signedShift) => {
