@@ -5,7 +5,7 @@ import { messages as de } from '@/locales/de/messages'
 import { messages as en } from '@/locales/en/messages'
 import { seedStorage } from '@/scripts/preview/browser'
 
-const DIRECTION_MARKS = '[\\u200f\\u2066\\u2069]*'
+const DIRECTION_MARKS = '[\\u200f\\u2060\\u2066\\u2069]*'
 
 /** Matches `text` in full, whatever direction marks the app has added to it. */
 function createTextPattern(text, prefixPattern = '') {

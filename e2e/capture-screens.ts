@@ -7,6 +7,9 @@ import { readPathArgument } from '@/scripts/path-argument'
 import { AppDriver } from './app-driver'
 import { openScene, scenes } from './scenes'
 
+/** The Calculate button leaves shortly after a result appears. */
+const FOOTER_DELAY_MS = 400
+
 const outputDirectory = readPathArgument(
 	'npm run capture:screens -- <directory> [--scenes <regex>] [--languages en,de,ar] [--width 390] [--font-scale 1]',
 )
@@ -34,6 +37,7 @@ async function captureLanguage(browser, baseURL, language) {
 			new AppDriver(page, { language, theme: 'system', fontScale: options['font-scale'] }),
 			scenes[name],
 		)
+		await page.waitForTimeout(FOOTER_DELAY_MS)
 		for (const colorScheme of ['light', 'dark']) {
 			await page.emulateMedia({ colorScheme })
 			await new AppDriver(page).waitUntilSettled()

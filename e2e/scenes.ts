@@ -2,6 +2,9 @@ import { findQuiz } from '@/content/quizzes'
 import { sampleCompassSession } from '@/scripts/preview/compass-session'
 import { limitRecords, proRecords, sampleInputs, savedRecords } from './sample-data'
 
+const SUSPEND_LONG_TIMERS =
+	'{ const schedule = setTimeout; window.setTimeout = (task, delay) => (delay > 500 ? 0 : schedule(task, delay)); 0 }'
+
 const firstRun = { settings: { onboarded: false } }
 const proWithData = { ...proRecords, ...savedRecords }
 const compassDone = { compass: { done: sampleCompassSession } }
@@ -13,6 +16,8 @@ const press = (name, role) => (app) => app.press(name, role)
 const search = (query) => (app) => app.search(query[app.language] ?? query)
 const fillForm = (inputs) => (app) => app.fillForm(inputs)
 const calculate = (inputs, buttonName) => (app) => app.calculate(inputs, buttonName)
+const runScript = (script) => (app) => app.page.evaluate(script)
+const moveToTomorrow = (app) => app.page.clock.fastForward('24:00:00')
 const selectFirstChoice = (app) => app.page.getByRole('radio').first().click()
 
 const createResultScene = (id, inputs = sampleInputs[id], ...actions) => ({
@@ -86,6 +91,8 @@ export const scenes = {
 			history: { records: [{ ...savedRecords.history.records[0], resultValue: 2 }] },
 		},
 	},
+	'result-unit-query': createResultScene('ckd-epi-creatinine', { creatinine: '10', age: '60', sex: 'male' }),
+	'wizard-start': { path: '/calculator/pacemaker-code' },
 	'wizard-step': { path: '/calculator/blood-gas', actions: bloodGasActions },
 	'wizard-summary': {
 		path: '/calculator/blood-gas',
@@ -94,6 +101,19 @@ export const scenes = {
 	'calculator-about': { path: '/calculator/ckd-epi-creatinine/about' },
 	share: createResultScene('tnm-colorectal', undefined, press('Share')),
 	'share-image': createResultScene('curb-65', undefined, press('Share'), press('Image card')),
+	'share-failed': createResultScene(
+		'curb-65',
+		undefined,
+		press('Share'),
+		runScript('delete HTMLDialogElement.prototype.showModal'),
+		press('PDF'),
+	),
+	'limit-new-day': {
+		...createResultScene('curb-65', undefined, moveToTomorrow),
+		records: limitRecords,
+		usesFakeClock: true,
+	},
+	'purchase-busy': { path: '/saved', actions: [runScript(SUSPEND_LONG_TIMERS), press('Buy Pro')] },
 	limit: { ...createResultScene('curb-65'), records: limitRecords },
 	'limit-no-emergency': {
 		...createResultScene('curb-65'),
@@ -149,10 +169,15 @@ export const scenes = {
 		actions: [(app) => app.getControl('About and disclaimer').scrollIntoViewIfNeeded()],
 	},
 	about: { path: '/about' },
+	error: {
+		path: '/',
+		actions: [runScript('delete Intl.Collator'), (app) => app.page.getByRole('button').first().click()],
+	},
 	'not-found': { path: '/no-such-page' },
 }
 
-export async function openScene(app, { path, records, actions = [] }) {
+export async function openScene(app, { path, records, usesFakeClock, actions = [] }) {
+	if (usesFakeClock) await app.page.clock.install()
 	await app.open(path, records)
 	for (const action of actions) await action(app)
 	await app.waitUntilSettled()

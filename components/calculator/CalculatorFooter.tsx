@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { FormStatus } from '@/components/form/FormStatus'
 import { LimitSheet } from '@/components/pro/LimitSheet'
 import { Button } from '@/components/ui/Button'
@@ -8,7 +8,11 @@ import { useForm } from '@/hooks/use-form'
 import { useFormSubmission } from '@/hooks/use-form-submission'
 import { selectInvalidKeys } from '@/stores/form-selectors'
 
-export function CalculatorFooter({ isWizard }: { isWizard: boolean }): ReactNode {
+export const CalculatorFooter = memo(function CalculatorFooter({
+	isWizard,
+}: {
+	isWizard: boolean
+}): ReactNode {
 	const { t } = useLingui()
 	const { submit, submitWithEmergency, isLimitSheetOpen, closeLimitSheet } = useFormSubmission()
 	const isInvalid = useForm((state) => selectInvalidKeys(state).length > 0)
@@ -25,4 +29,4 @@ export function CalculatorFooter({ isWizard }: { isWizard: boolean }): ReactNode
 			)}
 		</>
 	)
-}
+})

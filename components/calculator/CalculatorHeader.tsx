@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { ShareButton } from '@/components/share/ShareButton'
 import { Header } from '@/components/ui/Header'
 import { IconButton } from '@/components/ui/IconButton'
@@ -15,7 +15,11 @@ import { resetForm } from '@/stores/form'
 import { selectResult } from '@/stores/form-selectors'
 import { FavoriteButton } from './FavoriteButton'
 
-export function CalculatorHeader({ calculator: { id, text, steps } }: { calculator: Calculator }): ReactNode {
+export const CalculatorHeader = memo(function CalculatorHeader({
+	calculator: { id, text, steps },
+}: {
+	calculator: Calculator
+}): ReactNode {
 	const { t } = useLingui()
 	const language = useLanguage()
 	const form = useFormStore()
@@ -38,4 +42,4 @@ export function CalculatorHeader({ calculator: { id, text, steps } }: { calculat
 			{steps && <WizardProgress />}
 		</>
 	)
-}
+})

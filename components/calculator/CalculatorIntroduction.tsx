@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro'
 import { router } from 'expo-router'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import Info from 'lucide-react-native/icons/info'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { LinkButton } from '@/components/ui/LinkButton'
 import { Notice } from '@/components/ui/Notice'
@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text'
 import { useLanguage } from '@/hooks/use-language'
 import type { Calculator } from '@/lib/calculation/calculator'
 
-export function CalculatorIntroduction({
+export const CalculatorIntroduction = memo(function CalculatorIntroduction({
 	calculator: { id, text, isStaging },
 }: {
 	calculator: Calculator
@@ -35,7 +35,7 @@ export function CalculatorIntroduction({
 			{!isStaging && formNote !== undefined && <Notice icon={Info} tone="neutral" message={formNote} />}
 		</>
 	)
-}
+})
 
 const styles = StyleSheet.create({
 	link: { marginVertical: -10 },

@@ -28,6 +28,7 @@ export function CalculatorScreen({ calculator, recordId }: CalculatorScreenProps
 	const navigation = useCreateFormNavigation()
 	const { scrollRef, contentRef } = navigation
 	const isResultSettled = useIsResultSettled(form)
+	const hasTextFields = Object.values(calculator.inputs).some(({ kind }) => kind === 'number')
 	const isWizard = calculator.steps !== undefined
 
 	return (
@@ -36,7 +37,7 @@ export function CalculatorScreen({ calculator, recordId }: CalculatorScreenProps
 				<Screen
 					header={<CalculatorHeader calculator={calculator} />}
 					footer={(isWizard || !isResultSettled) && <CalculatorFooter isWizard={isWizard} />}
-					fieldClearance={ERROR_CLEARANCE}
+					fieldClearance={hasTextFields ? ERROR_CLEARANCE : undefined}
 					formScrollRef={scrollRef}
 				>
 					<View ref={contentRef} collapsable={false} style={styles.content}>

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro'
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { NumberError } from '@/components/form/NumberError'
 import { NumberTextField } from '@/components/form/NumberTextField'
@@ -12,6 +12,7 @@ import { SectionLabel } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
 import { useAnnouncement } from '@/hooks/use-announcement'
 import { useConversion } from '@/hooks/use-conversion'
+import { useFieldFocus } from '@/hooks/use-field-focus'
 import { useLanguage } from '@/hooks/use-language'
 import { createThemedStyles } from '@/hooks/use-theme'
 import { findVisibleError } from '@/lib/calculation/number-entry'
@@ -25,7 +26,7 @@ export function ConversionCard({ quantity }: { quantity: Quantity }): ReactNode 
 	const language = useLanguage()
 	const conversion = useConversion(quantity)
 	const { input, entry, targetUnitId, convertedText } = conversion
-	const [isTyping, setIsTyping] = useState(false)
+	const { isFocused, isTyping, focusHandlers } = useFieldFocus(entry.text)
 
 	const error = findVisibleError(input, entry, isTyping)
 	const targetUnit = getUnit(quantity, targetUnitId)
@@ -55,9 +56,8 @@ export function ConversionCard({ quantity }: { quantity: Quantity }): ReactNode 
 						allowFontScaling={false}
 						value={entry.text}
 						onChangeText={conversion.changeText}
-						onFocus={() => setIsTyping(true)}
-						onBlur={() => setIsTyping(false)}
-						style={[styles.number, styles.input, isTyping && styles.focusedInput]}
+						{...focusHandlers}
+						style={[styles.number, styles.input, isFocused && styles.focusedInput]}
 					/>
 					{error && (
 						<NumberError input={input} unitId={entry.unit} error={error} onAccept={conversion.replaceEntry} />

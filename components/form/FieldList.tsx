@@ -10,8 +10,8 @@ import { hasDrawings } from '@/lib/calculation/input'
 import { selectShownKeys } from '@/stores/form-selectors'
 import { Field } from './Field'
 
-/** Enough switch or option rows to fill a phone's screen. */
-const FIRST_PAINT_ROW_COUNT = 10
+/** About the switch or option rows that a phone shows without scrolling. */
+const FIRST_PAINT_ROW_COUNT = 6
 
 interface FieldGroup {
 	section?: string

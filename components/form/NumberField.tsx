@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro'
 import Diff from 'lucide-react-native/icons/diff'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { FieldFrame } from '@/components/ui/TextField'
 import { useStores } from '@/hooks/use-app-context'
+import { useFieldFocus } from '@/hooks/use-field-focus'
 import { useForm, useFormStore } from '@/hooks/use-form'
 import { useFormNavigation } from '@/hooks/use-form-navigation'
 import { useLanguage } from '@/hooks/use-language'
@@ -43,17 +44,16 @@ export function NumberField({ inputKey, input, label, entry }: NumberFieldProps)
 	const { settings } = useStores()
 	const { textInputs } = useFormNavigation()
 	const nextKey = useForm((state) => selectNextNumberKey(state, inputKey))
-	const [focusState, setFocusState] = useState<'blurred' | 'focused' | 'typing'>('blurred')
 
 	const { quantity } = input
 	const text = getDisplayText(input, entry)
+	const { isFocused, isTyping, focusHandlers } = useFieldFocus(text)
 	const unitLabel = getUnitLabel(getUnit(quantity, entry.displayUnit), language)
-	const error = findVisibleError(input, entry, focusState === 'typing')
+	const error = findVisibleError(input, entry, isTyping)
 	const canBeNegative = getDisplayLimits(input, entry.displayUnit).min < 0
 
 	function changeText(newText: string): void {
 		editEntry(form, inputKey, createNumberEntry(newText, entry.displayUnit))
-		if (focusState === 'focused') setFocusState('typing')
 	}
 
 	function changeUnit(unitId: string): void {
@@ -68,7 +68,7 @@ export function NumberField({ inputKey, input, label, entry }: NumberFieldProps)
 
 	return (
 		<>
-			<FieldFrame isFocused={focusState !== 'blurred'} isInvalid={error !== undefined} style={styles.frame}>
+			<FieldFrame isFocused={isFocused} isInvalid={error !== undefined} style={styles.frame}>
 				{canBeNegative && (
 					<IconButton
 						icon={Diff}
@@ -82,8 +82,7 @@ export function NumberField({ inputKey, input, label, entry }: NumberFieldProps)
 					accessibilityHint={unitLabel}
 					value={text}
 					onChangeText={changeText}
-					onFocus={() => setFocusState('focused')}
-					onBlur={() => setFocusState('blurred')}
+					{...focusHandlers}
 					returnKeyType={nextKey ? 'next' : 'done'}
 					inputAccessoryViewButtonLabel={nextKey ? t`Next` : t`Done`}
 					submitBehavior={nextKey ? 'submit' : 'blurAndSubmit'}
@@ -102,7 +101,7 @@ export function NumberField({ inputKey, input, label, entry }: NumberFieldProps)
 			)}
 			<Suggestions
 				input={input}
-				suggestions={listLikelierEntries(input, entry, focusState === 'typing')}
+				suggestions={listLikelierEntries(input, entry, isTyping)}
 				onAccept={acceptSuggestion}
 			/>
 		</>

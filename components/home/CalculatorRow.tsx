@@ -1,65 +1,42 @@
-import { memo, type ReactNode } from 'react'
-import { StyleSheet, Text as NativeText } from 'react-native'
+import { memo, use, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { ListRow } from '@/components/ui/ListRow'
 import { findCategoryId } from '@/content/calculators/registry'
 import { useLanguage } from '@/hooks/use-language'
-import { usePalette } from '@/hooks/use-theme'
 import type { Calculator } from '@/lib/calculation/calculator'
-import { isolateValues } from '@/lib/language/bidi'
-import { findMatchingPhrase, splitByMatches } from '@/lib/search/highlight'
+import type { CalculatorText } from '@/lib/calculation/text'
+import { findMatchingPhrase } from '@/lib/search/highlight'
 import { openCalculator } from '@/services/navigation'
 import { CategoryIcon } from './CategoryIcon'
+import { HighlightedText, MatchedTermsContext } from './HighlightedText'
 
-function HighlightedText({ text, terms }: { text: string; terms: readonly string[] }): ReactNode {
-	const { accent, accentContainer } = usePalette()
-	return splitByMatches(isolateValues(text, useLanguage()), terms).map((segment, index) =>
-		segment.isMatch ? (
-			<NativeText key={index} style={{ color: accent, backgroundColor: accentContainer }}>
-				{segment.text}
-			</NativeText>
-		) : (
-			segment.text
-		),
-	)
+/** Appends a match in an alias or keyword, so that the user sees why the row is listed. */
+function Purpose({ text }: { text: CalculatorText }): ReactNode {
+	const language = useLanguage()
+	const purpose = text.purpose[language]
+	const shownPhrases = [text.name[language], purpose]
+	const phrases = [...shownPhrases, ...text.aliases[language], ...text.keywords[language]]
+	const match = findMatchingPhrase(phrases, use(MatchedTermsContext))
+	return <HighlightedText text={match && !shownPhrases.includes(match) ? `${purpose} · ${match}` : purpose} />
 }
 
 interface CalculatorRowProps {
 	calculator: Calculator
-	/** Normalized words to highlight. */
-	matchedTerms?: readonly string[]
 	trailing?: ReactNode
 }
 
 export const CalculatorRow = memo(function CalculatorRow({
-	calculator,
-	matchedTerms = [],
+	calculator: { id, text },
 	trailing,
 }: CalculatorRowProps): ReactNode {
-	const language = useLanguage()
-	const categoryId = findCategoryId(calculator.id)
-	const name = calculator.text.name[language]
-	const purpose = calculator.text.purpose[language]
-
-	// A match in an alias or keyword is appended, so that the user sees why the row is listed.
-	const { aliases, keywords } = calculator.text
-	const matchedPhrase = findMatchingPhrase(
-		[name, purpose, ...aliases[language], ...keywords[language]],
-		matchedTerms,
-	)
-	const isMatchHidden = matchedPhrase !== undefined && ![name, purpose].includes(matchedPhrase)
-
+	const categoryId = findCategoryId(id)
 	return (
 		<ListRow
-			title={<HighlightedText text={name} terms={matchedTerms} />}
-			subtitle={
-				<HighlightedText
-					text={isMatchHidden ? `${purpose} · ${matchedPhrase}` : purpose}
-					terms={matchedTerms}
-				/>
-			}
+			title={<HighlightedText text={text.name[useLanguage()]} />}
+			subtitle={<Purpose text={text} />}
 			leading={categoryId && <CategoryIcon categoryId={categoryId} />}
 			trailing={trailing}
-			onPress={() => openCalculator(calculator.id)}
+			onPress={() => openCalculator(id)}
 			style={styles.row}
 		/>
 	)

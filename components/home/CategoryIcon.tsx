@@ -15,9 +15,7 @@ export const CategoryIcon = memo(function CategoryIcon({
 	return (
 		<IconTile>
 			<Svg width={28} height={28} viewBox="0 0 48 48">
-				{iconPaths[categoryId].map((path, index) => (
-					<Path key={index} d={path} fill={accent} fillRule="evenodd" />
-				))}
+				<Path d={iconPaths[categoryId]} fill={accent} fillRule="evenodd" />
 			</Svg>
 		</IconTile>
 	)

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro'
-import { useState, type ReactNode } from 'react'
+import { useDeferredValue, useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
+import { FormWarmUp } from '@/components/calculator/FormWarmUp'
 import { PlanPill } from '@/components/pro/QuotaStatus'
 import { TabHeader } from '@/components/ui/Header'
 import { Column } from '@/components/ui/Layout'
@@ -9,6 +10,7 @@ import { Screen } from '@/components/ui/Screen'
 import { SearchField } from '@/components/ui/SearchField'
 import { useIsPro } from '@/hooks/use-app-context'
 import { useBackButton } from '@/hooks/use-back-button'
+import { useSearchIndexing } from '@/hooks/use-calculator-search'
 import { CategoryGrid } from './CategoryGrid'
 import { FavoritesRow } from './FavoritesRow'
 import { SearchResults } from './SearchResults'
@@ -23,6 +25,7 @@ export function HomeScreen(): ReactNode {
 	const { t } = useLingui()
 	const isPro = useIsPro()
 	const [query, setQuery] = useState('')
+	const isIndexed = useDeferredValue(useSearchIndexing())
 	const isSearching = query.trim() !== ''
 	useBackButton(isSearching ? () => setQuery('') : undefined)
 
@@ -34,12 +37,15 @@ export function HomeScreen(): ReactNode {
 	)
 	return (
 		<Screen header={header} contentKey={query}>
-			{isSearching && <SearchResults query={query} />}
-			{/* Stays mounted, so that neither the first keystroke nor clearing the search rebuilds it. */}
+			{/* Both stay mounted, so that neither the first keystroke nor clearing the search builds a list. */}
+			<Column style={!isSearching && styles.hidden}>
+				{(isSearching || isIndexed) && <SearchResults query={query} />}
+			</Column>
 			<Column gap="m" style={isSearching && styles.hidden}>
 				{isPro && <FavoritesRow />}
 				<CategoryGrid />
 			</Column>
+			{isIndexed && <FormWarmUp />}
 		</Screen>
 	)
 }

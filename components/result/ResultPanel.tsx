@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro'
 import History from 'lucide-react-native/icons/history'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { ScrollTarget } from '@/components/form/ScrollTarget'
 import { Notice } from '@/components/ui/Notice'
 import { useForm } from '@/hooks/use-form'
@@ -9,7 +9,7 @@ import { formatStoredResult } from '@/lib/history/history'
 import { NotComputableNotice } from './NotComputableNotice'
 import { ResultDetails } from './ResultDetails'
 
-export function ResultPanel(): ReactNode {
+export const ResultPanel = memo(function ResultPanel(): ReactNode {
 	const { t } = useLingui()
 	const language = useLanguage()
 	const calculation = useForm((state) => state.calculation)
@@ -32,4 +32,4 @@ export function ResultPanel(): ReactNode {
 			{calculation.status === 'not-computable' && <NotComputableNotice reason={calculation.reason} />}
 		</ScrollTarget>
 	)
-}
+})

@@ -5,15 +5,16 @@ import { useColorScheme } from 'react-native'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { DirectionView } from '@/components/ui/DirectionView'
 import { ServicesContext, StoresContext, useServices, useSetting } from '@/hooks/use-app-context'
+import { useI18n } from '@/hooks/use-i18n'
 import { useLoadedStores } from '@/hooks/use-loaded-stores'
 import { ColorSchemeContext } from '@/hooks/use-theme'
 import { getDirection } from '@/lib/language/language'
-import { i18nByLanguage } from '@/locales/i18n'
 import type { Services } from '@/services/services'
 import { fontFiles } from '@/styles/typography'
 
 function SettingsProviders({ children }: { children: ReactNode }): ReactNode {
 	const { system } = useServices()
+	const i18n = useI18n()
 	const language = useSetting('language')
 	const theme = useSetting('theme')
 	const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
@@ -21,7 +22,7 @@ function SettingsProviders({ children }: { children: ReactNode }): ReactNode {
 	useEffect(() => system.setLayoutDirection(getDirection(language)), [language, system])
 
 	return (
-		<I18nProvider i18n={i18nByLanguage[language]}>
+		<I18nProvider i18n={i18n}>
 			<ColorSchemeContext value={theme === 'system' ? systemColorScheme : theme}>
 				<DirectionView>{children}</DirectionView>
 			</ColorSchemeContext>

@@ -5,11 +5,16 @@ import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, type ReactNode } from 'react'
 import { ToastHost } from '@/components/ui/ToastHost'
 import { useServices, useSetting } from '@/hooks/use-app-context'
-import { useSearchIndexing } from '@/hooks/use-calculator-search'
 import { useDeferredLink } from '@/hooks/use-deferred-link'
 import { useDirection } from '@/hooks/use-language'
 import { useSaveFailureToast } from '@/hooks/use-save-failure-toast'
 import { useAppColorScheme, usePalette } from '@/hooks/use-theme'
+
+/** A component of its own, because it renders at every navigation. */
+function DeferredLink(): ReactNode {
+	useDeferredLink(useSetting('onboarded'))
+	return null
+}
 
 export function RootNavigator(): ReactNode {
 	const { sharing } = useServices()
@@ -21,14 +26,14 @@ export function RootNavigator(): ReactNode {
 	useEffect(hideSplashScreen, [])
 	useEffect(() => void setBackgroundColorAsync(background), [background])
 	useEffect(() => void sharing.removeTemporaryFiles(), [sharing])
-	useSearchIndexing()
 	useSaveFailureToast()
-	useDeferredLink(isOnboarded)
 
 	return (
 		<ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
 			<LocaleProvider direction={useDirection()}>
 				<StatusBar style={isDark ? 'light' : 'dark'} />
+				{/* Before the stack, whose guard redirects while it renders. */}
+				<DeferredLink />
 				<Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
 					<Stack.Protected guard={isOnboarded}>
 						<Stack.Screen name="(main)" />

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { usePalette } from '@/hooks/use-theme'
+import { DeferredLanguage } from './DeferredLanguage'
 
 const TAB_BAR_HEIGHT = 62
 const MAX_LABEL_FONT_SIZE = 11
@@ -35,6 +36,9 @@ export function TabNavigator(): ReactNode {
 
 	return (
 		<Tabs
+			screenLayout={({ route, children }) =>
+				route.name === 'settings' ? children : <DeferredLanguage>{children}</DeferredLanguage>
+			}
 			screenOptions={{
 				headerShown: false,
 				tabBarStyle: { height, backgroundColor: palette.surface, borderTopColor: palette.border },

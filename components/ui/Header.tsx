@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import type { ReactNode } from 'react'
+import { useDeferredValue, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { goBack } from '@/services/navigation'
 import { MIN_TOUCH_SIZE, spacing } from '@/styles/tokens'
@@ -16,13 +16,15 @@ interface HeaderProps {
 
 export function Header({ title, children }: HeaderProps): ReactNode {
 	const { t } = useLingui()
+	// The screen's content is painted first.
+	const areActionsReady = useDeferredValue(true, false)
 	return (
 		<View style={styles.bar}>
 			<IconButton icon={ChevronLeft} size={26} isDirectional label={t`Go back`} onPress={goBack} />
 			<Text role="heading" variant="subheading" style={styles.title}>
 				{title}
 			</Text>
-			{children}
+			{areActionsReady && children}
 		</View>
 	)
 }

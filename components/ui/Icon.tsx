@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { memo, type ReactNode } from 'react'
+import { StyleSheet, View, type ViewProps } from 'react-native'
 import { useDirection } from '@/hooks/use-language'
 import { usePalette } from '@/hooks/use-theme'
 import type { Tone } from '@/styles/palettes'
@@ -14,7 +14,11 @@ export interface IconProps {
 	isDirectional?: boolean
 }
 
-export function Icon({
+function MirroredFrame(props: ViewProps): ReactNode {
+	return <View style={useDirection() === 'rtl' && styles.mirrored} {...props} />
+}
+
+export const Icon = memo(function Icon({
 	icon: Glyph,
 	tone = 'accent',
 	size = 22,
@@ -22,14 +26,14 @@ export function Icon({
 	isDirectional,
 }: IconProps): ReactNode {
 	const palette = usePalette()
-	const isMirrored = useDirection() === 'rtl' && isDirectional
+	const Frame = isDirectional ? MirroredFrame : View
 	const color = tone === 'onAccent' ? palette.onAccent : palette.tones[tone].text
 	return (
-		<View aria-hidden style={isMirrored && styles.mirrored}>
+		<Frame aria-hidden>
 			<Glyph color={color} fill={isFilled ? color : 'none'} size={size} strokeWidth={1.9} />
-		</View>
+		</Frame>
 	)
-}
+})
 
 const styles = StyleSheet.create({
 	mirrored: { transform: [{ scaleX: -1 }] },

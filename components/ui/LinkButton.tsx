@@ -1,7 +1,5 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -11,11 +9,13 @@ export function LinkButton({ label, onPress }: { label: string; onPress: () => v
 			<Text variant="secondaryLabel" tone="accent">
 				{label}
 			</Text>
-			<Icon icon={ChevronRight} size={16} isDirectional />
+			<Text variant="secondaryLabel" tone="accent">
+				›
+			</Text>
 		</Touchable>
 	)
 }
 
 const styles = StyleSheet.create({
-	link: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
+	link: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 5 },
 })

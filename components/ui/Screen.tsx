@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react'
+import { useState, type ReactNode, type Ref } from 'react'
 import { ScrollView, View, type ScrollViewProps } from 'react-native'
 import {
 	KeyboardAwareScrollView,
@@ -6,6 +6,7 @@ import {
 	type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useScrollReset } from '@/hooks/use-scroll-reset'
 import { createThemedStyles } from '@/hooks/use-theme'
 import { MAX_CONTENT_WIDTH, spacing } from '@/styles/tokens'
 
@@ -33,11 +34,11 @@ export function Screen({
 	const styles = useStyles()
 	const insets = useSafeAreaInsets()
 	const [footerHeight, setFooterHeight] = useState(0)
-	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
-	useEffect(() => () => scrollRef.current?.scrollTo({ y: 0, animated: false }), [contentKey])
+	const { scrollRef, onScroll } = useScrollReset(contentKey)
 
 	const scrollProps: ScrollViewProps = {
 		children,
+		onScroll,
 		keyboardShouldPersistTaps: 'handled',
 		contentContainerStyle: [
 			styles.column,
@@ -45,6 +46,11 @@ export function Screen({
 			{ paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
 		],
 	}
+	const footerBar = footer && (
+		<View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+			<View style={[styles.column, styles.footerContent]}>{footer}</View>
+		</View>
+	)
 
 	return (
 		<View
@@ -65,25 +71,22 @@ export function Screen({
 				/>
 			) : (
 				<ScrollView
-					ref={scrollRef}
+					ref={formScrollRef ?? scrollRef}
 					keyboardDismissMode="on-drag"
 					automaticallyAdjustKeyboardInsets
 					{...scrollProps}
 				/>
 			)}
-			{footer ? (
+			{fieldClearance ? (
 				<KeyboardStickyView
 					offset={{ opened: insets.bottom }}
-					style={[styles.footer, { paddingBottom: insets.bottom }]}
+					onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
 				>
-					<View
-						style={[styles.column, styles.footerContent]}
-						onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-					>
-						{footer}
-					</View>
+					{footerBar}
 				</KeyboardStickyView>
-			) : null}
+			) : (
+				footerBar
+			)}
 		</View>
 	)
 }

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro'
 import CircleX from 'lucide-react-native/icons/circle-x'
 import Search from 'lucide-react-native/icons/search'
-import { useState, type ReactNode } from 'react'
+import { useDeferredValue, useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { MAX_QUERY_LENGTH } from '@/lib/search/query'
 import { spacing } from '@/styles/tokens'
@@ -18,6 +18,7 @@ interface SearchFieldProps {
 export function SearchField({ placeholder, query, onChange }: SearchFieldProps): ReactNode {
 	const { t } = useLingui()
 	const [isFocused, setIsFocused] = useState(false)
+	const isClearable = useDeferredValue(query !== '')
 	return (
 		<FieldFrame isFocused={isFocused} style={styles.frame}>
 			<Icon icon={Search} tone="neutral" size={20} />
@@ -32,7 +33,7 @@ export function SearchField({ placeholder, query, onChange }: SearchFieldProps):
 				onFocus={() => setIsFocused(true)}
 				onBlur={() => setIsFocused(false)}
 			/>
-			{query !== '' && (
+			{isClearable && (
 				<IconButton
 					icon={CircleX}
 					tone="neutral"

@@ -86,6 +86,7 @@ const useStyles = createThemedStyles((palette) => ({
 		width: '100%',
 		maxWidth: MAX_CONTENT_WIDTH,
 		flexShrink: 1,
+		boxShadow: `0 -1px 0 ${palette.border}`,
 		borderTopLeftRadius: radius.sheet,
 		borderTopRightRadius: radius.sheet,
 		backgroundColor: palette.surface,

@@ -62,3 +62,7 @@ test('highlights the word that a typo matched', () => {
 		{ text: 'Pneumonia', isMatch: true },
 	])
 })
+
+test('matches a single letter at the start of a name', () => {
+	expect(findIds('q')).toEqual(expect.arrayContaining(['qsofa', 'qtc']))
+})

@@ -3,7 +3,7 @@ import { isolateValues } from './bidi'
 const listIsolates = (text) => isolateValues(text, 'ar').match(/(?<=\u2066)[^\u2069]*(?=\u2069)/g) ?? []
 
 const SENTENCES = [
-	['العمر 65–74 سنة', ['65–74']],
+	['العمر 65–74 سنة', ['65–\u206074']],
 	['العمر ≥ 65', ['≥ 65']],
 	['اليوريا أعلى من 42 mg/dL، أو BUN أعلى من 19.6 mg/dL', ['42 mg/dL', 'BUN', '19.6 mg/dL']],
 	['أقل من 2% عند المجموع 0 أو 1.', ['2%', '0', '1']],
@@ -22,7 +22,7 @@ test.each(SENTENCES)('isolates the values of "%s"', (text, expected) => {
 })
 
 test.each(SENTENCES)('adds only invisible characters to "%s"', (text) => {
-	expect(isolateValues(text, 'ar').replace(/[\u200f\u2066\u2069]/g, '')).toBe(text)
+	expect(isolateValues(text, 'ar').replace(/[\u200f\u2060\u2066\u2069]/g, '')).toBe(text)
 })
 
 test.each(['en', 'de'])('leaves text in %s unchanged', (language) => {

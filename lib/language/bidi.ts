@@ -4,7 +4,10 @@ const LEFT_TO_RIGHT_ISOLATE = '\u2066'
 const POP_ISOLATE = '\u2069'
 /** Android takes a paragraph's direction from its first strong character. */
 const RIGHT_TO_LEFT_MARK = '\u200f'
+const WORD_JOINER = '\u2060'
 
+/** A line break after this dash would leave `0.5–`, which reads as a negative number. */
+const RANGE_DASH_PATTERN = /–(?=\d)/g
 const ARABIC_PATTERN = /[\u0600-\u06ff]/
 const NON_ARABIC_RUN_PATTERN = /[^\u0600-\u06ff«»]+/g
 /** Punctuation between two expressions, which belongs to the Arabic sentence. */
@@ -19,6 +22,7 @@ function isolateExpression(expression: string): string {
 
 function isolateRun(run: string): string {
 	return run
+		.replace(RANGE_DASH_PATTERN, `–${WORD_JOINER}`)
 		.split(SEPARATOR_PATTERN)
 		.map((part) =>
 			part.replace(BALANCED_RUN_PATTERN, (balanced) =>

@@ -1,6 +1,7 @@
 import { listBands } from '@/lib/calculation/bands'
 import type { Result } from '@/lib/calculation/calculate'
 import type { Band } from '@/lib/calculation/calculator'
+import type { Severity } from '@/lib/calculation/outcome'
 import { requireValue } from '@/lib/calculation/require-value'
 import { formatNumber } from '@/lib/numbers/format'
 import { getUnitLabel } from '@/lib/units/quantity'
@@ -9,7 +10,13 @@ import { getDisplayUnit } from './display-unit'
 import { formatNumberResult } from './number-display'
 import type { Headline, ReportContext, Scale } from './report'
 
-function createScale({ band }: Result, { calculator }: ReportContext, cutoffs?: string[]): Scale | undefined {
+/** A result with an alert never takes the reassuring color. */
+function getSeverity({ band, alerts = [] }: Result): Severity {
+	return band.severity === 'low' && alerts.length > 0 ? 'moderate' : band.severity
+}
+
+function createScale(result: Result, { calculator }: ReportContext, cutoffs?: string[]): Scale | undefined {
+	const { band } = result
 	const isSameSegment = (left: Band, right?: Band): boolean =>
 		left === right || (left.tier !== undefined && left.tier === right?.tier)
 	const segments = listBands(calculator, band.group)
@@ -18,7 +25,7 @@ function createScale({ band }: Result, { calculator }: ReportContext, cutoffs?: 
 			const isActive = isSameSegment(first, band)
 			return {
 				label: cutoffs ? undefined : (first.tier ?? formatBandRange(calculator, first)),
-				severity: isActive ? band.severity : first.severity,
+				severity: isActive ? getSeverity(result) : first.severity,
 				isActive,
 			}
 		})
@@ -30,7 +37,7 @@ export function createHeadline(result: Result, context: ReportContext): Headline
 	const { value, band } = result
 	const definition = calculator.result
 	const { label } = requireValue(calculator.text.bands[band.key])
-	const headline = { label: label[language], severity: band.severity }
+	const headline = { label: label[language], severity: getSeverity(result) }
 
 	if (definition.kind === 'class') {
 		const scale = definition.isUnordered ? undefined : createScale(result, context)

@@ -6,6 +6,7 @@ import { Vocabulary } from './vocabulary'
 
 const FIELD_WEIGHTS = { names: 3, keywords: 2, purpose: 1.5, category: 0.7 }
 const FIELDS = ['names', 'keywords', 'purpose', 'category'] as const
+const NAME_FIELDS = LANGUAGES.map((language) => `names:${language}`)
 const OTHER_LANGUAGE_WEIGHT = 0.3
 /** Multiplies the score where the whole query equals a name or a keyword. */
 const PHRASE_WEIGHTS: Partial<Record<Field, number>> = { names: 100, keywords: 3 }
@@ -65,6 +66,7 @@ export class SearchIndex {
 	private readonly vocabulary = new Vocabulary()
 	/** The weight and words of each name and keyword, keyed by document id and compact phrase. */
 	private readonly phrases = new Map<string, { weight: number; terms: string[] }>()
+	private readonly firstNameWords = new Set<string>()
 	private readonly engine = new MiniSearch({
 		fields: Object.keys(FIELD_BOOSTS.en),
 		tokenize: (normalizedText) => normalizedText.split(' '),
@@ -89,7 +91,8 @@ export class SearchIndex {
 		const significantPhrase = terms.join('')
 
 		const candidates = new Map<string, Candidate>()
-		for (const term of terms) addHits(candidates, this.findTermHits(term, language), getTermWeight(term))
+		for (const term of terms)
+			addHits(candidates, this.findTermHits(term, language, terms.length === 1), getTermWeight(term))
 		const maxTermCoverage = Math.max(...Array.from(candidates.values(), ({ coverage }) => coverage))
 		// The compact phrase finds a word typed with extra spaces, such as `q sofa`.
 		if (!terms.includes(phrase)) addHits(candidates, this.runQuery(phrase, language), 1)
@@ -106,7 +109,13 @@ export class SearchIndex {
 	}
 
 	/** Returns the hits of the strictest query for `term` that has any. */
-	private findTermHits(term: string, language: Language): ScoredHit[] {
+	private findTermHits(term: string, language: Language, isOnlyTerm: boolean): ScoredHit[] {
+		// One letter starts a word in nearly every document, so it matches only the start of a name.
+		if (term.length === 1 && isOnlyTerm)
+			return this.runQuery(
+				{ queries: [...this.firstNameWords].filter((word) => word.startsWith(term)), fields: NAME_FIELDS },
+				language,
+			)
 		for (const query of this.vocabulary.generateQueries(term)) {
 			const hits = this.runQuery(query, language)
 			if (hits.length > 0) return hits
@@ -132,6 +141,7 @@ export class SearchIndex {
 		const weight = PHRASE_WEIGHTS[field]
 		if (weight && !this.phrases.has(key)) this.phrases.set(key, { weight, terms })
 		this.vocabulary.addWords(terms)
+		if (field === 'names' && terms[0]) this.firstNameWords.add(terms[0])
 		return field === 'names' ? [...terms, compactPhrase] : terms
 	}
 }

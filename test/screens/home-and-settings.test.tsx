@@ -206,3 +206,11 @@ describe('feedback', () => {
 		expect(screen.getByText('Store unavailable, try again later')).toBeOnTheScreen()
 	})
 })
+
+test('Show all lists the hits beyond the first eight', async () => {
+	await renderApp()
+	await searchCalculators('tnm')
+	expect(screen.getAllByRole('button', { name: /TNM/ })).toHaveLength(8)
+	await pressButton('Show all')
+	expect(screen.getAllByRole('button', { name: /TNM/ }).length).toBeGreaterThan(8)
+})

@@ -278,3 +278,26 @@ describe('sharing', () => {
 		expect(app.sharing.removeTemporaryFiles).toHaveBeenCalledTimes(1)
 	})
 })
+
+describe('once a result has been shown for a moment', () => {
+	beforeEach(async () => {
+		await renderCalculator('curb-65')
+		await pressButton('Calculate')
+		await runAction(() => jest.advanceTimersByTime(400))
+	})
+
+	test('the Calculate button is gone', () => {
+		expect(queryButton('Calculate')).toBeNull()
+	})
+
+	test('an edit brings the Calculate button back', async () => {
+		await pressByRole('switch', 'Confusion')
+		expect(getButton('Calculate')).toBeEnabled()
+	})
+})
+
+test('a low band with an alert is not shown in the reassuring color', async () => {
+	await renderCalculator('shock-index')
+	await calculateWith({ 'Heart rate': '55', 'Systolic blood pressure': '85' })
+	expect(screen.getByText('Not raised')).toHaveStyle({ color: lightPalette.tones.moderate.text })
+})
