@@ -1,8 +1,9 @@
 import { Dimensions } from 'react-native'
 import { getMaxFontScale } from '@/styles/typography'
 
-/** The band scale, the radar chart and the tab bar set `allowFontScaling={false}`. */
-const FIXED_SIZE_CONTAINERS = '[data-testid="band-scale"], [role="img"], [role="tablist"]'
+/** The header, the band scale, the radar chart and the tab bar set `allowFontScaling={false}`. */
+const FIXED_SIZE_CONTAINERS =
+	'[data-testid="header-title"], [data-testid="band-scale"], [role="img"], [role="tablist"]'
 
 /** Stands in for the phone's text size setting, which react-native-web lacks. */
 export function applyFontScale(fontScale: number): void {

@@ -1,6 +1,6 @@
-import { toPng } from 'html-to-image'
 import type { Services } from '@/services/services'
 import { deviceSystem } from '@/services/system'
+import { captureElement } from './capture-element'
 import { useDevState } from './dev-state'
 
 const A4_PIXELS = { width: 794, height: 1123 }
@@ -35,7 +35,7 @@ export const browserServices: Pick<Services, 'mail' | 'sharing' | 'system'> = {
 		shareText: async (text) => showText('Shared text', text),
 		async shareImage(view, baseName) {
 			if (!(view.current instanceof HTMLElement)) throw new TypeError('Expected view to be a mounted element')
-			const src = await toPng(view.current, { pixelRatio: 2 })
+			const src = await captureElement(view.current)
 			const image = Object.assign(new Image(), { src, alt: baseName })
 			image.style.cssText = 'width: 360px; max-width: 100%'
 			showOutput(`${baseName}.png`, image)

@@ -41,7 +41,7 @@ function CompassTest({ session }: { session: CompassSession }): ReactNode {
 		</>
 	)
 	const footer = (
-		<Row gap="s">
+		<Row gap="s" isWrapping>
 			{openPreviousStep && <Button variant="secondary" label={t`Back`} onPress={openPreviousStep} />}
 			{stepIndex === lastIndex ? (
 				<Button label={t`See your result`} isFlexible onPress={showResult} />

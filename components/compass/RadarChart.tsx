@@ -10,7 +10,7 @@ const RADIUS = 26
 /** The distance of the value 0, so that a low score still has a corner. */
 const INNER_RADIUS = 6
 const LABEL_RADIUS = 38
-const LABEL_WIDTH = 24
+const LABEL_WIDTH = 28
 const GRID_LEVELS = [0, 0.25, 0.5, 0.75, 1]
 const COMPARISON_DASHES = '1.4 1.2'
 

@@ -2,24 +2,25 @@ import { plural } from '@lingui/core/macro'
 import { useLingui } from '@lingui/react/macro'
 import { router } from 'expo-router'
 import { memo, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { TouchableCard } from '@/components/ui/Card'
-import { Column, Grid } from '@/components/ui/Layout'
+import { Column, Grid, MIN_TWO_COLUMN_WIDTH } from '@/components/ui/Layout'
 import { Section } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
 import { listCalculatorIds } from '@/content/calculators/registry'
 import { categories } from '@/content/categories'
 import { useLanguage } from '@/hooks/use-language'
+import { useTextWidth } from '@/hooks/use-text-width'
 import { CategoryIcon } from './CategoryIcon'
 
-/** In a narrower window the longest name does not fit beside its icon. */
+/** In two narrower columns, the longest name does not fit beside its icon. */
 const MIN_INLINE_WIDTH = 375
 
 export const CategoryGrid = memo(function CategoryGrid(): ReactNode {
 	const { t } = useLingui()
 	const language = useLanguage()
-	const { width, fontScale } = useWindowDimensions()
-	const isInline = width / fontScale >= MIN_INLINE_WIDTH
+	const width = useTextWidth()
+	const isInline = width >= MIN_INLINE_WIDTH || width < MIN_TWO_COLUMN_WIDTH
 	return (
 		<Section title={t`Categories`}>
 			<Grid>

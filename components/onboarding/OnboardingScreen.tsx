@@ -59,7 +59,7 @@ export function OnboardingScreen(): ReactNode {
 					isCentered
 				>{t`Works offline. No account. No patient data.`}</Text>
 			)}
-			<Row gap="s">
+			<Row gap="s" isWrapping>
 				{openPreviousStep && <Button variant="secondary" label={t`Back`} onPress={openPreviousStep} />}
 				{isLastStep ? (
 					<Button

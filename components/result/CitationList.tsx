@@ -15,7 +15,7 @@ import { spacing } from '@/styles/tokens'
 /** A citation is Latin text, and is set left to right in every language. */
 export function CitationText({ citation }: { citation: string }): ReactNode {
 	return (
-		<View style={styles.leftToRight}>
+		<View style={[styles.frame, { direction: 'ltr' }]}>
 			<Text variant="caption" style={styles.citation}>
 				{citation}
 			</Text>
@@ -50,6 +50,6 @@ export function CitationList({ citations }: { citations: readonly string[] }): R
 
 const styles = StyleSheet.create({
 	row: { paddingStart: spacing.l, paddingEnd: spacing.xs, paddingVertical: spacing.m },
-	leftToRight: { flexGrow: 1, flexShrink: 1, direction: 'ltr' },
+	frame: { flexGrow: 1, flexShrink: 1 },
 	citation: { writingDirection: 'ltr' },
 })

@@ -47,7 +47,7 @@ export function ShareSheet({ result, onClose }: { result: Result; onClose: () =>
 
 	if (isPreviewOpen) {
 		const actions = (
-			<Row gap="s">
+			<Row gap="s" isWrapping>
 				<Button variant="secondary" label={t`Back`} onPress={() => setIsPreviewOpen(false)} />
 				<Button
 					label={t`Share image`}

@@ -73,5 +73,5 @@ const useStyles = createThemedStyles((palette) => ({
 	danger: { backgroundColor: palette.tones.critical.container },
 	plain: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', paddingHorizontal: spacing.s },
 	inactive: { backgroundColor: palette.surfaceMuted },
-	flexible: { flex: 1 },
+	flexible: { flexGrow: 1, flexShrink: 1 },
 }))

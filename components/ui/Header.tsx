@@ -14,6 +14,7 @@ interface HeaderProps {
 	children?: ReactNode
 }
 
+/** As in the platforms' own navigation bars, the title keeps its size. */
 export function Header({ title, children }: HeaderProps): ReactNode {
 	const { t } = useLingui()
 	// The screen's content is painted first.
@@ -21,7 +22,13 @@ export function Header({ title, children }: HeaderProps): ReactNode {
 	return (
 		<View style={styles.bar}>
 			<IconButton icon={ChevronLeft} size={26} isDirectional label={t`Go back`} onPress={goBack} />
-			<Text role="heading" variant="subheading" style={styles.title}>
+			<Text
+				role="heading"
+				variant="subheading"
+				allowFontScaling={false}
+				testID="header-title"
+				style={styles.title}
+			>
 				{title}
 			</Text>
 			{areActionsReady && children}

@@ -1,8 +1,9 @@
 import { Children, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
+import { useTextWidth } from '@/hooks/use-text-width'
 import { spacing } from '@/styles/tokens'
 
-const MIN_TWO_COLUMN_WIDTH = 300
+export const MIN_TWO_COLUMN_WIDTH = 340
 
 interface StackProps extends ViewProps {
 	gap?: keyof typeof spacing
@@ -33,8 +34,7 @@ export function Row({ gap = 'm', isWrapping, isJustified, style, ...props }: Row
 
 /** Two equal columns, or one where the text is too large for two. */
 export function Grid({ children, ...props }: ViewProps): ReactNode {
-	const { width, fontScale } = useWindowDimensions()
-	const cellWidth = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? '50%' : '100%'
+	const cellWidth = useTextWidth() >= MIN_TWO_COLUMN_WIDTH ? '50%' : '100%'
 	return (
 		<View style={styles.grid} {...props}>
 			{Children.map(children, (child) => (

@@ -3,11 +3,14 @@ import CircleX from 'lucide-react-native/icons/circle-x'
 import Search from 'lucide-react-native/icons/search'
 import { useDeferredValue, useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
+import { useTextWidth } from '@/hooks/use-text-width'
 import { MAX_QUERY_LENGTH } from '@/lib/search/query'
 import { spacing } from '@/styles/tokens'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 import { FieldFrame, TextField } from './TextField'
+
+const MIN_FULL_PLACEHOLDER_WIDTH = 360
 
 interface SearchFieldProps {
 	placeholder: string
@@ -18,6 +21,7 @@ interface SearchFieldProps {
 export function SearchField({ placeholder, query, onChange }: SearchFieldProps): ReactNode {
 	const { t } = useLingui()
 	const [isFocused, setIsFocused] = useState(false)
+	const isNarrow = useTextWidth() < MIN_FULL_PLACEHOLDER_WIDTH
 	const isClearable = useDeferredValue(query !== '')
 	return (
 		<FieldFrame isFocused={isFocused} style={styles.frame}>
@@ -25,7 +29,7 @@ export function SearchField({ placeholder, query, onChange }: SearchFieldProps):
 			<TextField
 				role="searchbox"
 				aria-label={placeholder}
-				placeholder={placeholder}
+				placeholder={isNarrow ? t`Search` : placeholder}
 				returnKeyType="search"
 				maxLength={MAX_QUERY_LENGTH}
 				value={query}

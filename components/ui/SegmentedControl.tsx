@@ -33,7 +33,13 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 							columnCount !== undefined && { flexBasis: `${Math.floor(100 / columnCount)}%` },
 						]}
 					>
-						<View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+						<View
+							style={[
+								styles.thumb,
+								columnCount === undefined && styles.paddedThumb,
+								isSelected && styles.selectedThumb,
+							]}
+						>
 							<Text variant="secondaryLabel" tone={isSelected ? 'accent' : 'neutral'} isCentered>
 								{segment.label}
 							</Text>
@@ -57,11 +63,11 @@ const useStyles = createThemedStyles((palette) => ({
 	thumb: {
 		flexGrow: 1,
 		justifyContent: 'center',
-		paddingHorizontal: 6,
 		paddingVertical: spacing.xs,
 		borderRadius: radius.thumb,
 		borderWidth: 1,
 		borderColor: 'transparent',
 	},
+	paddedThumb: { paddingHorizontal: 6 },
 	selectedThumb: { backgroundColor: palette.surface, borderColor: palette.accent },
 }))

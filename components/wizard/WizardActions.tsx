@@ -30,7 +30,7 @@ export function WizardActions({ onSubmit }: { onSubmit: () => void }): ReactNode
 	const nextLabel = stepIndex === stepCount - 1 ? t`Show summary` : t`Next`
 	return (
 		<>
-			<Row gap="s">
+			<Row gap="s" isWrapping>
 				{openPreviousStep && (
 					<Button variant="secondary" label={t`Back`} isFlexible={isFinished} onPress={openPreviousStep} />
 				)}
