@@ -34,9 +34,19 @@ export function RootNavigator(): ReactNode {
 				<StatusBar style={isDark ? 'light' : 'dark'} />
 				{/* Before the stack, whose guard redirects while it renders. */}
 				<DeferredLink />
-				<Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+				<Stack screenOptions={{ headerShown: false }}>
 					<Stack.Protected guard={isOnboarded}>
-						<Stack.Screen name="(main)" />
+						<Stack.Screen name="(tabs)" />
+						<Stack.Screen name="category/[id]" />
+						<Stack.Screen name="calculator/[id]/index" />
+						<Stack.Screen name="calculator/[id]/about" />
+						<Stack.Screen name="compass/index" />
+						<Stack.Screen name="compass/result" />
+						<Stack.Screen name="specialties/index" />
+						<Stack.Screen name="specialties/[id]" />
+						<Stack.Screen name="quiz/[id]" />
+						<Stack.Screen name="about" />
+
 						<Stack.Screen name="+not-found" />
 					</Stack.Protected>
 					<Stack.Protected guard={!isOnboarded}>

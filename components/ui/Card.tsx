@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactNode } from 'react'
+import { Children, isValidElement, memo, type ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
 import { createThemedStyles } from '@/hooks/use-theme'
 import { radius, spacing } from '@/styles/tokens'
@@ -20,6 +20,10 @@ export function TouchableCard({
 	)
 }
 
+const Divider = memo(function Divider(): ReactNode {
+	return <View style={useStyles().divider} />
+})
+
 /** A card with a divider between its children. */
 export function ListCard({ children }: { children: ReactNode }): ReactNode {
 	const styles = useStyles()
@@ -27,9 +31,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
 		<View style={[styles.surface, styles.list]}>
 			{Children.toArray(children)
 				.filter(isValidElement)
-				.flatMap((child, index) =>
-					index === 0 ? child : [<View key={`divider${child.key}`} style={styles.divider} />, child],
-				)}
+				.flatMap((child, index) => (index === 0 ? child : [<Divider key={`divider${child.key}`} />, child]))}
 		</View>
 	)
 }

@@ -1,9 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/styles/tokens'
 import { Icon } from './Icon'
-import { Column } from './Layout'
 import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
 
@@ -29,7 +28,7 @@ export function ListRow({
 	return (
 		<Touchable style={[styles.row, style]} {...props}>
 			{leading}
-			<Column isFlexible>
+			<View style={styles.text}>
 				<Text variant="label">{title}</Text>
 				{subtitle !== undefined && (
 					<Text variant="secondary" tone="neutral">
@@ -37,13 +36,14 @@ export function ListRow({
 					</Text>
 				)}
 				{children}
-			</Column>
+			</View>
 			{trailing}
 		</Touchable>
 	)
 }
 
 const styles = StyleSheet.create({
+	text: { flex: 1 },
 	row: {
 		minHeight: 56,
 		flexDirection: 'row',
