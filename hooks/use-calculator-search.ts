@@ -1,7 +1,8 @@
-import { useEffect, useMemo, useState } from 'react'
-import { indexCalculators, searchCalculators } from '@/content/calculators/search'
-import type { SearchHit } from '@/lib/search/search-index'
-import { useLanguage } from './use-language'
+import { createContext, use, useEffect, useState } from 'react'
+import { useStore } from 'zustand'
+import { indexCalculators } from '@/content/calculators/search'
+import { requireValue } from '@/lib/calculation/require-value'
+import type { SearchState, SearchStore } from '@/stores/search'
 
 /** Small enough that a batch never delays a tap noticeably. */
 const INDEX_BATCH_SIZE = 8
@@ -26,7 +27,12 @@ export function useSearchIndexing(): boolean {
 	return isComplete
 }
 
-export function useCalculatorSearch(query: string): SearchHit[] {
-	const language = useLanguage()
-	return useMemo(() => searchCalculators(query, language), [query, language])
+export const SearchContext = createContext<SearchStore | undefined>(undefined)
+
+export function useSearchStore(): SearchStore {
+	return requireValue(use(SearchContext))
+}
+
+export function useSearch<Selection>(selector: (state: SearchState) => Selection): Selection {
+	return useStore(useSearchStore(), selector)
 }

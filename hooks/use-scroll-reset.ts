@@ -1,25 +1,27 @@
-import { useEffect, useRef, type RefObject } from 'react'
+import { useMemo, useRef, type RefObject } from 'react'
 import type { ScrollViewProps } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 
 interface ScrollReset {
 	scrollRef: RefObject<KeyboardAwareScrollViewRef | null>
 	onScroll: ScrollViewProps['onScroll']
+	/** Returns the scroll view to its top, unless it is there already. */
+	resetScroll: () => void
 }
 
-/** Returns a scroll view to its top when `contentKey` changes. One that is there already is left alone. */
-export function useScrollReset(contentKey: unknown): ScrollReset {
+export function useScrollReset(): ScrollReset {
 	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
 	const isScrolledRef = useRef(false)
-
-	useEffect(() => {
-		if (isScrolledRef.current) scrollRef.current?.scrollTo({ y: 0, animated: false })
-	}, [contentKey])
-
-	return {
-		scrollRef,
-		onScroll({ nativeEvent }) {
-			isScrolledRef.current = nativeEvent.contentOffset.y > 0
-		},
-	}
+	return useMemo(
+		() => ({
+			scrollRef,
+			onScroll({ nativeEvent }) {
+				isScrolledRef.current = nativeEvent.contentOffset.y > 0
+			},
+			resetScroll() {
+				if (isScrolledRef.current) scrollRef.current?.scrollTo({ y: 0, animated: false })
+			},
+		}),
+		[],
+	)
 }

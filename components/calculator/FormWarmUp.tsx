@@ -4,6 +4,9 @@ import { loadCalculators } from '@/content/calculators/registry'
 import type { Calculator } from '@/lib/calculation/calculator'
 import { CalculatorScreen } from './CalculatorScreen'
 
+/** Long enough for the fields that follow a form's first paint. */
+const MOUNT_DURATION_MS = 300
+
 function hasEveryInputKind({ inputs }: Calculator): boolean {
 	const kinds = Object.values(inputs).map(({ kind }) => kind)
 	return kinds.includes('number') && kinds.includes('choice') && kinds.includes('boolean')
@@ -14,7 +17,7 @@ export const FormWarmUp = memo(function FormWarmUp(): ReactNode {
 	const [calculator, setCalculator] = useState(() => loadCalculators().find(hasEveryInputKind))
 
 	useEffect(() => {
-		const timeout = setTimeout(() => setCalculator(undefined))
+		const timeout = setTimeout(() => setCalculator(undefined), MOUNT_DURATION_MS)
 		return () => clearTimeout(timeout)
 	}, [])
 

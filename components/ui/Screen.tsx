@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react'
+import { createContext, use, useEffect, useState, type ReactNode, type Ref } from 'react'
 import { ScrollView, View, type ScrollViewProps } from 'react-native'
 import {
 	KeyboardAwareScrollView,
@@ -9,6 +9,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useScrollReset } from '@/hooks/use-scroll-reset'
 import { createThemedStyles } from '@/hooks/use-theme'
 import { MAX_CONTENT_WIDTH, spacing } from '@/styles/tokens'
+
+const ScrollResetContext = createContext(() => {})
+
+/** Returns the enclosing screen to its top when `trigger` changes. */
+export function ScrollReset({ trigger }: { trigger: unknown }): ReactNode {
+	const resetScroll = use(ScrollResetContext)
+	useEffect(() => resetScroll(), [resetScroll, trigger])
+	return null
+}
 
 interface ScreenProps {
 	/** Stays above the scrolled content. */
@@ -34,7 +43,7 @@ export function Screen({
 	const styles = useStyles()
 	const insets = useSafeAreaInsets()
 	const [footerHeight, setFooterHeight] = useState(0)
-	const { scrollRef, onScroll } = useScrollReset(contentKey)
+	const { scrollRef, onScroll, resetScroll } = useScrollReset()
 
 	const scrollProps: ScrollViewProps = {
 		children,
@@ -53,41 +62,44 @@ export function Screen({
 	)
 
 	return (
-		<View
-			style={[
-				styles.screen,
-				{ paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) },
-			]}
-		>
-			<View style={[styles.column, styles.header]}>{header}</View>
-			{fieldClearance ? (
-				<KeyboardAwareScrollView
-					ref={formScrollRef ?? scrollRef}
-					// The default mode scrolls back while the keyboard closes, which cancels the scroll to a result.
-					mode="layout"
-					disableScrollOnKeyboardHide
-					bottomOffset={footerHeight + fieldClearance}
-					{...scrollProps}
-				/>
-			) : (
-				<ScrollView
-					ref={formScrollRef ?? scrollRef}
-					keyboardDismissMode="on-drag"
-					automaticallyAdjustKeyboardInsets
-					{...scrollProps}
-				/>
-			)}
-			{fieldClearance ? (
-				<KeyboardStickyView
-					offset={{ opened: insets.bottom }}
-					onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-				>
-					{footerBar}
-				</KeyboardStickyView>
-			) : (
-				footerBar
-			)}
-		</View>
+		<ScrollResetContext value={resetScroll}>
+			<ScrollReset trigger={contentKey} />{' '}
+			<View
+				style={[
+					styles.screen,
+					{ paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) },
+				]}
+			>
+				<View style={[styles.column, styles.header]}>{header}</View>
+				{fieldClearance ? (
+					<KeyboardAwareScrollView
+						ref={formScrollRef ?? scrollRef}
+						// The default mode scrolls back while the keyboard closes, which cancels the scroll to a result.
+						mode="layout"
+						disableScrollOnKeyboardHide
+						bottomOffset={footerHeight + fieldClearance}
+						{...scrollProps}
+					/>
+				) : (
+					<ScrollView
+						ref={formScrollRef ?? scrollRef}
+						keyboardDismissMode="on-drag"
+						automaticallyAdjustKeyboardInsets
+						{...scrollProps}
+					/>
+				)}
+				{fieldClearance ? (
+					<KeyboardStickyView
+						offset={{ opened: insets.bottom }}
+						onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+					>
+						{footerBar}
+					</KeyboardStickyView>
+				) : (
+					footerBar
+				)}
+			</View>
+		</ScrollResetContext>
 	)
 }
 

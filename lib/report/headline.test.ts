@@ -1,7 +1,7 @@
 import { classification, glucoseFormula, pointScore, roundedFormula } from '@/test/fixture-calculators'
 import { createCalculator } from '@/test/fixture-definitions'
 import { runReport } from '@/test/run-report'
-import { joinHeadline } from './headline'
+import { createHeadline, joinHeadline } from './headline'
 
 test('shows points with their maximum and band', () => {
 	expect(runReport(pointScore, { temperature: 39 })).toMatchObject({
@@ -94,4 +94,15 @@ test('gives an inactive tier the severity of its first class', () => {
 		severity: 'moderate',
 		isActive: false,
 	})
+})
+
+test.each([
+	['low', [], 'low'],
+	['low', undefined, 'low'],
+	['low', ['redFlag'], 'moderate'],
+	['high', ['redFlag'], 'high'],
+])('shows a %s band with the alerts %j as %s', (bandKey, alerts, expectedSeverity) => {
+	const band = pointScore.bands.find(({ key }) => key === bandKey)
+	const context = { calculator: pointScore, language: 'en', labels: { formatPointsUnit: String } }
+	expect(createHeadline({ value: 1, band, alerts }, context).severity).toBe(expectedSeverity)
 })

@@ -189,3 +189,15 @@ describe('matched terms', () => {
 		expect(hit.terms).toEqual(expect.arrayContaining(['curb', '65']))
 	})
 })
+
+describe('a single letter', () => {
+	const documents = { first: { names: ['Shock index'] }, later: { names: ['NIH Stroke Scale'] } }
+
+	test('alone matches only the start of a name', () => {
+		expect(findIds(documents, 's')).toEqual(['first'])
+	})
+
+	test('after another word matches the start of any word', () => {
+		expect(createIndex(documents).findHits('nih s', 'en')[0].terms).toContain('stroke')
+	})
+})

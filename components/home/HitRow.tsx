@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react'
+import { Text as NativeText } from 'react-native'
+import { ListRow } from '@/components/ui/ListRow'
+import { findCalculator, findCategoryId } from '@/content/calculators/registry'
+import { useSearch, useSearchStore } from '@/hooks/use-calculator-search'
+import { useLanguage } from '@/hooks/use-language'
+import { createThemedStyles } from '@/hooks/use-theme'
+import { requireValue } from '@/lib/calculation/require-value'
+import type { CalculatorText } from '@/lib/calculation/text'
+import { isolateValues } from '@/lib/language/bidi'
+import type { Language } from '@/lib/language/language'
+import { findMatchingPhrase, splitByMatches } from '@/lib/search/highlight'
+import { openCalculator } from '@/services/navigation'
+import { CategoryIcon } from './CategoryIcon'
+
+interface HitProps {
+	hitIndex: number
+}
+
+/** Appends a match in an alias or keyword, so that the user sees why the row is listed. */
+function describeMatch(text: CalculatorText, terms: readonly string[], language: Language): string {
+	const purpose = text.purpose[language]
+	const shownPhrases = [text.name[language], purpose]
+	const match = findMatchingPhrase(
+		[...shownPhrases, ...text.aliases[language], ...text.keywords[language]],
+		terms,
+	)
+	return match && !shownPhrases.includes(match) ? `${purpose} · ${match}` : purpose
+}
+
+function HitText({ hitIndex, field }: HitProps & { field: 'name' | 'purpose' }): ReactNode {
+	const styles = useStyles()
+	const language = useLanguage()
+	const hit = useSearch(({ hits }) => hits[hitIndex])
+	if (!hit) return null
+
+	const { text } = requireValue(findCalculator(hit.id))
+	const content = field === 'name' ? text.name[language] : describeMatch(text, hit.terms, language)
+	return splitByMatches(isolateValues(content, language), hit.terms).map((segment, index) =>
+		segment.isMatch ? (
+			<NativeText key={index} style={styles.match}>
+				{segment.text}
+			</NativeText>
+		) : (
+			segment.text
+		),
+	)
+}
+
+function HitIcon({ hitIndex }: HitProps): ReactNode {
+	const categoryId = useSearch(({ hits }) => findCategoryId(hits[hitIndex]?.id ?? ''))
+	return categoryId && <CategoryIcon categoryId={categoryId} />
+}
+
+/** The row stays as it is while the user types. Only its text and icon subscribe to the hit at its position. */
+export const HitRow = memo(function HitRow({ hitIndex }: HitProps): ReactNode {
+	const search = useSearchStore()
+	return (
+		<ListRow
+			title={<HitText hitIndex={hitIndex} field="name" />}
+			subtitle={<HitText hitIndex={hitIndex} field="purpose" />}
+			leading={<HitIcon hitIndex={hitIndex} />}
+			onPress={() => openCalculator(requireValue(search.getState().hits[hitIndex]).id)}
+		/>
+	)
+})
+
+const useStyles = createThemedStyles((palette) => ({
+	match: { color: palette.accent, backgroundColor: palette.accentContainer },
+}))
