@@ -1,7 +1,8 @@
 import { runCalculator } from '@/test/run-calculator'
 import { westleyCroup } from './westley-croup'
 
-// Expected values: Westley 1978, with the later bands 0–2, 3–7, 8–11 and 12–17.
+// Expected values: Westley 1978, with the later bands 0–2, 3–5, 6–11 and 12–17
+// (RCEMLearning, "Westley Croup Score"; doi:10.1186/s13052-017-0348-x, table 8).
 const NO_FINDINGS = {
 	levelOfConsciousness: 'normal',
 	cyanosis: 'none',
@@ -33,10 +34,10 @@ test.each([
 	[2, 'mild', { stridor: 'with-agitation', retractions: 'mild' }],
 	[3, 'moderate', { stridor: 'at-rest', retractions: 'mild' }],
 	[3, 'moderate', { retractions: 'severe' }],
-	[7, 'moderate', OBSTRUCTION],
-	[7, 'moderate', { cyanosis: 'with-agitation', retractions: 'severe' }],
-	[8, 'severe', { cyanosis: 'at-rest', stridor: 'at-rest', retractions: 'mild' }],
-	[8, 'severe', { cyanosis: 'at-rest', retractions: 'severe' }],
+	[5, 'moderate', { stridor: 'at-rest', retractions: 'severe' }],
+	[5, 'moderate', { airEntry: 'markedly-decreased', retractions: 'severe' }],
+	[6, 'severe', { ...OBSTRUCTION, airEntry: 'decreased' }],
+	[6, 'severe', { ...OBSTRUCTION, stridor: 'with-agitation' }],
 	[11, 'severe', { ...OBSTRUCTION, cyanosis: 'with-agitation' }],
 	[11, 'severe', { levelOfConsciousness: 'disoriented', cyanosis: 'at-rest', retractions: 'mild' }],
 	[

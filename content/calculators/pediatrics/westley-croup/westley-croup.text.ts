@@ -28,9 +28,9 @@ export const text = {
 	},
 	purpose: { en: 'Severity of croup', de: 'Schweregrad des Pseudokrupps', ar: 'شدة الخانوق' },
 	variant: {
-		en: 'Westley 1978, severe from 8 points',
-		de: 'Westley 1978, schwer ab 8 Punkten',
-		ar: 'نسخة Westley 1978، شديد من 8 نقاط',
+		en: 'Westley 1978, severe from 6 points',
+		de: 'Westley 1978, schwer ab 6 Punkten',
+		ar: 'نسخة Westley 1978، شديد من 6 نقاط',
 	},
 	population: {
 		en: 'Infants and young children with viral croup.',
@@ -39,9 +39,9 @@ export const text = {
 	},
 	pitfalls: [
 		{
-			en: 'The bands are later conventions. Many guidelines call 3–5 moderate and 6–11 severe.',
-			de: 'Die Bereiche sind spätere Konventionen. Viele Leitlinien werten 3–5 als mittelschwer und 6–11 als schwer.',
-			ar: 'الفئات اصطلاحات لاحقة. تعدّ إرشادات كثيرة 3–5 متوسطًا و6–11 شديدًا.',
+			en: 'The bands are later conventions, and the cut-off for severe croup differs between sources.',
+			de: 'Die Bereiche sind spätere Konventionen; die Grenze zum schweren Krupp unterscheidet sich je nach Quelle.',
+			ar: 'الفئات اصطلاحات لاحقة، ويختلف حد الخانوق الشديد بين المصادر.',
 		},
 		{
 			en: 'Stridor and retractions can fade as a child tires.',
@@ -157,9 +157,9 @@ export const text = {
 		moderate: {
 			label: { en: 'Moderate', de: 'Mittelschwer', ar: 'متوسط' },
 			physician: {
-				en: 'Stridor at rest with retractions is typical of this range. Many guidelines already class 6 or 7 points as severe, so check your local croup pathway.',
-				de: 'Typisch für diesen Bereich ist Ruhestridor mit Einziehungen. Viele Leitlinien werten schon 6 oder 7 Punkte als schwer; prüfen Sie Ihren lokalen Krupp-Standard.',
-				ar: 'الصرير في الراحة مع السحب الضلعي نموذجي لهذا المجال. تصنّف إرشادات كثيرة المجموع 6 أو 7 شديدًا، فراجع البروتوكول المحلي للخانوق.',
+				en: 'Stridor at rest with retractions is typical of this range. Obstruction can worsen quickly, so check your local croup pathway.',
+				de: 'Typisch für diesen Bereich ist Ruhestridor mit Einziehungen. Die Obstruktion kann rasch zunehmen; prüfen Sie Ihren lokalen Krupp-Standard.',
+				ar: 'الصرير في الراحة مع السحب الضلعي نموذجي لهذا المجال. قد يشتد الانسداد بسرعة، فراجع البروتوكول المحلي للخانوق.',
 			},
 			patient: {
 				en: 'The child is having to work to breathe. Keep them calm and upright. Get medical help now.',
@@ -170,9 +170,9 @@ export const text = {
 		severe: {
 			label: { en: 'Severe', de: 'Schwer', ar: 'شديد' },
 			physician: {
-				en: 'A total of 8 or more is reached only with cyanosis or altered consciousness. Distress worsens the obstruction; your local pathway for severe croup applies.',
-				de: '8 Punkte oder mehr werden nur mit Zyanose oder Bewusstseinsstörung erreicht. Aufregung verstärkt die Obstruktion; es gilt Ihr lokaler Standard für den schweren Krupp.',
-				ar: 'لا يبلغ المجموع 8 فأكثر إلا مع زرقة أو تبدّل في الوعي. يزيد الانفعال الانسداد، والمرجع هو البروتوكول المحلي للخانوق الشديد.',
+				en: 'Prominent stridor and marked retractions are typical of severe croup. Distress worsens the obstruction; your local pathway for severe croup applies.',
+				de: 'Ausgeprägter Stridor und deutliche Einziehungen sind typisch für den schweren Krupp. Aufregung verstärkt die Obstruktion; es gilt Ihr lokaler Standard für den schweren Krupp.',
+				ar: 'الصرير البارز والسحب الضلعي الواضح نموذجيان للخانوق الشديد. يزيد الانفعال الانسداد، والمرجع هو البروتوكول المحلي للخانوق الشديد.',
 			},
 			patient: {
 				en: 'The child’s airway is badly narrowed, and too little air may be getting through. Get medical help now.',

@@ -64,11 +64,11 @@ export const westleyCroup = defineCalculator({
 	bands: [
 		{ key: 'mild', severity: 'low' },
 		{ key: 'moderate', from: 3, severity: 'high' },
-		{ key: 'severe', from: 8, severity: 'critical' },
+		{ key: 'severe', from: 6, severity: 'critical' },
 		{ key: 'impending-failure', from: 12, severity: 'critical' },
 		{ key: 'mild', group: 'stridorAtRest', severity: 'moderate' },
 		{ key: 'moderate', group: 'stridorAtRest', from: 3, severity: 'high' },
-		{ key: 'severe', group: 'stridorAtRest', from: 8, severity: 'critical' },
+		{ key: 'severe', group: 'stridorAtRest', from: 6, severity: 'critical' },
 		{ key: 'impending-failure', group: 'stridorAtRest', from: 12, severity: 'critical' },
 	],
 	sources: [
