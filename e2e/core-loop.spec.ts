@@ -59,7 +59,7 @@ test('tapping the name of a missing field goes to it', async ({ page }) => {
 	const app = new AppDriver(page)
 	await app.open('/calculator/apache-ii')
 	await app.fillForm({ age: '60' })
-	await page.getByText(/^Missing:/).click()
+	await page.getByRole('button', { name: /^Missing:/ }).click()
 	await expect(page.getByRole('textbox').first().and(page.locator(':focus'))).toBeInViewport()
 })
 
