@@ -58,6 +58,11 @@ module.exports = defineConfig([
 			],
 			'no-restricted-syntax': [
 				'error',
+				{
+					selector:
+						'JSXElement > JSXExpressionContainer > Literal[value=" "], JSXFragment > JSXExpressionContainer > Literal[value=" "]',
+					message: 'React Native rejects a text node outside Text.',
+				},
 				...ITERATOR_CALLS.map((call) => ({
 					selector: `MemberExpression[property.name!="next"] > ${call}.object`,
 					message: 'Hermes lacks iterator helpers. Spread the iterator into an array.',

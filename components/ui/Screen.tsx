@@ -63,7 +63,7 @@ export function Screen({
 
 	return (
 		<ScrollResetContext value={resetScroll}>
-			<ScrollReset trigger={contentKey} />{' '}
+			<ScrollReset trigger={contentKey} />
 			<View
 				style={[
 					styles.screen,
