@@ -1,4 +1,8 @@
+const { execSync } = require('node:child_process')
 const { getDefaultConfig } = require('expo/metro-config')
+
+// Every bundle, also that of a native build, gets the search index of the calculators that it contains.
+execSync('npm run build:index', { cwd: __dirname })
 
 const config = getDefaultConfig(__dirname)
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test'
 import { AppDriver } from './app-driver'
-import { proRecords, sampleInputs } from './sample-data'
+import { proRecords, sampleInputs } from '@/scripts/preview/sample-data'
 
 test('a new user, offline, finds eGFR and reads its result, reasoning and source', async ({
 	page,

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test'
 import { AppDriver } from './app-driver'
-import { proRecords, savedRecords } from './sample-data'
+import { proRecords, savedRecords } from '@/scripts/preview/sample-data'
 
 const getLeftEdge = async (locator) => (await locator.boundingBox()).x
 

@@ -1,6 +1,6 @@
 import { findQuiz } from '@/content/quizzes'
 import { sampleCompassSession } from '@/scripts/preview/compass-session'
-import { limitRecords, proRecords, sampleInputs, savedRecords } from './sample-data'
+import { limitRecords, proRecords, sampleInputs, savedRecords } from '@/scripts/preview/sample-data'
 
 const SUSPEND_LONG_TIMERS =
 	'{ const schedule = setTimeout; window.setTimeout = (task, delay) => (delay > 500 ? 0 : schedule(task, delay)); 0 }'

@@ -1,14 +1,16 @@
 import { createStore, type StoreApi } from 'zustand'
 import { searchCalculators } from '@/content/calculators/search'
+import { SUGGESTED_IDS } from '@/content/calculators/suggestions'
 import type { Language } from '@/lib/language/language'
 import type { SearchHit } from '@/lib/search/search-index'
 
-/** Gives the hidden result list rows to mount before the first keystroke. */
-const WARM_UP_QUERY = 'c'
+const SUGGESTIONS: readonly SearchHit[] = SUGGESTED_IDS.map((id) => ({ id, terms: [] }))
 
 export interface SearchState {
+	/** Whether the hits are shown in place of the categories. */
+	isOpen: boolean
 	query: string
-	/** Not shown while the query is blank. */
+	/** The suggestions while the query is blank. */
 	hits: readonly SearchHit[]
 	isExpanded: boolean
 }
@@ -16,14 +18,18 @@ export interface SearchState {
 export type SearchStore = StoreApi<SearchState>
 
 export function createSearchStore(): SearchStore {
-	return createStore<SearchState>(() => ({ query: '', hits: [], isExpanded: false }))
+	return createStore<SearchState>(() => ({ isOpen: false, query: '', hits: SUGGESTIONS, isExpanded: false }))
 }
 
-export function selectIsSearching({ query }: Pick<SearchState, 'query'>): boolean {
+export function selectHasQuery({ query }: Pick<SearchState, 'query'>): boolean {
 	return query.trim() !== ''
 }
 
 export function setQuery(store: SearchStore, query: string, language: Language): void {
-	const hits = searchCalculators(selectIsSearching({ query }) ? query : WARM_UP_QUERY, language)
-	store.setState({ query, hits, isExpanded: false })
+	const hits = selectHasQuery({ query }) ? searchCalculators(query, language) : SUGGESTIONS
+	store.setState({ isOpen: true, query, hits, isExpanded: false })
+}
+
+export function closeSearch(store: SearchStore): void {
+	store.setState(store.getInitialState())
 }

@@ -11,7 +11,7 @@ import { Pill } from '@/components/ui/Pill'
 import { Screen } from '@/components/ui/Screen'
 import { Section } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
-import { loadCalculators } from '@/content/calculators/registry'
+import { listSummaries } from '@/content/calculators/summaries'
 import { useLanguage } from '@/hooks/use-language'
 import type { Calculator } from '@/lib/calculation/calculator'
 import { formatCitation } from '@/lib/report/create-report'
@@ -52,8 +52,8 @@ export function CalculatorAboutScreen({ calculator }: { calculator: Calculator }
 			</Section>
 			<Section title={t`Related calculators`}>
 				<ListCard>
-					{loadCalculators(calculator.relatedIds).map((related) => (
-						<CalculatorRow key={related.id} calculator={related} />
+					{listSummaries(calculator.relatedIds).map((related) => (
+						<CalculatorRow key={related.id} summary={related} />
 					))}
 				</ListCard>
 			</Section>

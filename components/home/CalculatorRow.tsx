@@ -3,22 +3,22 @@ import { StyleSheet } from 'react-native'
 import { ListRow } from '@/components/ui/ListRow'
 import { findCategoryId } from '@/content/calculators/registry'
 import { useLanguage } from '@/hooks/use-language'
-import type { Calculator } from '@/lib/calculation/calculator'
+import type { CalculatorSummary } from '@/lib/calculation/text'
 import { openCalculator } from '@/services/navigation'
 import { CategoryIcon } from './CategoryIcon'
 
 interface CalculatorRowProps {
-	calculator: Calculator
+	summary: CalculatorSummary
 	trailing?: ReactNode
 }
 
-export function CalculatorRow({ calculator: { id, text }, trailing }: CalculatorRowProps): ReactNode {
+export function CalculatorRow({ summary: { id, name, purpose }, trailing }: CalculatorRowProps): ReactNode {
 	const language = useLanguage()
 	const categoryId = findCategoryId(id)
 	return (
 		<ListRow
-			title={text.name[language]}
-			subtitle={text.purpose[language]}
+			title={name[language]}
+			subtitle={purpose[language]}
 			leading={categoryId && <CategoryIcon categoryId={categoryId} />}
 			trailing={trailing}
 			onPress={() => openCalculator(id)}

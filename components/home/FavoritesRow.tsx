@@ -6,7 +6,7 @@ import { TouchableCard } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
 import { Section } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
-import { loadCalculators } from '@/content/calculators/registry'
+import { listSummaries } from '@/content/calculators/summaries'
 import { useFavorites } from '@/hooks/use-favorites'
 import { useLanguage } from '@/hooks/use-language'
 import { openCalculator } from '@/services/navigation'
@@ -15,8 +15,8 @@ import { radius, spacing } from '@/styles/tokens'
 export const FavoritesRow = memo(function FavoritesRow(): ReactNode {
 	const { t } = useLingui()
 	const language = useLanguage()
-	const calculators = loadCalculators(useFavorites().favoriteIds)
-	if (calculators.length === 0) return null
+	const summaries = listSummaries(useFavorites().favoriteIds)
+	if (summaries.length === 0) return null
 
 	return (
 		<Section title={t`Favourites`}>
@@ -27,10 +27,10 @@ export const FavoritesRow = memo(function FavoritesRow(): ReactNode {
 				style={styles.scroller}
 				contentContainerStyle={styles.chips}
 			>
-				{calculators.map(({ id, text }) => (
+				{summaries.map(({ id, shortName }) => (
 					<TouchableCard key={id} onPress={() => openCalculator(id)} style={styles.chip}>
 						<Icon icon={Star} size={16} isFilled />
-						<Text variant="secondaryLabel">{(text.shortName ?? text.name)[language]}</Text>
+						<Text variant="secondaryLabel">{shortName[language]}</Text>
 					</TouchableCard>
 				))}
 			</ScrollView>

@@ -1,12 +1,13 @@
 import { memo, type ReactNode } from 'react'
 import { Text as NativeText } from 'react-native'
 import { ListRow } from '@/components/ui/ListRow'
-import { findCalculator, findCategoryId } from '@/content/calculators/registry'
+import { findCategoryId } from '@/content/calculators/registry'
+import { findSummary } from '@/content/calculators/summaries'
 import { useSearch, useSearchStore } from '@/hooks/use-calculator-search'
 import { useLanguage } from '@/hooks/use-language'
 import { createThemedStyles } from '@/hooks/use-theme'
 import { requireValue } from '@/lib/calculation/require-value'
-import type { CalculatorText } from '@/lib/calculation/text'
+import type { CalculatorSummary } from '@/lib/calculation/text'
 import { isolateValues } from '@/lib/language/bidi'
 import type { Language } from '@/lib/language/language'
 import { findMatchingPhrase, splitByMatches } from '@/lib/search/highlight'
@@ -18,11 +19,11 @@ interface HitProps {
 }
 
 /** Appends a match in an alias or keyword, so that the user sees why the row is listed. */
-function describeMatch(text: CalculatorText, terms: readonly string[], language: Language): string {
-	const purpose = text.purpose[language]
-	const shownPhrases = [text.name[language], purpose]
+function describeMatch(summary: CalculatorSummary, terms: readonly string[], language: Language): string {
+	const purpose = summary.purpose[language]
+	const shownPhrases = [summary.name[language], purpose]
 	const match = findMatchingPhrase(
-		[...shownPhrases, ...text.aliases[language], ...text.keywords[language]],
+		[...shownPhrases, ...summary.aliases[language], ...summary.keywords[language]],
 		terms,
 	)
 	return match && !shownPhrases.includes(match) ? `${purpose} · ${match}` : purpose
@@ -34,8 +35,8 @@ function HitText({ hitIndex, field }: HitProps & { field: 'name' | 'purpose' }):
 	const hit = useSearch(({ hits }) => hits[hitIndex])
 	if (!hit) return null
 
-	const { text } = requireValue(findCalculator(hit.id))
-	const content = field === 'name' ? text.name[language] : describeMatch(text, hit.terms, language)
+	const summary = requireValue(findSummary(hit.id))
+	const content = field === 'name' ? summary.name[language] : describeMatch(summary, hit.terms, language)
 	return splitByMatches(isolateValues(content, language), hit.terms).map((segment, index) =>
 		segment.isMatch ? (
 			<NativeText key={index} style={styles.match}>

@@ -1,43 +1,25 @@
-import { useLingui } from '@lingui/react/macro'
 import { useEffect, useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { FormWarmUp } from '@/components/calculator/FormWarmUp'
-import { PlanPill } from '@/components/pro/QuotaStatus'
-import { TabHeader } from '@/components/ui/Header'
 import { Column } from '@/components/ui/Layout'
-import { Logo } from '@/components/ui/Logo'
-import { Screen, ScrollReset } from '@/components/ui/Screen'
-import { SearchField } from '@/components/ui/SearchField'
+import { Screen } from '@/components/ui/Screen'
+import { searchCalculators } from '@/content/calculators/search'
 import { useIsPro } from '@/hooks/use-app-context'
-import { useBackButton } from '@/hooks/use-back-button'
-import { SearchContext, useSearch, useSearchIndexing, useSearchStore } from '@/hooks/use-calculator-search'
-import { useLanguage } from '@/hooks/use-language'
-import { createSearchStore, selectIsSearching, setQuery } from '@/stores/search'
+import { SearchContext, useSearch } from '@/hooks/use-calculator-search'
+import { useHasElapsed } from '@/hooks/use-has-elapsed'
+import { createSearchStore } from '@/stores/search'
 import { CategoryGrid } from './CategoryGrid'
 import { FavoritesRow } from './FavoritesRow'
+import { HomeHeader } from './HomeHeader'
 import { SearchResults } from './SearchResults'
 
-function QueryField(): ReactNode {
-	const { t } = useLingui()
-	const language = useLanguage()
-	const search = useSearchStore()
-	const query = useSearch((state) => state.query)
-	useBackButton(query === '' ? undefined : () => setQuery(search, '', language))
-	return (
-		<>
-			<SearchField
-				placeholder={t`Score, condition or symptom`}
-				query={query}
-				onChange={(text) => setQuery(search, text, language)}
-			/>
-			<ScrollReset trigger={query} />
-		</>
-	)
-}
+/** After Home's first paint, and before a user can react to it. */
+const WARM_UP_DELAY_MS = 50
+const WARM_UP_QUERY = 'co'
 
-/** Hidden content stays mounted, so that neither the first keystroke nor clearing the search builds a list. */
+/** Hidden content stays mounted, so that neither opening nor closing the search builds a list. */
 function Pane({ isForSearch, children }: { isForSearch: boolean; children: ReactNode }): ReactNode {
-	const isHidden = useSearch(selectIsSearching) !== isForSearch
+	const isHidden = useSearch(({ isOpen }) => isOpen !== isForSearch)
 	return (
 		<Column gap="m" style={isHidden && styles.hidden}>
 			{children}
@@ -47,33 +29,23 @@ function Pane({ isForSearch, children }: { isForSearch: boolean; children: React
 
 export function HomeScreen(): ReactNode {
 	const isPro = useIsPro()
-	const language = useLanguage()
-	const isIndexed = useSearchIndexing()
+	const isPainted = useHasElapsed(WARM_UP_DELAY_MS)
 	const [search] = useState(createSearchStore)
 
+	// The first query loads the search index.
 	useEffect(() => {
-		if (isIndexed) setQuery(search, search.getState().query, language)
-	}, [isIndexed, language, search])
+		if (isPainted) searchCalculators(WARM_UP_QUERY, 'en')
+	}, [isPainted])
 
-	const header = (
-		<>
-			<TabHeader title="Gradus" leading={<Logo size={34} />}>
-				<PlanPill />
-			</TabHeader>
-			<QueryField />
-		</>
-	)
 	return (
 		<SearchContext value={search}>
-			<Screen header={header}>
-				<Pane isForSearch>
-					<SearchResults />
-				</Pane>
+			<Screen header={<HomeHeader />}>
+				<Pane isForSearch>{isPainted && <SearchResults />}</Pane>
 				<Pane isForSearch={false}>
 					{isPro && <FavoritesRow />}
 					<CategoryGrid />
 				</Pane>
-				{isIndexed && <FormWarmUp />}
+				{isPainted && <FormWarmUp />}
 			</Screen>
 		</SearchContext>
 	)

@@ -9,7 +9,7 @@ import { SectionLabel } from '@/components/ui/Section'
 import { useAnnouncement } from '@/hooks/use-announcement'
 import { useSearch, useSearchStore } from '@/hooks/use-calculator-search'
 import { useFeedbackMail } from '@/hooks/use-feedback-mail'
-import { selectIsSearching, type SearchState } from '@/stores/search'
+import { selectHasQuery, type SearchState } from '@/stores/search'
 import { HitRow } from './HitRow'
 
 /** About one screen. */
@@ -19,15 +19,16 @@ function selectRowCount({ hits, isExpanded }: SearchState): number {
 	return isExpanded ? hits.length : Math.min(hits.length, INITIAL_ROW_COUNT)
 }
 
-function HitCount(): ReactNode {
+function HitHeading(): ReactNode {
 	const { t } = useLingui()
 	const count = useSearch(({ hits }) => hits.length)
+	const hasQuery = useSearch(selectHasQuery)
 	const text =
 		count === 0
 			? t`No calculator found`
 			: t`${plural(count, { one: `${count} calculator`, other: `${count} calculators` })}`
-	useAnnouncement(useSearch(selectIsSearching) ? text : undefined)
-	return count > 0 && <SectionLabel>{text}</SectionLabel>
+	useAnnouncement(hasQuery ? text : undefined)
+	return count > 0 && <SectionLabel>{hasQuery ? text : t`Suggestions`}</SectionLabel>
 }
 
 export function SearchResults(): ReactNode {
@@ -43,7 +44,7 @@ export function SearchResults(): ReactNode {
 
 	return (
 		<>
-			<HitCount />
+			<HitHeading />
 			{rowCount === 0 ? (
 				<EmptyState
 					icon={SearchX}

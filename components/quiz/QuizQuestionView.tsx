@@ -9,7 +9,7 @@ import { Column } from '@/components/ui/Layout'
 import { Notice } from '@/components/ui/Notice'
 import { Section } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
-import { findCalculator } from '@/content/calculators/registry'
+import { findSummary } from '@/content/calculators/summaries'
 import type { QuizChoice, QuizQuestion } from '@/content/quizzes/quiz'
 import { useAnnouncement } from '@/hooks/use-announcement'
 import { useLanguage } from '@/hooks/use-language'
@@ -45,7 +45,7 @@ export function QuizFeedback({
 }): ReactNode {
 	const { t } = useLingui()
 	const language = useLanguage()
-	const calculator = findCalculator(question.calculatorId ?? '')
+	const summary = findSummary(question.calculatorId ?? '')
 	const correctChoice = question.choices.find(({ isCorrect }) => isCorrect)
 	useAnnouncement(`${answer.isCorrect ? t`Correct` : t`Not quite`}. ${question.explanation[language]}`)
 
@@ -65,9 +65,9 @@ export function QuizFeedback({
 					<Text>{question.explanation[language]}</Text>
 				</Card>
 			</Section>
-			{calculator && (
+			{summary && (
 				<ListCard>
-					<CalculatorRow calculator={calculator} />
+					<CalculatorRow summary={summary} />
 				</ListCard>
 			)}
 		</>

@@ -7,14 +7,14 @@ import { FavoriteButton } from '@/components/calculator/FavoriteButton'
 import { CalculatorRow } from '@/components/home/CalculatorRow'
 import { ListCard } from '@/components/ui/Card'
 import { EmptyState } from '@/components/ui/EmptyState'
-import { loadCalculators } from '@/content/calculators/registry'
+import { listSummaries } from '@/content/calculators/summaries'
 import { useFavorites } from '@/hooks/use-favorites'
 import { spacing } from '@/styles/tokens'
 
 export function FavoritesList(): ReactNode {
 	const { t } = useLingui()
-	const calculators = loadCalculators(useFavorites().favoriteIds)
-	if (calculators.length === 0) {
+	const summaries = listSummaries(useFavorites().favoriteIds)
+	if (summaries.length === 0) {
 		return (
 			<EmptyState
 				icon={Star}
@@ -26,10 +26,10 @@ export function FavoritesList(): ReactNode {
 	}
 	return (
 		<ListCard>
-			{calculators.map((calculator) => (
-				<View key={calculator.id} style={styles.row}>
-					<CalculatorRow calculator={calculator} trailing={null} />
-					<FavoriteButton calculatorId={calculator.id} />
+			{summaries.map((summary) => (
+				<View key={summary.id} style={styles.row}>
+					<CalculatorRow summary={summary} trailing={null} />
+					<FavoriteButton calculatorId={summary.id} />
 				</View>
 			))}
 		</ListCard>

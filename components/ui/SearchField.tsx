@@ -16,9 +16,10 @@ interface SearchFieldProps {
 	placeholder: string
 	query: string
 	onChange: (query: string) => void
+	onFocus?: () => void
 }
 
-export function SearchField({ placeholder, query, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ placeholder, query, onChange, onFocus }: SearchFieldProps): ReactNode {
 	const { t } = useLingui()
 	const [isFocused, setIsFocused] = useState(false)
 	const isNarrow = useTextWidth() < MIN_FULL_PLACEHOLDER_WIDTH
@@ -34,7 +35,10 @@ export function SearchField({ placeholder, query, onChange }: SearchFieldProps):
 				maxLength={MAX_QUERY_LENGTH}
 				value={query}
 				onChangeText={onChange}
-				onFocus={() => setIsFocused(true)}
+				onFocus={() => {
+					setIsFocused(true)
+					onFocus?.()
+				}}
 				onBlur={() => setIsFocused(false)}
 			/>
 			{isClearable && (

@@ -74,3 +74,10 @@ export type TextKey<Text, Property extends keyof CalculatorText> = Property exte
 		? `${Key}`
 		: never
 	: never
+
+/** What a list shows of a calculator without loading it. */
+export interface CalculatorSummary extends Required<
+	Pick<CalculatorText, 'name' | 'shortName' | 'aliases' | 'keywords' | 'purpose'>
+> {
+	readonly id: string
+}

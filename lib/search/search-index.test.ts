@@ -1,19 +1,20 @@
 import { mapLanguages } from '@/lib/language/language'
+import { createIndexData } from './index-data'
 import { SearchIndex } from './search-index'
 
-function createIndex(documents) {
-	const index = new SearchIndex()
-	for (const [id, { language = 'en', ...fields }] of Object.entries(documents)) {
-		const translateField = (field) => mapLanguages((key) => (key === language ? (fields[field] ?? []) : []))
-		index.addDocument({
-			id,
-			names: translateField('names'),
-			keywords: translateField('keywords'),
-			purpose: translateField('purpose'),
-			category: translateField('category'),
-		})
+function createDocument([id, { language = 'en', ...fields }]) {
+	const translateField = (field) => mapLanguages((key) => (key === language ? (fields[field] ?? []) : []))
+	return {
+		id,
+		names: translateField('names'),
+		keywords: translateField('keywords'),
+		purpose: translateField('purpose'),
+		category: translateField('category'),
 	}
-	return index
+}
+
+function createIndex(documents) {
+	return new SearchIndex(createIndexData(Object.entries(documents).map(createDocument)))
 }
 
 function findIds(documents, query, language = 'en') {

@@ -1,22 +1,19 @@
 import MiniSearch, { type Query } from 'minisearch'
-import { LANGUAGES, mapLanguages, type Language, type Translated } from '@/lib/language/language'
-import { compactText, tokenizeText } from './normalize'
+import { requireValue } from '@/lib/calculation/require-value'
+import { LANGUAGES, mapLanguages, type Language } from '@/lib/language/language'
+import { ENGINE_OPTIONS, FIELDS, type IndexData, type Phrases } from './index-data'
+import { compactText } from './normalize'
 import { getTermWeight, MAX_QUERY_LENGTH, parseQuery } from './query'
 import { Vocabulary } from './vocabulary'
 
 const FIELD_WEIGHTS = { names: 3, keywords: 2, purpose: 1.5, category: 0.7 }
-const FIELDS = ['names', 'keywords', 'purpose', 'category'] as const
 const NAME_FIELDS = LANGUAGES.map((language) => `names:${language}`)
 const OTHER_LANGUAGE_WEIGHT = 0.3
 /** Multiplies the score where the whole query equals a name or a keyword. */
-const PHRASE_WEIGHTS: Partial<Record<Field, number>> = { names: 100, keywords: 3 }
+const PHRASE_WEIGHTS = { names: 100, keywords: 3 }
 /** The share of the best score that a hit needs if another hit matches more of the query. */
 const MIN_PARTIAL_SCORE_RATIO = 0.3
 const BM25_PARAMETERS = { k: 1.2, b: 0.3, d: 0.5 }
-
-type Field = (typeof FIELDS)[number]
-
-export type SearchDocument = { id: string } & Record<Field, Translated<readonly string[]>>
 
 export interface SearchHit {
 	id: string
@@ -54,6 +51,21 @@ function addHits(candidates: Map<string, Candidate>, hits: readonly ScoredHit[],
 	}
 }
 
+/** Finds the name, or else the keyword, that equals `compactQuery` without its spaces. */
+function findPhraseMatch(
+	phrases: Phrases,
+	compactQuery: string,
+): { weight: number; terms: string[] } | undefined {
+	const initial = compactQuery.charAt(0)
+	const isMatch = (phrase: string): boolean =>
+		phrase.startsWith(initial) && phrase.replaceAll(' ', '') === compactQuery
+	for (const field of ['names', 'keywords'] as const) {
+		const phrase = phrases[field].find(isMatch)
+		if (phrase) return { weight: PHRASE_WEIGHTS[field], terms: phrase.split(' ') }
+	}
+	return undefined
+}
+
 function rankCandidates(candidates: readonly Candidate[], requiredCoverage: number): SearchHit[] {
 	const minPartialScore = Math.max(...candidates.map(({ score }) => score)) * MIN_PARTIAL_SCORE_RATIO
 	return candidates
@@ -63,26 +75,14 @@ function rankCandidates(candidates: readonly Candidate[], requiredCoverage: numb
 
 /** One index over all languages. The current language only changes the ranking. */
 export class SearchIndex {
-	private readonly vocabulary = new Vocabulary()
-	/** The weight and words of each name and keyword, keyed by document id and compact phrase. */
-	private readonly phrases = new Map<string, { weight: number; terms: string[] }>()
-	private readonly firstNameWords = new Set<string>()
-	private readonly engine = new MiniSearch({
-		fields: Object.keys(FIELD_BOOSTS.en),
-		tokenize: (normalizedText) => normalizedText.split(' '),
-		processTerm: (term) => term,
-	})
+	private readonly data: IndexData
+	private readonly engine: MiniSearch
+	private readonly vocabulary: Vocabulary
 
-	addDocument(document: SearchDocument): void {
-		const fieldTexts = FIELDS.flatMap((field) =>
-			LANGUAGES.map((language) => {
-				const terms = document[field][language].flatMap((phrase) =>
-					this.addPhrase(document.id, field, phrase),
-				)
-				return [`${field}:${language}`, [...new Set(terms)].join(' ')]
-			}),
-		)
-		this.engine.add({ id: document.id, ...Object.fromEntries(fieldTexts) })
+	constructor(data: IndexData) {
+		this.data = data
+		this.engine = MiniSearch.loadJSON(data.engine, ENGINE_OPTIONS)
+		this.vocabulary = new Vocabulary(data.words)
 	}
 
 	findHits(query: string, language: Language): SearchHit[] {
@@ -98,8 +98,8 @@ export class SearchIndex {
 		if (!terms.includes(phrase)) addHits(candidates, this.runQuery(phrase, language), 1)
 
 		for (const [id, candidate] of candidates) {
-			const phraseMatch =
-				this.phrases.get(`${id} ${phrase}`) ?? this.phrases.get(`${id} ${significantPhrase}`)
+			const phrases = requireValue(this.data.phrasesById[id])
+			const phraseMatch = findPhraseMatch(phrases, phrase) ?? findPhraseMatch(phrases, significantPhrase)
 			candidate.score *= candidate.coverage
 			if (!phraseMatch) continue
 			candidate.score *= phraseMatch.weight
@@ -113,7 +113,7 @@ export class SearchIndex {
 		// One letter starts a word in nearly every document, so it matches only the start of a name.
 		if (term.length === 1 && isOnlyTerm)
 			return this.runQuery(
-				{ queries: [...this.firstNameWords].filter((word) => word.startsWith(term)), fields: NAME_FIELDS },
+				{ queries: this.data.firstNameWords.filter((word) => word.startsWith(term)), fields: NAME_FIELDS },
 				language,
 			)
 		for (const query of this.vocabulary.generateQueries(term)) {
@@ -131,17 +131,5 @@ export class SearchIndex {
 			score: score / queryTerms.length,
 			terms,
 		}))
-	}
-
-	/** Registers `phrase` and returns the terms to index for it. */
-	private addPhrase(documentId: string, field: Field, phrase: string): string[] {
-		const terms = tokenizeText(phrase)
-		const compactPhrase = terms.join('')
-		const key = `${documentId} ${compactPhrase}`
-		const weight = PHRASE_WEIGHTS[field]
-		if (weight && !this.phrases.has(key)) this.phrases.set(key, { weight, terms })
-		this.vocabulary.addWords(terms)
-		if (field === 'names' && terms[0]) this.firstNameWords.add(terms[0])
-		return field === 'names' ? [...terms, compactPhrase] : terms
 	}
 }

@@ -28,15 +28,13 @@ function createWeightedQuery(words: readonly string[], weight: number): Query {
 
 /** The indexed words. It turns a typed term into queries for the words that the term can mean. */
 export class Vocabulary {
-	private readonly words = new Set<string>()
+	private readonly words: ReadonlySet<string>
 	/** The words between spaces. Scanning one string is several times faster than scanning each word. */
-	private joinedWords = ' '
+	private readonly joinedWords: string
 
-	addWords(words: readonly string[]): void {
-		for (const word of words) {
-			if (!this.words.has(word)) this.joinedWords += `${word} `
-			this.words.add(word)
-		}
+	constructor(words: readonly string[]) {
+		this.words = new Set(words)
+		this.joinedWords = ` ${words.join(' ')} `
 	}
 
 	/** Yields the queries for `term` from the strictest to the most tolerant. */

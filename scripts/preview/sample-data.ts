@@ -1,8 +1,10 @@
 import { subDays } from 'date-fns/subDays'
 import { findCalculator } from '@/content/calculators/registry'
 import { calculateResult } from '@/lib/calculation/calculate'
+import { requireValue } from '@/lib/calculation/require-value'
+import type { CalculationRecord } from '@/lib/history/history'
 import { formatDateKey } from '@/lib/quota/quota'
-import { createEntries } from '@/scripts/case-inputs'
+import { createEntries, type CaseInputs } from '../case-inputs'
 
 export const sampleInputs = {
 	'curb-65': { confusion: true, elevatedUrea: true, age65OrOver: true },
@@ -12,17 +14,19 @@ export const sampleInputs = {
 	'salter-harris': { fracturePath: 'ii' },
 }
 
-function createRecord([calculatorId, inputs], index) {
-	const calculator = findCalculator(calculatorId)
+function createRecord([calculatorId, inputs]: [string, CaseInputs], index: number): CalculationRecord {
+	const calculator = requireValue(findCalculator(calculatorId))
 	const entries = createEntries(calculator, inputs)
-	const { value, labelKey } = calculateResult(calculator, entries)
+	const calculation = calculateResult(calculator, entries)
+	if (calculation.status !== 'computed')
+		throw new Error(`The sample of "${calculatorId}" has status ${calculation.status}`)
 	const createdAt = subDays(new Date(), Math.floor(index / 2)).toISOString()
 	return {
 		id: calculatorId,
 		calculatorId,
 		entries,
-		resultValue: value,
-		resultLabelKey: labelKey,
+		resultValue: calculation.value,
+		resultLabelKey: calculation.labelKey,
 		mode: 'physician',
 		createdAt,
 	}
