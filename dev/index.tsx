@@ -3,6 +3,7 @@ import '@expo/metro-runtime'
 import { registerRootComponent } from 'expo'
 import { useMemo, type ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
+import { enableScreens } from 'react-native-screens'
 import { App } from '@/App'
 import { deviceServices, type Services } from '@/services/services'
 import { applyFontScale } from './browser-font-scale'
@@ -18,6 +19,9 @@ const services: Services = {
 	billing: fakeBilling,
 	clock: shiftedClock,
 }
+
+// A phone detaches inactive tabs by default. A browser would keep them laid out and focusable.
+enableScreens()
 
 const fontScale = Platform.OS === 'web' ? Number(sessionStorage.getItem('fontScale')) : 1
 if (fontScale > 1) applyFontScale(fontScale)

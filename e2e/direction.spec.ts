@@ -27,6 +27,28 @@ test('a range keeps its order in Arabic', async ({ page }) => {
 	expect(lowerBoundX).toBeLessThan(upperBoundX)
 })
 
+async function swipeRow(row, distance) {
+	const { mouse } = row.page()
+	await row.hover()
+	const { x, y, width, height } = await row.boundingBox()
+	await mouse.down()
+	await mouse.move(x + width / 2 + distance, y + height / 2, { steps: 10 })
+	await mouse.up()
+}
+
+for (const [description, distance] of [
+	['a short swipe', -40],
+	['a swipe in the other direction', 150],
+]) {
+	test(`${description} keeps a history entry`, async ({ page }) => {
+		const app = new AppDriver(page)
+		await app.open('/saved', { ...proRecords, ...savedRecords })
+		await swipeRow(page.getByRole('button', { name: /CURB-65/ }), distance)
+		await app.waitUntilSettled()
+		expect(await page.evaluate(() => localStorage.getItem('gradus.history'))).toContain('curb-65')
+	})
+}
+
 for (const [language, distance] of [
 	['en', -150],
 	['ar', 150],
@@ -35,11 +57,7 @@ for (const [language, distance] of [
 		const app = new AppDriver(page, { language })
 		const row = page.getByRole('button', { name: /CURB-65/ })
 		await app.open('/saved', { ...proRecords, ...savedRecords })
-		await row.hover()
-		const { x, y, width, height } = await row.boundingBox()
-		await page.mouse.down()
-		await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 10 })
-		await page.mouse.up()
+		await swipeRow(row, distance)
 
 		await expect(page.getByText(app.translate('Entry deleted'))).toBeVisible()
 		await expect(row).toHaveCount(0)

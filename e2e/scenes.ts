@@ -47,6 +47,7 @@ export const scenes = {
 	'onboarding-disclaimer': { path: '/', records: firstRun, actions: [press('Continue'), press('Continue')] },
 	home: { path: '/' },
 	'home-pro': { path: '/', records: proWithData },
+	'search-suggestions': { path: '/', actions: [(app) => app.page.getByRole('searchbox').tap()] },
 	search: { path: '/', actions: [search({ en: 'pnuemonia', de: 'embolie', ar: 'الكلى' })] },
 	'search-empty': { path: '/', actions: [search('xyzzy')] },
 	category: { path: '/category/renal' },
@@ -85,7 +86,7 @@ export const scenes = {
 		sex: 'male',
 	}),
 	'result-changed': {
-		path: '/calculator/curb-65?recordId=curb-65',
+		path: '/calculator/curb-65?recordId=record-0',
 		records: {
 			...proRecords,
 			history: { records: [{ ...savedRecords.history.records[0], resultValue: 2 }] },

@@ -10,7 +10,10 @@ import { normalizeDigits } from '@/lib/numbers/parse'
 import { formatDateKey } from '@/lib/quota/quota'
 import { useServices, useStores } from './use-app-context'
 import { useLanguage } from './use-language'
+import { useProgressiveList } from './use-progressive-list'
 import { useToday } from './use-quota'
+
+const FIRST_PAINT_RECORD_COUNT = 8
 
 export interface HistoryItem {
 	record: CalculationRecord
@@ -24,7 +27,7 @@ export function useHistoryDays(): [string, HistoryItem[]][] {
 	const language = useLanguage()
 	const today = useToday()
 	const now = useServices().clock.getNow()
-	const { records } = useStore(useStores().history)
+	const records = useProgressiveList(useStore(useStores().history).records, FIRST_PAINT_RECORD_COUNT)
 
 	function formatDayTitle(date: Date): string {
 		if (formatDateKey(date) === today) return t`Today`

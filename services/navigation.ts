@@ -8,7 +8,3 @@ export function goBack(): void {
 	if (router.canGoBack()) router.back()
 	else router.replace('/')
 }
-
-export function openCalculator(calculatorId: string, recordId?: string): void {
-	router.navigate({ pathname: `/calculator/${calculatorId}`, params: { recordId } })
-}

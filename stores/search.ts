@@ -4,13 +4,14 @@ import { SUGGESTED_IDS } from '@/content/calculators/suggestions'
 import type { Language } from '@/lib/language/language'
 import type { SearchHit } from '@/lib/search/search-index'
 
+const WARM_UP_QUERY = 'co'
 const SUGGESTIONS: readonly SearchHit[] = SUGGESTED_IDS.map((id) => ({ id, terms: [] }))
 
 export interface SearchState {
 	/** Whether the hits are shown in place of the categories. */
 	isOpen: boolean
 	query: string
-	/** The suggestions while the query is blank. */
+	/** The suggestions while the search is open with a blank query. */
 	hits: readonly SearchHit[]
 	isExpanded: boolean
 }
@@ -30,6 +31,16 @@ export function setQuery(store: SearchStore, query: string, language: Language):
 	store.setState({ isOpen: true, query, hits, isExpanded: false })
 }
 
+export function openSearch(store: SearchStore): void {
+	if (!store.getState().isOpen) store.setState({ isOpen: true, hits: SUGGESTIONS })
+}
+
 export function closeSearch(store: SearchStore): void {
-	store.setState(store.getInitialState())
+	store.setState({ isOpen: false, query: '', isExpanded: false })
+}
+
+/** Loads the index and renders hits into the hidden list, so that the first keystroke loads nothing. */
+export function warmUpSearch(store: SearchStore): void {
+	const hits = searchCalculators(WARM_UP_QUERY, 'en')
+	if (!store.getState().isOpen) store.setState({ hits })
 }

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 import { CalculatorRow } from '@/components/home/CalculatorRow'
 import { CitationList } from '@/components/result/CitationList'
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint'
 import { BulletList } from '@/components/ui/BulletList'
 import { Card, ListCard } from '@/components/ui/Card'
 import { Header } from '@/components/ui/Header'
@@ -46,17 +47,19 @@ export function CalculatorAboutScreen({ calculator }: { calculator: Calculator }
 					/>
 				</Card>
 			</Section>
-			<BandTable calculator={calculator} />
-			<Section title={t`Source`}>
-				<CitationList citations={calculator.sources.map(formatCitation)} />
-			</Section>
-			<Section title={t`Related calculators`}>
-				<ListCard>
-					{listSummaries(calculator.relatedIds).map((related) => (
-						<CalculatorRow key={related.id} summary={related} />
-					))}
-				</ListCard>
-			</Section>
+			<AfterFirstPaint>
+				<BandTable calculator={calculator} />
+				<Section title={t`Source`}>
+					<CitationList citations={calculator.sources.map(formatCitation)} />
+				</Section>
+				<Section title={t`Related calculators`}>
+					<ListCard>
+						{listSummaries(calculator.relatedIds).map((related) => (
+							<CalculatorRow key={related.id} summary={related} />
+						))}
+					</ListCard>
+				</Section>
+			</AfterFirstPaint>
 		</Screen>
 	)
 }

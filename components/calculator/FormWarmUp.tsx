@@ -1,4 +1,5 @@
-import { memo, type ReactNode } from 'react'
+import { useNavigation } from 'expo-router'
+import { memo, useEffect, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { findCalculator, listCalculatorIds } from '@/content/calculators/registry'
 import { useHasElapsed } from '@/hooks/use-has-elapsed'
@@ -14,8 +15,13 @@ function hasEveryInputKind(calculatorId: string): boolean {
 	return kinds.includes('number') && kinds.includes('choice') && kinds.includes('boolean')
 }
 
-/** Mounts a hidden form once, so that the first form that a user opens finds its modules and styles loaded. */
+/**
+ * Mounts a hidden form once and dispatches a navigation action that changes nothing, so that the
+ * first form that a user opens finds its own modules and the router's loaded.
+ */
 export const FormWarmUp = memo(function FormWarmUp(): ReactNode {
+	const navigation = useNavigation()
+	useEffect(() => navigation.setParams(undefined), [navigation])
 	if (useHasElapsed(MOUNT_DURATION_MS)) return null
 	const calculator = findCalculator(listCalculatorIds().find(hasEveryInputKind) ?? '')
 	return <View style={styles.hidden}>{calculator && <CalculatorScreen calculator={calculator} />}</View>

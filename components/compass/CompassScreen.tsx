@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro'
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { memo, useState, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { Button } from '@/components/ui/Button'
 import { Header } from '@/components/ui/Header'
@@ -15,7 +15,12 @@ import { finishSession, updateSession, type CompassSession } from '@/stores/comp
 import { CompassIntroduction } from './CompassIntroduction'
 import { RatingStepView, TraitStepView } from './CompassSteps'
 
-function CompassTest({ session }: { session: CompassSession }): ReactNode {
+interface CompassTestProps {
+	session: CompassSession
+	onFinish: (session: CompassSession) => void
+}
+
+const CompassTest = memo(function CompassTest({ session, onFinish }: CompassTestProps): ReactNode {
 	const { t } = useLingui()
 	const { compass } = useStores()
 	const { clock } = useServices()
@@ -30,6 +35,7 @@ function CompassTest({ session }: { session: CompassSession }): ReactNode {
 	useBackButton(openPreviousStep)
 
 	function showResult(): void {
+		onFinish(session)
 		finishSession(compass)
 		router.replace('/compass/result')
 	}
@@ -74,9 +80,11 @@ function CompassTest({ session }: { session: CompassSession }): ReactNode {
 			)}
 		</Screen>
 	)
-}
+})
 
 export function CompassScreen(): ReactNode {
-	const { inProgress } = useStore(useStores().compass)
-	return inProgress ? <CompassTest session={inProgress} /> : <CompassIntroduction />
+	// Keeps the last step on the screen until the result has replaced it.
+	const [finishedSession, setFinishedSession] = useState<CompassSession>()
+	const session = useStore(useStores().compass).inProgress ?? finishedSession
+	return session ? <CompassTest session={session} onFinish={setFinishedSession} /> : <CompassIntroduction />
 }

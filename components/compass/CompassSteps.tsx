@@ -9,8 +9,11 @@ import { TRAITS } from '@/content/compass'
 import type { RatingStep, TraitStep } from '@/content/compass/steps'
 import { useAnnouncement } from '@/hooks/use-announcement'
 import { useLanguage } from '@/hooks/use-language'
+import { useProgressiveList } from '@/hooks/use-progressive-list'
 import { RATINGS, type Rating } from '@/lib/compass/ratings'
 import { toggleTrait, type TraitSelection } from '@/lib/compass/trait-selection'
+
+const FIRST_PAINT_TRAIT_COUNT = 8
 
 interface RatingStepViewProps {
 	step: RatingStep
@@ -78,7 +81,10 @@ export function TraitStepView({ step: { part }, selection, onChange }: TraitStep
 	const language = useLanguage()
 	const isNoGoStep = part === 'noGos'
 	const prompt = isNoGoStep ? t`What would rule a specialty out?` : t`What must your specialty offer?`
-	const traits = TRAITS.filter(({ id }) => isNoGoStep || !selection.noGos.includes(id))
+	const traits = useProgressiveList(
+		TRAITS.filter(({ id }) => isNoGoStep || !selection.noGos.includes(id)),
+		FIRST_PAINT_TRAIT_COUNT,
+	)
 	useAnnouncement(prompt)
 
 	return (

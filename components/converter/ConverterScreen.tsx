@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { TabHeader } from '@/components/ui/Header'
 import { Screen } from '@/components/ui/Screen'
@@ -63,11 +64,13 @@ export function ConverterScreen(): ReactNode {
 				</>
 			)}
 			{matches.length > 0 ? (
-				<QuantityList
-					title={isSearching ? undefined : t`All quantities`}
-					quantities={matches}
-					onSelect={selectQuantity}
-				/>
+				<AfterFirstPaint>
+					<QuantityList
+						title={isSearching ? undefined : t`All quantities`}
+						quantities={matches}
+						onSelect={selectQuantity}
+					/>
+				</AfterFirstPaint>
 			) : (
 				<EmptyState
 					icon={SearchX}

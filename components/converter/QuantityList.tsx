@@ -6,7 +6,7 @@ import { useLanguage } from '@/hooks/use-language'
 import { useProgressiveList } from '@/hooks/use-progressive-list'
 import { getUnitLabel, type Quantity } from '@/lib/units/quantity'
 
-const FIRST_PAINT_ROW_COUNT = 5
+const FIRST_PAINT_ROW_COUNT = 3
 
 interface QuantityListProps {
 	title?: string

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native'
 import { ListRow } from '@/components/ui/ListRow'
 import { findCategoryId } from '@/content/calculators/registry'
 import { useLanguage } from '@/hooks/use-language'
+import { useOpenCalculator } from '@/hooks/use-open-calculator'
 import type { CalculatorSummary } from '@/lib/calculation/text'
-import { openCalculator } from '@/services/navigation'
 import { CategoryIcon } from './CategoryIcon'
 
 interface CalculatorRowProps {
@@ -14,6 +14,7 @@ interface CalculatorRowProps {
 
 export function CalculatorRow({ summary: { id, name, purpose }, trailing }: CalculatorRowProps): ReactNode {
 	const language = useLanguage()
+	const openCalculator = useOpenCalculator()
 	const categoryId = findCategoryId(id)
 	return (
 		<ListRow

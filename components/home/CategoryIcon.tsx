@@ -4,21 +4,29 @@ import iconPaths from '@/assets/category-icons.json'
 import type { CategoryId } from '@/content/categories'
 import { usePalette } from '@/hooks/use-theme'
 
-/** The tile around an icon of 48 × 48 units. */
-const Tile = memo(function Tile(): ReactNode {
-	return <Rect x={-10} y={-10} width={68} height={68} rx={20} fill={usePalette().accentContainer} />
-})
-
-/** The paths are outline icons of Health Icons (healthicons.org, public domain). */
-export const CategoryIcon = memo(function CategoryIcon({
-	categoryId,
-}: {
+interface CategoryProps {
 	categoryId: CategoryId
-}): ReactNode {
+}
+
+/** The tile around a glyph of 48 × 48 units. */
+export function CategoryTile({ children }: { children: ReactNode }): ReactNode {
 	return (
 		<Svg aria-hidden width={40} height={40} viewBox="-10 -10 68 68">
-			<Tile />
-			<Path d={iconPaths[categoryId]} fill={usePalette().accent} fillRule="evenodd" />
+			<Rect x={-10} y={-10} width={68} height={68} rx={20} fill={usePalette().accentContainer} />
+			{children}
 		</Svg>
+	)
+}
+
+/** The paths are outline icons of Health Icons (healthicons.org, public domain). */
+export function CategoryGlyph({ categoryId }: CategoryProps): ReactNode {
+	return <Path d={iconPaths[categoryId]} fill={usePalette().accent} fillRule="evenodd" />
+}
+
+export const CategoryIcon = memo(function CategoryIcon({ categoryId }: CategoryProps): ReactNode {
+	return (
+		<CategoryTile>
+			<CategoryGlyph categoryId={categoryId} />
+		</CategoryTile>
 	)
 })

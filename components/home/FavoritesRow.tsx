@@ -9,12 +9,13 @@ import { Text } from '@/components/ui/Text'
 import { listSummaries } from '@/content/calculators/summaries'
 import { useFavorites } from '@/hooks/use-favorites'
 import { useLanguage } from '@/hooks/use-language'
-import { openCalculator } from '@/services/navigation'
+import { useOpenCalculator } from '@/hooks/use-open-calculator'
 import { radius, spacing } from '@/styles/tokens'
 
 export const FavoritesRow = memo(function FavoritesRow(): ReactNode {
 	const { t } = useLingui()
 	const language = useLanguage()
+	const openCalculator = useOpenCalculator()
 	const summaries = listSummaries(useFavorites().favoriteIds)
 	if (summaries.length === 0) return null
 

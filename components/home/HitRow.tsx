@@ -5,14 +5,14 @@ import { findCategoryId } from '@/content/calculators/registry'
 import { findSummary } from '@/content/calculators/summaries'
 import { useSearch, useSearchStore } from '@/hooks/use-calculator-search'
 import { useLanguage } from '@/hooks/use-language'
+import { useOpenCalculator } from '@/hooks/use-open-calculator'
 import { createThemedStyles } from '@/hooks/use-theme'
 import { requireValue } from '@/lib/calculation/require-value'
 import type { CalculatorSummary } from '@/lib/calculation/text'
 import { isolateValues } from '@/lib/language/bidi'
 import type { Language } from '@/lib/language/language'
 import { findMatchingPhrase, splitByMatches } from '@/lib/search/highlight'
-import { openCalculator } from '@/services/navigation'
-import { CategoryIcon } from './CategoryIcon'
+import { CategoryGlyph, CategoryTile } from './CategoryIcon'
 
 interface HitProps {
 	hitIndex: number
@@ -48,19 +48,24 @@ function HitText({ hitIndex, field }: HitProps & { field: 'name' | 'purpose' }):
 	)
 }
 
-function HitIcon({ hitIndex }: HitProps): ReactNode {
+function HitGlyph({ hitIndex }: HitProps): ReactNode {
 	const categoryId = useSearch(({ hits }) => findCategoryId(hits[hitIndex]?.id ?? ''))
-	return categoryId && <CategoryIcon categoryId={categoryId} />
+	return categoryId && <CategoryGlyph categoryId={categoryId} />
 }
 
 /** The row stays as it is while the user types. Only its text and icon subscribe to the hit at its position. */
 export const HitRow = memo(function HitRow({ hitIndex }: HitProps): ReactNode {
 	const search = useSearchStore()
+	const openCalculator = useOpenCalculator()
 	return (
 		<ListRow
 			title={<HitText hitIndex={hitIndex} field="name" />}
 			subtitle={<HitText hitIndex={hitIndex} field="purpose" />}
-			leading={<HitIcon hitIndex={hitIndex} />}
+			leading={
+				<CategoryTile>
+					<HitGlyph hitIndex={hitIndex} />
+				</CategoryTile>
+			}
 			onPress={() => openCalculator(requireValue(search.getState().hits[hitIndex]).id)}
 		/>
 	)

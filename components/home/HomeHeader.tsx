@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro'
-import { memo, type ReactNode } from 'react'
+import { memo, useCallback, useEffect, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { PlanPill } from '@/components/pro/QuotaStatus'
 import { Button } from '@/components/ui/Button'
@@ -11,21 +11,30 @@ import { SearchField } from '@/components/ui/SearchField'
 import { useBackButton } from '@/hooks/use-back-button'
 import { useSearch, useSearchStore } from '@/hooks/use-calculator-search'
 import { useLanguage } from '@/hooks/use-language'
-import { closeSearch, setQuery } from '@/stores/search'
+import { closeSearch, openSearch, setQuery } from '@/stores/search'
 import { spacing } from '@/styles/tokens'
 
-const QueryField = memo(function QueryField(): ReactNode {
+const QueryField = memo(function QueryField({ isOpen }: { isOpen: boolean }): ReactNode {
 	const { t } = useLingui()
 	const language = useLanguage()
 	const search = useSearchStore()
 	const query = useSearch((state) => state.query)
+	const changeQuery = useCallback((text: string) => setQuery(search, text, language), [search, language])
+
+	// A language switch changes the ranking.
+	useEffect(() => {
+		const state = search.getState()
+		if (state.isOpen) setQuery(search, state.query, language)
+	}, [search, language])
+
 	return (
 		<>
 			<SearchField
 				placeholder={t`Score, condition or symptom`}
 				query={query}
-				onChange={(text) => setQuery(search, text, language)}
-				onFocus={() => search.setState({ isOpen: true })}
+				isCompact={isOpen}
+				onChange={changeQuery}
+				onFocus={() => openSearch(search)}
 			/>
 			<ScrollReset trigger={query} />
 		</>
@@ -53,7 +62,7 @@ export function HomeHeader(): ReactNode {
 			)}
 			<Row gap="xs" isWrapping style={isOpen && styles.openBar}>
 				<View style={styles.field}>
-					<QueryField />
+					<QueryField isOpen={isOpen} />
 				</View>
 				{isOpen && <Button variant="plain" label={t`Cancel`} onPress={cancelSearch} />}
 			</Row>

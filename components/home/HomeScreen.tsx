@@ -3,19 +3,17 @@ import { StyleSheet } from 'react-native'
 import { FormWarmUp } from '@/components/calculator/FormWarmUp'
 import { Column } from '@/components/ui/Layout'
 import { Screen } from '@/components/ui/Screen'
-import { searchCalculators } from '@/content/calculators/search'
 import { useIsPro } from '@/hooks/use-app-context'
-import { SearchContext, useSearch } from '@/hooks/use-calculator-search'
+import { SearchContext, useSearch, useSearchStore } from '@/hooks/use-calculator-search'
 import { useHasElapsed } from '@/hooks/use-has-elapsed'
-import { createSearchStore } from '@/stores/search'
+import { createSearchStore, warmUpSearch } from '@/stores/search'
 import { CategoryGrid } from './CategoryGrid'
 import { FavoritesRow } from './FavoritesRow'
 import { HomeHeader } from './HomeHeader'
 import { SearchResults } from './SearchResults'
 
-/** After Home's first paint, and before a user can react to it. */
+/** Long enough for a paint, and shorter than a user's reaction to it. */
 const WARM_UP_DELAY_MS = 50
-const WARM_UP_QUERY = 'co'
 
 /** Hidden content stays mounted, so that neither opening nor closing the search builds a list. */
 function Pane({ isForSearch, children }: { isForSearch: boolean; children: ReactNode }): ReactNode {
@@ -27,25 +25,36 @@ function Pane({ isForSearch, children }: { isForSearch: boolean; children: React
 	)
 }
 
+/** Loads the search first, since the user needs it before a form. */
+function WarmUp(): ReactNode {
+	const search = useSearchStore()
+	useEffect(() => warmUpSearch(search), [search])
+	return useHasElapsed(WARM_UP_DELAY_MS) && <FormWarmUp />
+}
+
+function SearchPane(): ReactNode {
+	const isDue = useHasElapsed(WARM_UP_DELAY_MS)
+	const isNeeded = useSearch(({ isOpen }) => isOpen || isDue)
+	if (!isNeeded) return null
+	return (
+		<Pane isForSearch>
+			<SearchResults />
+			<WarmUp />
+		</Pane>
+	)
+}
+
 export function HomeScreen(): ReactNode {
 	const isPro = useIsPro()
-	const isPainted = useHasElapsed(WARM_UP_DELAY_MS)
 	const [search] = useState(createSearchStore)
-
-	// The first query loads the search index.
-	useEffect(() => {
-		if (isPainted) searchCalculators(WARM_UP_QUERY, 'en')
-	}, [isPainted])
-
 	return (
 		<SearchContext value={search}>
 			<Screen header={<HomeHeader />}>
-				<Pane isForSearch>{isPainted && <SearchResults />}</Pane>
+				<SearchPane />
 				<Pane isForSearch={false}>
 					{isPro && <FavoritesRow />}
 					<CategoryGrid />
 				</Pane>
-				{isPainted && <FormWarmUp />}
 			</Screen>
 		</SearchContext>
 	)

@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro'
 import { useLingui } from '@lingui/react/macro'
 import SearchX from 'lucide-react-native/icons/search-x'
-import type { ReactNode } from 'react'
+import { memo, useDeferredValue, type ReactNode } from 'react'
 import { Button } from '@/components/ui/Button'
 import { ListCard } from '@/components/ui/Card'
 import { EmptyState } from '@/components/ui/EmptyState'
@@ -19,24 +19,41 @@ function selectRowCount({ hits, isExpanded }: SearchState): number {
 	return isExpanded ? hits.length : Math.min(hits.length, INITIAL_ROW_COUNT)
 }
 
-function HitHeading(): ReactNode {
+const HitCount = memo(function HitCount({ count }: { count: number }): ReactNode {
 	const { t } = useLingui()
-	const count = useSearch(({ hits }) => hits.length)
-	const hasQuery = useSearch(selectHasQuery)
 	const text =
 		count === 0
 			? t`No calculator found`
 			: t`${plural(count, { one: `${count} calculator`, other: `${count} calculators` })}`
-	useAnnouncement(hasQuery ? text : undefined)
-	return count > 0 && <SectionLabel>{hasQuery ? text : t`Suggestions`}</SectionLabel>
+	useAnnouncement(text)
+	return count > 0 && <SectionLabel>{text}</SectionLabel>
+})
+
+function HitHeading(): ReactNode {
+	const { t } = useLingui()
+	const count = useDeferredValue(
+		useSearch((state) => (selectHasQuery(state) ? state.hits.length : undefined)),
+	)
+	return count === undefined ? <SectionLabel>{t`Suggestions`}</SectionLabel> : <HitCount count={count} />
 }
 
+function ShowAllButton(): ReactNode {
+	const { t } = useLingui()
+	const search = useSearchStore()
+	const hasMoreHits = useDeferredValue(useSearch((state) => state.hits.length > selectRowCount(state)))
+	return (
+		hasMoreHits && (
+			<Button variant="secondary" label={t`Show all`} onPress={() => search.setState({ isExpanded: true })} />
+		)
+	)
+}
+
+/** A keystroke paints the rows first. The heading and the button follow. */
 export function SearchResults(): ReactNode {
 	const { t } = useLingui()
 	const search = useSearchStore()
 	const { requestCalculator } = useFeedbackMail()
 	const rowCount = useSearch(selectRowCount)
-	const hasMoreHits = useSearch((state) => state.hits.length > selectRowCount(state))
 	const requestAction = {
 		label: t`Request a calculator`,
 		onPress: () => requestCalculator(search.getState().query),
@@ -59,13 +76,7 @@ export function SearchResults(): ReactNode {
 							<HitRow key={hitIndex} hitIndex={hitIndex} />
 						))}
 					</ListCard>
-					{hasMoreHits && (
-						<Button
-							variant="secondary"
-							label={t`Show all`}
-							onPress={() => search.setState({ isExpanded: true })}
-						/>
-					)}
+					<ShowAllButton />
 					<Button variant="plain" {...requestAction} />
 				</>
 			)}

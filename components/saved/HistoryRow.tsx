@@ -8,11 +8,11 @@ import { Pill } from '@/components/ui/Pill'
 import { useStores } from '@/hooks/use-app-context'
 import type { HistoryItem } from '@/hooks/use-history-days'
 import { useLanguage } from '@/hooks/use-language'
+import { useOpenCalculator } from '@/hooks/use-open-calculator'
 import { useReportLabels } from '@/hooks/use-report-labels'
 import { formatStoredResult, recalculateRecord } from '@/lib/history/history'
 import { createHeadline } from '@/lib/report/headline'
 import type { Headline } from '@/lib/report/report'
-import { openCalculator } from '@/services/navigation'
 import { showToast } from '@/services/toast'
 import { deleteRecord } from '@/stores/history'
 import { SwipeToDelete } from './SwipeToDelete'
@@ -20,6 +20,7 @@ import { SwipeToDelete } from './SwipeToDelete'
 export function HistoryRow({ item: { record, calculator, time } }: { item: HistoryItem }): ReactNode {
 	const { t } = useLingui()
 	const language = useLanguage()
+	const openCalculator = useOpenCalculator()
 	const labels = useReportLabels()
 	const { history, settings } = useStores()
 	const unitPreferences = useStore(settings)

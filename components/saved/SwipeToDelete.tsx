@@ -1,41 +1,53 @@
 import Trash from 'lucide-react-native/icons/trash'
-import type { ReactNode } from 'react'
-import { I18nManager, View } from 'react-native'
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { Icon } from '@/components/ui/Icon'
 import { useDirection } from '@/hooks/use-language'
 import { createThemedStyles } from '@/hooks/use-theme'
+import { MOTION_DURATION_MS, spacing } from '@/styles/tokens'
 
-const ACTION_WIDTH = 96
+const ACTIVATION_DISTANCE = 10
+const DELETE_DISTANCE = 72
 
-/** A swipe toward the start of the line deletes. */
-export function SwipeToDelete({
-	onDelete,
-	children,
-}: {
+interface SwipeToDeleteProps {
 	onDelete: () => void
 	children: ReactNode
-}): ReactNode {
-	const styles = useStyles()
-	const direction = useDirection()
-	const renderAction = (): ReactNode => (
-		<View style={styles.action}>
-			<Icon icon={Trash} tone="onAccent" />
-		</View>
-	)
+}
 
-	// Swipeable measures by I18nManager's direction, which differs from the app's until the next start.
+/**
+ * A swipe toward the start of the line deletes. The library's Swipeable is slow to mount, and follows
+ * I18nManager's direction, which differs from the app's until the next start.
+ */
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
+	const styles = useStyles()
+	const sign = useDirection() === 'rtl' ? 1 : -1
+	const [isActionMounted, setIsActionMounted] = useState(false)
+	const distance = useSharedValue(0)
+	const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: sign * distance.get() }] }))
+
+	const swipeGesture = Gesture.Pan()
+		.runOnJS(true)
+		.activeOffsetX(sign * ACTIVATION_DISTANCE)
+		.failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+		.onStart(() => setIsActionMounted(true))
+		.onChange(({ translationX }) => distance.set(Math.max(0, sign * translationX)))
+		.onEnd(({ translationX }, isComplete) => {
+			if (isComplete && sign * translationX > DELETE_DISTANCE) onDelete()
+			else distance.set(withTiming(0, { duration: MOTION_DURATION_MS }))
+		})
+
 	return (
-		<View style={{ direction: I18nManager.isRTL ? 'rtl' : 'ltr' }}>
-			<Swipeable
-				renderRightActions={direction === 'ltr' ? renderAction : undefined}
-				renderLeftActions={direction === 'rtl' ? renderAction : undefined}
-				overshootLeft={false}
-				overshootRight={false}
-				onSwipeableOpen={onDelete}
-			>
-				<View style={[styles.row, { direction }]}>{children}</View>
-			</Swipeable>
+		<View>
+			{isActionMounted && (
+				<View style={[StyleSheet.absoluteFill, styles.action]}>
+					<Icon icon={Trash} tone="onAccent" />
+				</View>
+			)}
+			<GestureDetector gesture={swipeGesture} touchAction="pan-y">
+				<Animated.View style={[styles.row, offsetStyle]}>{children}</Animated.View>
+			</GestureDetector>
 		</View>
 	)
 }
@@ -43,9 +55,9 @@ export function SwipeToDelete({
 const useStyles = createThemedStyles((palette) => ({
 	row: { backgroundColor: palette.surface },
 	action: {
-		width: ACTION_WIDTH,
-		alignItems: 'center',
+		alignItems: 'flex-end',
 		justifyContent: 'center',
+		paddingHorizontal: spacing.xl,
 		backgroundColor: palette.tones.critical.text,
 	},
 }))

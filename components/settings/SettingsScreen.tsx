@@ -6,6 +6,7 @@ import Mail from 'lucide-react-native/icons/mail'
 import type { ReactNode } from 'react'
 import { ProOffer } from '@/components/pro/ProOffer'
 import { QuotaNote } from '@/components/pro/QuotaStatus'
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint'
 import { ListCard } from '@/components/ui/Card'
 import { TabHeader } from '@/components/ui/Header'
 import { Icon } from '@/components/ui/Icon'
@@ -25,21 +26,23 @@ export function SettingsScreen(): ReactNode {
 				<ProOffer />
 				<QuotaNote />
 			</Section>
-			<Section title={t`Help`}>
-				<ListCard>
-					<ListRow leading={<Icon icon={Mail} />} title={t`Send feedback`} onPress={sendFeedback} />
-					<ListRow
-						leading={<Icon icon={CirclePlus} />}
-						title={t`Request a calculator`}
-						onPress={() => requestCalculator()}
-					/>
-					<ListRow
-						leading={<Icon icon={Info} />}
-						title={t`About and disclaimer`}
-						onPress={() => router.navigate('/about')}
-					/>
-				</ListCard>
-			</Section>
+			<AfterFirstPaint>
+				<Section title={t`Help`}>
+					<ListCard>
+						<ListRow leading={<Icon icon={Mail} />} title={t`Send feedback`} onPress={sendFeedback} />
+						<ListRow
+							leading={<Icon icon={CirclePlus} />}
+							title={t`Request a calculator`}
+							onPress={() => requestCalculator()}
+						/>
+						<ListRow
+							leading={<Icon icon={Info} />}
+							title={t`About and disclaimer`}
+							onPress={() => router.navigate('/about')}
+						/>
+					</ListCard>
+				</Section>
+			</AfterFirstPaint>
 		</Screen>
 	)
 }

@@ -17,7 +17,8 @@ function DeferredLink(): ReactNode {
 }
 
 export function RootNavigator(): ReactNode {
-	const { sharing } = useServices()
+	const { sharing, system } = useServices()
+	const direction = useDirection()
 	const isOnboarded = useSetting('onboarded')
 	const isDark = useAppColorScheme() === 'dark'
 	const { background } = usePalette()
@@ -26,11 +27,12 @@ export function RootNavigator(): ReactNode {
 	useEffect(hideSplashScreen, [])
 	useEffect(() => void setBackgroundColorAsync(background), [background])
 	useEffect(() => void sharing.removeTemporaryFiles(), [sharing])
+	useEffect(() => system.setLayoutDirection(direction), [direction, system])
 	useSaveFailureToast()
 
 	return (
 		<ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
-			<LocaleProvider direction={useDirection()}>
+			<LocaleProvider direction={direction}>
 				<StatusBar style={isDark ? 'light' : 'dark'} />
 				{/* Before the stack, whose guard redirects while it renders. */}
 				<DeferredLink />
@@ -46,7 +48,6 @@ export function RootNavigator(): ReactNode {
 						<Stack.Screen name="specialties/[id]" />
 						<Stack.Screen name="quiz/[id]" />
 						<Stack.Screen name="about" />
-
 						<Stack.Screen name="+not-found" />
 					</Stack.Protected>
 					<Stack.Protected guard={!isOnboarded}>

@@ -13,10 +13,14 @@ import { Screen } from '@/components/ui/Screen'
 import { Section } from '@/components/ui/Section'
 import { quizzes } from '@/content/quizzes'
 import { specialties } from '@/content/specialties'
+import { useProgressiveList } from '@/hooks/use-progressive-list'
+
+const FIRST_PAINT_QUIZ_COUNT = 5
 
 export function SpecialtyTabScreen(): ReactNode {
 	const { t } = useLingui()
 	const specialtyCount = specialties.length
+	const shownQuizzes = useProgressiveList(quizzes, FIRST_PAINT_QUIZ_COUNT)
 	return (
 		<Screen header={<TabHeader title={t`Specialty`} />}>
 			<CompassCard />
@@ -34,7 +38,7 @@ export function SpecialtyTabScreen(): ReactNode {
 			</ListCard>
 			<Section title={t`Quizzes`}>
 				<ListCard>
-					{quizzes.map((quiz) => (
+					{shownQuizzes.map((quiz) => (
 						<QuizRow key={quiz.id} quiz={quiz} />
 					))}
 				</ListCard>

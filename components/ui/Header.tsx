@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import { useDeferredValue, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { goBack } from '@/services/navigation'
 import { MIN_TOUCH_SIZE, spacing } from '@/styles/tokens'
+import { AfterFirstPaint } from './AfterFirstPaint'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
 import { Text } from './Text'
@@ -17,8 +18,6 @@ interface HeaderProps {
 /** As in the platforms' own navigation bars, the title keeps its size. */
 export function Header({ title, children }: HeaderProps): ReactNode {
 	const { t } = useLingui()
-	// The screen's content is painted first.
-	const areActionsReady = useDeferredValue(true, false)
 	return (
 		<View style={styles.bar}>
 			<IconButton icon={ChevronLeft} size={26} isDirectional label={t`Go back`} onPress={goBack} />
@@ -31,7 +30,7 @@ export function Header({ title, children }: HeaderProps): ReactNode {
 			>
 				{title}
 			</Text>
-			{areActionsReady && children}
+			<AfterFirstPaint>{children}</AfterFirstPaint>
 		</View>
 	)
 }

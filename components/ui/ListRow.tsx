@@ -1,12 +1,24 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useTextWidth } from '@/hooks/use-text-width'
 import { spacing } from '@/styles/tokens'
 import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
 
-const chevron = <Icon icon={ChevronRight} tone="neutral" size={18} isDirectional />
+const MIN_DECORATED_WIDTH = 260
+
+/** Gives its space to very large text, whose words would otherwise break. */
+function Decoration({ children }: { children: ReactNode }): ReactNode {
+	return useTextWidth() >= MIN_DECORATED_WIDTH && children
+}
+
+const chevron = (
+	<Decoration>
+		<Icon icon={ChevronRight} tone="neutral" size={18} isDirectional />
+	</Decoration>
+)
 
 interface ListRowProps extends TouchableProps {
 	title: ReactNode
@@ -27,7 +39,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
 	return (
 		<Touchable style={[styles.row, style]} {...props}>
-			{leading}
+			{leading && <Decoration>{leading}</Decoration>}
 			<View style={styles.text}>
 				<Text variant="label">{title}</Text>
 				{subtitle !== undefined && (

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro'
 import CircleX from 'lucide-react-native/icons/circle-x'
 import Search from 'lucide-react-native/icons/search'
-import { useDeferredValue, useState, type ReactNode } from 'react'
+import { memo, startTransition, useDeferredValue, useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { useTextWidth } from '@/hooks/use-text-width'
 import { MAX_QUERY_LENGTH } from '@/lib/search/query'
@@ -17,12 +17,33 @@ interface SearchFieldProps {
 	query: string
 	onChange: (query: string) => void
 	onFocus?: () => void
+	/** Whether the field shares its row, which leaves room for a short placeholder only. */
+	isCompact?: boolean
 }
 
-export function SearchField({ placeholder, query, onChange, onFocus }: SearchFieldProps): ReactNode {
+const ClearButton = memo(function ClearButton({ onChange }: Pick<SearchFieldProps, 'onChange'>): ReactNode {
+	const { t } = useLingui()
+	return (
+		<IconButton
+			icon={CircleX}
+			tone="neutral"
+			size={20}
+			label={t`Clear search`}
+			onPress={() => onChange('')}
+		/>
+	)
+})
+
+export function SearchField({
+	placeholder,
+	query,
+	onChange,
+	onFocus,
+	isCompact,
+}: SearchFieldProps): ReactNode {
 	const { t } = useLingui()
 	const [isFocused, setIsFocused] = useState(false)
-	const isNarrow = useTextWidth() < MIN_FULL_PLACEHOLDER_WIDTH
+	const isNarrow = useTextWidth() < MIN_FULL_PLACEHOLDER_WIDTH || isCompact
 	const isClearable = useDeferredValue(query !== '')
 	return (
 		<FieldFrame isFocused={isFocused} style={styles.frame}>
@@ -39,17 +60,9 @@ export function SearchField({ placeholder, query, onChange, onFocus }: SearchFie
 					setIsFocused(true)
 					onFocus?.()
 				}}
-				onBlur={() => setIsFocused(false)}
+				onBlur={() => startTransition(() => setIsFocused(false))}
 			/>
-			{isClearable && (
-				<IconButton
-					icon={CircleX}
-					tone="neutral"
-					size={20}
-					label={t`Clear search`}
-					onPress={() => onChange('')}
-				/>
-			)}
+			{isClearable && <ClearButton onChange={onChange} />}
 		</FieldFrame>
 	)
 }

@@ -1,7 +1,8 @@
-import { useDeferredValue, useLayoutEffect, type ReactNode } from 'react'
+import { useLayoutEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
+import { useIsPainted } from '@/hooks/use-is-painted'
 import { ColorSchemeContext, createThemedStyles, useAppColorScheme } from '@/hooks/use-theme'
 import type { ToastAction } from '@/services/toast'
 import { MAX_CONTENT_WIDTH, radius, spacing } from '@/styles/tokens'
@@ -38,7 +39,7 @@ export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactNo
 	const colorScheme = useAppColorScheme() === 'dark' ? 'light' : 'dark'
 
 	// The library sends a toast to the host that rendered last, so this one mounts after the others have hidden.
-	const isReady = useDeferredValue(true, false)
+	const isReady = useIsPainted()
 	useLayoutEffect(() => Toast.hide(), [])
 	if (!isReady) return null
 

@@ -4,7 +4,7 @@ import { calculateResult } from '@/lib/calculation/calculate'
 import { requireValue } from '@/lib/calculation/require-value'
 import type { CalculationRecord } from '@/lib/history/history'
 import { formatDateKey } from '@/lib/quota/quota'
-import { createEntries, type CaseInputs } from '../case-inputs'
+import { createEntries } from '../case-inputs'
 
 export const sampleInputs = {
 	'curb-65': { confusion: true, elevatedUrea: true, age65OrOver: true },
@@ -14,7 +14,9 @@ export const sampleInputs = {
 	'salter-harris': { fracturePath: 'ii' },
 }
 
-function createRecord([calculatorId, inputs]: [string, CaseInputs], index: number): CalculationRecord {
+function createRecord(index: number): CalculationRecord {
+	const samples = Object.entries(sampleInputs)
+	const [calculatorId, inputs] = requireValue(samples[index % samples.length])
 	const calculator = requireValue(findCalculator(calculatorId))
 	const entries = createEntries(calculator, inputs)
 	const calculation = calculateResult(calculator, entries)
@@ -22,7 +24,7 @@ function createRecord([calculatorId, inputs]: [string, CaseInputs], index: numbe
 		throw new Error(`The sample of "${calculatorId}" has status ${calculation.status}`)
 	const createdAt = subDays(new Date(), Math.floor(index / 2)).toISOString()
 	return {
-		id: calculatorId,
+		id: `record-${index}`,
 		calculatorId,
 		entries,
 		resultValue: calculation.value,
@@ -32,10 +34,14 @@ function createRecord([calculatorId, inputs]: [string, CaseInputs], index: numbe
 	}
 }
 
+export function createHistory(recordCount: number): { records: CalculationRecord[] } {
+	return { records: Array.from({ length: recordCount }, (_, index) => createRecord(index)) }
+}
+
 export const proRecords = { entitlement: { proActive: true } }
 
 export const savedRecords = {
-	history: { records: Object.entries(sampleInputs).map(createRecord) },
+	history: createHistory(Object.keys(sampleInputs).length),
 	favorites: {
 		favorites: ['curb-65', 'cha2ds2-va', 'ckd-epi-creatinine', 'news2'].map((calculatorId) => ({
 			calculatorId,

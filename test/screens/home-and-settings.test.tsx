@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import Constants from 'expo-constants'
 import { AccessibilityInfo, StyleSheet, useColorScheme } from 'react-native'
 import { darkPalette, lightPalette } from '@/styles/palettes'
 import { calculateWith, DISCLAIMER, searchCalculators } from '../flows'
 import {
+	doublePressButton,
 	enterText,
 	getButton,
 	getField,
@@ -11,7 +12,9 @@ import {
 	openRoute,
 	openTab,
 	pressButton,
+	queryButton,
 	queryResult,
+	runAction,
 	selectOption,
 } from '../interactions'
 import { renderApp, renderCalculator } from '../render-app'
@@ -25,6 +28,10 @@ jest.mock('expo-constants', () => {
 /** Returns the layout direction that `element` inherits. */
 function getLayoutDirection(element) {
 	return StyleSheet.flatten(element.props.style)?.direction ?? getLayoutDirection(element.parent)
+}
+
+function finishWarmUp() {
+	return runAction(() => jest.advanceTimersByTime(100))
 }
 
 describe('home', () => {
@@ -60,6 +67,63 @@ describe('home', () => {
 })
 
 describe('search', () => {
+	function focusSearchField() {
+		return runAction(() => fireEvent(screen.getByRole('searchbox'), 'focus'))
+	}
+
+	test('replaces the categories with suggestions when its field gets the focus', async () => {
+		await renderApp()
+		await focusSearchField()
+		expect(getHeading('Suggestions')).toBeOnTheScreen()
+		expect(queryButton('Infection')).toBeNull()
+	})
+
+	test('opens a suggested calculator', async () => {
+		const app = await renderApp()
+		await focusSearchField()
+		await pressButton(/Glasgow Coma Scale/)
+		expect(app.getPathname()).toBe('/calculator/gcs')
+	})
+
+	test.each([
+		['before', [focusSearchField, finishWarmUp]],
+		['after', [finishWarmUp, focusSearchField]],
+	])('lists the suggestions when opened %s the warm-up', async (_order, actions) => {
+		await renderApp()
+		for (const action of actions) await action()
+		expect(getButton(/Glasgow Coma Scale/)).toBeOnTheScreen()
+		expect(getButton(/NEWS2/)).toBeOnTheScreen()
+	})
+
+	test('returns to the suggestions when the query is cleared', async () => {
+		await renderApp()
+		await searchCalculators('bmi')
+		await pressButton('Clear search')
+		expect(getButton(/NEWS2/)).toBeOnTheScreen()
+	})
+
+	test('keeps its hits when its field gets the focus again', async () => {
+		await renderApp()
+		await searchCalculators('bmi')
+		await focusSearchField()
+		expect(getButton('Body mass index')).toBeOnTheScreen()
+	})
+
+	test('Cancel returns to the categories', async () => {
+		await renderApp()
+		await searchCalculators('bmi')
+		await pressButton('Cancel')
+		expect(getHeading('Categories')).toBeOnTheScreen()
+	})
+
+	test('a double tap on a hit opens one form', async () => {
+		const app = await renderApp()
+		await searchCalculators('bmi')
+		await doublePressButton('Body mass index')
+		await pressButton('Go back')
+		expect(app.getPathname()).toBe('/')
+	})
+
 	test('finds a calculator by condition, and announces the count', async () => {
 		await renderApp()
 		await searchCalculators('pneumonia')

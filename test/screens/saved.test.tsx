@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils'
 import { calculateEgfr, EGFR_RESULT } from '../flows'
 import {
 	doublePressButton,
@@ -30,12 +32,9 @@ function listShownTimes() {
 	return screen.getAllByText(/^\d\d:\d\d/).map(({ children }) => children[0].slice(0, 5))
 }
 
-function fireRowEvent(rowName, eventName, event) {
-	return runAction(() => fireEvent(getButton(rowName), eventName, event))
-}
-
 function deleteByAccessibilityAction(rowName) {
-	return fireRowEvent(rowName, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } })
+	const event = { nativeEvent: { actionName: 'delete' } }
+	return runAction(() => fireEvent(getButton(rowName), 'accessibilityAction', event))
 }
 
 describe('history', () => {
@@ -150,7 +149,8 @@ describe('history', () => {
 
 	test('a completed swipe deletes an entry', async () => {
 		await renderSaved({ records: TWENTY_RECORDS.slice(0, 2) })
-		await fireRowEvent(/^09:38/, 'swipeableOpen')
+		const { gesture } = screen.UNSAFE_getAllByType(GestureDetector)[1].props
+		await runAction(() => fireGestureHandler(gesture, [{ translationX: -150 }]))
 		expect(listShownTimes()).toEqual(['09:39'])
 	})
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
 import { AccessibilityInfo, Linking } from 'react-native'
 import { findSpecialtyProfile, QUESTIONS, SUBJECTS } from '@/content/compass'
 import { findQuiz, quizzes } from '@/content/quizzes'
@@ -125,6 +126,13 @@ describe('compass result', () => {
 		const names = listRankedNames()
 		expect(names).toHaveLength(52)
 		expect(names[0]).toBe('Neurosurgery')
+	})
+
+	test('the last step stays until the result has replaced it', async () => {
+		await resumeTest(NO_GO_STEP_INDEX + 1)
+		jest.spyOn(router, 'replace').mockImplementationOnce(() => {})
+		await pressButton('See your result')
+		expect(screen.getByText('What must your specialty offer?')).toBeOnTheScreen()
 	})
 
 	test('no-gos are flagged and ranked last, by score', async () => {
