@@ -13,7 +13,7 @@ import { useLanguage } from './use-language'
 import { useProgressiveList } from './use-progressive-list'
 import { useToday } from './use-quota'
 
-const FIRST_PAINT_RECORD_COUNT = 8
+const FIRST_PAINT_RECORD_COUNT = 5
 
 export interface HistoryItem {
 	record: CalculationRecord

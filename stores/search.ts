@@ -4,7 +4,8 @@ import { SUGGESTED_IDS } from '@/content/calculators/suggestions'
 import type { Language } from '@/lib/language/language'
 import type { SearchHit } from '@/lib/search/search-index'
 
-const WARM_UP_QUERY = 'co'
+/** A single letter and a longer term take different paths through the index. */
+const WARM_UP_QUERIES = ['c', 'co']
 const SUGGESTIONS: readonly SearchHit[] = SUGGESTED_IDS.map((id) => ({ id, terms: [] }))
 
 export interface SearchState {
@@ -41,6 +42,6 @@ export function closeSearch(store: SearchStore): void {
 
 /** Loads the index and renders hits into the hidden list, so that the first keystroke loads nothing. */
 export function warmUpSearch(store: SearchStore): void {
-	const hits = searchCalculators(WARM_UP_QUERY, 'en')
+	const hits = WARM_UP_QUERIES.flatMap((query) => searchCalculators(query, 'en'))
 	if (!store.getState().isOpen) store.setState({ hits })
 }
