@@ -1,8 +1,9 @@
-const { execSync } = require('node:child_process')
+const { execFileSync } = require('node:child_process')
 const { getDefaultConfig } = require('expo/metro-config')
 
 // Every bundle, also that of a native build, gets the search index of the calculators that it contains.
-execSync('npm run build:index', { cwd: __dirname })
+// It calls Node directly, since the PATH of an Xcode build may lack npm.
+execFileSync(process.execPath, ['--import', 'tsx', 'scripts/write-catalog-index.ts'], { cwd: __dirname })
 
 const config = getDefaultConfig(__dirname)
 
