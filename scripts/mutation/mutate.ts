@@ -27,7 +27,7 @@ async function runStryker(sourcePaths: readonly string[]): Promise<void> {
 		disableTypeChecks: false,
 		reporters: ['progress-append-only'],
 		// Stryker instruments a copy of these directories, outside the work tree.
-		ignorePatterns: ['/**', '!/{content,lib,scripts,styles,test}/**/*.ts'],
+		ignorePatterns: ['/**', '!/{content,lib,scripts,styles,test}/**/*.{ts,json}'],
 		tempDirName: mkdtempSync(join(realpathSync(tmpdir()), 'gradus-mutation-')),
 		cleanTempDir: 'always',
 	}).runMutationTest()
