@@ -1,5 +1,5 @@
 import MiniSearch, { type Options } from 'minisearch'
-import { LANGUAGES, type Translated } from '@/lib/language/language'
+import { LANGUAGES, type Language, type Translated } from '@/lib/language/language'
 import { tokenizeText } from './normalize'
 
 export const FIELDS = ['names', 'keywords', 'purpose', 'category'] as const
@@ -23,8 +23,12 @@ export interface IndexData {
 	phrasesById: Record<string, Phrases>
 }
 
+export function formatFieldName(field: Field, language: Language): string {
+	return `${field}:${language}`
+}
+
 export const ENGINE_OPTIONS: Options = {
-	fields: LANGUAGES.flatMap((language) => FIELDS.map((field) => `${field}:${language}`)),
+	fields: LANGUAGES.flatMap((language) => FIELDS.map((field) => formatFieldName(field, language))),
 	tokenize: (normalizedText) => normalizedText.split(' '),
 	processTerm: (term) => term,
 }
@@ -52,7 +56,7 @@ function createEngineDocument(document: SearchDocument): Record<string, string> 
 	const fieldTexts = FIELDS.flatMap((field) =>
 		LANGUAGES.map((language) => {
 			const terms = document[field][language].flatMap((phrase) => listTerms(field, phrase))
-			return [`${field}:${language}`, removeDuplicates(terms).join(' ')]
+			return [formatFieldName(field, language), removeDuplicates(terms).join(' ')]
 		}),
 	)
 	return { id: document.id, ...Object.fromEntries(fieldTexts) }

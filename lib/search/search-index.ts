@@ -1,13 +1,13 @@
 import MiniSearch, { type Query } from 'minisearch'
 import { requireValue } from '@/lib/calculation/require-value'
 import { LANGUAGES, mapLanguages, type Language } from '@/lib/language/language'
-import { ENGINE_OPTIONS, FIELDS, type IndexData, type Phrases } from './index-data'
+import { ENGINE_OPTIONS, FIELDS, formatFieldName, type IndexData, type Phrases } from './index-data'
 import { compactText } from './normalize'
 import { getTermWeight, MAX_QUERY_LENGTH, parseQuery } from './query'
 import { Vocabulary } from './vocabulary'
 
 const FIELD_WEIGHTS = { names: 3, keywords: 2, purpose: 1.5, category: 0.7 }
-const NAME_FIELDS = LANGUAGES.map((language) => `names:${language}`)
+const NAME_FIELDS = LANGUAGES.map((language) => formatFieldName('names', language))
 const OTHER_LANGUAGE_WEIGHT = 0.3
 /** Multiplies the score where the whole query equals a name or a keyword. */
 const PHRASE_WEIGHTS = { names: 100, keywords: 3 }
@@ -34,7 +34,7 @@ const FIELD_BOOSTS = mapLanguages((currentLanguage) =>
 	Object.fromEntries(
 		LANGUAGES.flatMap((language) =>
 			FIELDS.map((field) => [
-				`${field}:${language}`,
+				formatFieldName(field, language),
 				FIELD_WEIGHTS[field] * (language === currentLanguage ? 1 : OTHER_LANGUAGE_WEIGHT),
 			]),
 		),
@@ -99,7 +99,9 @@ export class SearchIndex {
 
 		for (const [id, candidate] of candidates) {
 			const phrases = requireValue(this.data.phrasesById[id])
-			const phraseMatch = findPhraseMatch(phrases, phrase) ?? findPhraseMatch(phrases, significantPhrase)
+			const phraseMatch =
+				findPhraseMatch(phrases, phrase) ??
+				(significantPhrase === phrase ? undefined : findPhraseMatch(phrases, significantPhrase))
 			candidate.score *= candidate.coverage
 			if (!phraseMatch) continue
 			candidate.score *= phraseMatch.weight
