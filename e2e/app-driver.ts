@@ -4,6 +4,7 @@ import { messages as ar } from '@/locales/ar/messages'
 import { messages as de } from '@/locales/de/messages'
 import { messages as en } from '@/locales/en/messages'
 import { seedStorage } from '@/scripts/preview/browser'
+import { darkPalette, lightPalette } from '@/styles/palettes'
 
 const DIRECTION_MARKS = '[\\u200f\\u2060\\u2066\\u2069]*'
 
@@ -78,6 +79,18 @@ export class AppDriver {
 		await this.press('Development panel')
 		await this.press(buttonName)
 		await this.press('Development panel')
+	}
+
+	/** Sets the system's color scheme, and waits for the deferred render that applies it. */
+	async setColorScheme(colorScheme) {
+		const { background } = colorScheme === 'dark' ? darkPalette : lightPalette
+		await this.page.emulateMedia({ colorScheme })
+		await this.page.waitForFunction((expectedColor) => {
+			const { style } = document.createElement('div')
+			style.backgroundColor = expectedColor
+			return document.body.style.backgroundColor === style.backgroundColor
+		}, background)
+		await this.waitUntilSettled()
 	}
 
 	/** Waits until the page has stopped rendering and animating. */

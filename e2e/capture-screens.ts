@@ -39,8 +39,7 @@ async function captureLanguage(browser, baseURL, language) {
 		)
 		await page.waitForTimeout(FOOTER_DELAY_MS)
 		for (const colorScheme of ['light', 'dark']) {
-			await page.emulateMedia({ colorScheme })
-			await new AppDriver(page).waitUntilSettled()
+			await new AppDriver(page).setColorScheme(colorScheme)
 			await page.screenshot({ path: join(outputDirectory, `${language}-${colorScheme}`, `${name}.png`) })
 		}
 		await page.close()

@@ -50,8 +50,7 @@ for (const [name, scene] of Object.entries(scenes)) {
 		await openScene(app, scene)
 		expect(await page.evaluate(listSmallControls)).toEqual([])
 		expect(await listSeriousViolations(page)).toEqual([])
-		await page.emulateMedia({ colorScheme: 'dark' })
-		await app.waitUntilSettled()
+		await app.setColorScheme('dark')
 		expect(await listSeriousViolations(page)).toEqual([])
 	})
 
