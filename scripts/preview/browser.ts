@@ -7,12 +7,16 @@ export const launchOptions = {
 
 export const phoneOptions = { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true }
 
-/** Stores `states`, by record name, before the page's first load. */
-export async function seedStorage(page: Page, states: Record<string, unknown>): Promise<void> {
-	await page.addInitScript((records) => {
-		if (localStorage.length > 0) return
-		for (const [name, state] of Object.entries(records)) {
-			localStorage.setItem(`gradus.${name}`, JSON.stringify({ version: 1, state }))
+/** Returns a script that stores `states`, by record name, unless the page has records already. */
+export function createSeedScript(states: Record<string, unknown>): string {
+	return `if (localStorage.length === 0) {
+		for (const [name, state] of Object.entries(${JSON.stringify(states)})) {
+			localStorage.setItem('gradus.' + name, JSON.stringify({ version: 1, state }))
 		}
-	}, states)
+	}`
+}
+
+/** Stores `states` before the page's first load. */
+export async function seedStorage(page: Page, states: Record<string, unknown>): Promise<void> {
+	await page.addInitScript(createSeedScript(states))
 }
