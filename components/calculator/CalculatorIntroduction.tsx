@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { useLanguage } from '@/hooks/use-language'
 import type { Calculator } from '@/lib/calculation/calculator'
+import { bindLegendNumbers } from '@/lib/language/legend'
 
 export const CalculatorIntroduction = memo(function CalculatorIntroduction({
 	calculator: { id, text, isStaging },
@@ -17,7 +18,7 @@ export const CalculatorIntroduction = memo(function CalculatorIntroduction({
 }): ReactNode {
 	const { t } = useLingui()
 	const language = useLanguage()
-	const formNote = text.formNote?.[language]
+	const formNote = text.formNote && bindLegendNumbers(text.formNote[language])
 	return (
 		<>
 			<View>

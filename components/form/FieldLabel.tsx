@@ -4,6 +4,7 @@ import { Column, Row } from '@/components/ui/Layout'
 import { Text } from '@/components/ui/Text'
 import { useLanguage } from '@/hooks/use-language'
 import type { LabelText } from '@/lib/calculation/text'
+import { bindLegendNumbers } from '@/lib/language/legend'
 
 interface FieldLabelProps {
 	text: LabelText
@@ -21,7 +22,7 @@ export const FieldLabel = memo(function FieldLabel({ text, isOptional }: FieldLa
 			</Row>
 			{text.hint && (
 				<Text variant="secondary" tone="neutral">
-					{text.hint[language]}
+					{bindLegendNumbers(text.hint[language])}
 				</Text>
 			)}
 		</Column>

@@ -86,9 +86,9 @@ export const text = {
 		},
 	],
 	formNote: {
-		en: 'Rate the average plaque of each region. 0 absent · 1 slight · 2 moderate · 3 severe · 4 very severe',
-		de: 'Bewerten Sie je Region die durchschnittliche Plaque. 0 keine · 1 leicht · 2 mäßig · 3 stark · 4 sehr stark',
-		ar: 'قيّم متوسط اللويحات في كل منطقة. 0 لا يوجد · 1 خفيف · 2 متوسط · 3 شديد · 4 شديد جدًا',
+		en: 'Rate the average plaque of each region.\n0 absent · 1 slight · 2 moderate · 3 severe · 4 very severe',
+		de: 'Bewerten Sie je Region die durchschnittliche Plaque.\n0 keine · 1 leicht · 2 mäßig · 3 stark · 4 sehr stark',
+		ar: 'قيّم متوسط اللويحات في كل منطقة.\n0 لا يوجد · 1 خفيف · 2 متوسط · 3 شديد · 4 شديد جدًا',
 	},
 	sections: {
 		head: { en: 'Head and neck', de: 'Kopf und Hals', ar: 'الرأس والعنق' },
