@@ -95,6 +95,10 @@ export const scenes = {
 	'result-unit-query': createResultScene('ckd-epi-creatinine', { creatinine: '10', age: '60', sex: 'male' }),
 	'wizard-start': { path: '/calculator/pacemaker-code' },
 	'wizard-step': { path: '/calculator/blood-gas', actions: bloodGasActions },
+	'wizard-inconsistent': {
+		path: '/calculator/blood-gas',
+		actions: [fillForm({ ph: '7.6', paco2: { value: '26', unit: 'mmHg' }, bicarbonate: '11' })],
+	},
 	'wizard-summary': {
 		path: '/calculator/blood-gas',
 		actions: [...bloodGasActions, press('Next'), press('Next'), press('Skip this step')],

@@ -8,6 +8,8 @@ export interface FormNavigation {
 	scrollRef: RefObject<KeyboardAwareScrollViewRef | null>
 	/** The view at the top of the scrolled content. */
 	contentRef: RefObject<View | null>
+	/** The result of a wizard's open step. */
+	stepResultRef: RefObject<View | null>
 	/** Mounted fields by input key. */
 	fieldViews: Map<string, View | null>
 	textInputs: Map<string, TextInput | null>
@@ -23,12 +25,14 @@ export function useFormNavigation(): FormNavigation {
 export function useCreateFormNavigation(): FormNavigation {
 	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
 	const contentRef = useRef<View>(null)
+	const stepResultRef = useRef<View>(null)
 	const animated = !useReducedMotion()
 
 	return useMemo(
 		() => ({
 			scrollRef,
 			contentRef,
+			stepResultRef,
 			fieldViews: new Map(),
 			textInputs: new Map(),
 			scrollToView(view) {

@@ -18,6 +18,10 @@ export function selectInvalidKeys(state: FormState): string[] {
 	return selectShownKeys(state).filter((key) => key in state.validation.errors)
 }
 
+export function selectHasNumberField(state: FormState): boolean {
+	return selectShownKeys(state).some((key) => state.calculator.inputs[key]?.kind === 'number')
+}
+
 export function selectNextNumberKey(state: FormState, currentKey: string): string | undefined {
 	const keys = selectShownKeys(state)
 	return keys

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react'
 import { FormStatus } from '@/components/form/FormStatus'
 import { LimitSheet } from '@/components/pro/LimitSheet'
 import { Button } from '@/components/ui/Button'
+import { StepStatus } from '@/components/wizard/StepStatus'
 import { WizardActions } from '@/components/wizard/WizardActions'
 import { useForm } from '@/hooks/use-form'
 import { useFormSubmission } from '@/hooks/use-form-submission'
@@ -18,7 +19,7 @@ export const CalculatorFooter = memo(function CalculatorFooter({
 	const isInvalid = useForm((state) => selectInvalidKeys(state).length > 0)
 	return (
 		<>
-			<FormStatus />
+			{isWizard ? <StepStatus /> : <FormStatus />}
 			{isWizard ? (
 				<WizardActions onSubmit={submit} />
 			) : (

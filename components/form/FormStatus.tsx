@@ -3,12 +3,17 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { QuotaNote } from '@/components/pro/QuotaStatus'
 import { Text } from '@/components/ui/Text'
-import { Touchable } from '@/components/ui/Touchable'
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable'
 import { useForm } from '@/hooks/use-form'
 import { useFormNavigation } from '@/hooks/use-form-navigation'
 import { useLanguage } from '@/hooks/use-language'
 import { selectInvalidKeys } from '@/stores/form-selectors'
 import { spacing } from '@/styles/tokens'
+
+/** Its touch target reaches into the footer's padding, which keeps the footer low. */
+export function StatusLink(props: TouchableProps): ReactNode {
+	return <Touchable style={styles.link} {...props} />
+}
 
 function InvalidFieldLink({ inputKey }: { inputKey: string }): ReactNode {
 	const { t } = useLingui()
@@ -23,11 +28,11 @@ function InvalidFieldLink({ inputKey }: { inputKey: string }): ReactNode {
 	}
 
 	return (
-		<Touchable onPress={goToField} style={styles.link}>
+		<StatusLink onPress={goToField}>
 			<Text variant="secondaryLabel" tone="accent" isCentered>
 				{isMissing ? t`Missing: ${name}` : t`Check: ${name}`}
 			</Text>
-		</Touchable>
+		</StatusLink>
 	)
 }
 
@@ -38,5 +43,11 @@ export function FormStatus(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	link: { justifyContent: 'center', marginTop: -spacing.m, marginBottom: -spacing.s },
+	link: {
+		alignItems: 'center',
+		justifyContent: 'center',
+		paddingVertical: spacing.xs,
+		marginTop: -spacing.m,
+		marginBottom: -spacing.s,
+	},
 })

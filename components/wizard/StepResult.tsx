@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 import { NotComputableNotice } from '@/components/result/NotComputableNotice'
 import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { useAnnouncement } from '@/hooks/use-announcement'
-import { useForm, useReportContext } from '@/hooks/use-form'
-import type { StepFinding } from '@/lib/calculation/outcome'
+import { useReportContext } from '@/hooks/use-form'
+import { useFormNavigation } from '@/hooks/use-form-navigation'
+import { useStepFinding } from '@/hooks/use-step-finding'
 import { calculateSteps } from '@/lib/calculation/wizard'
-import { summarizeStep } from '@/lib/report/step-summary'
-import { selectIsCounted } from '@/stores/form-selectors'
 
-function FindingNotice({ stepFinding }: { stepFinding: StepFinding }): ReactNode {
-	const { finding, lines } = summarizeStep(stepFinding, useReportContext())
-	const tone = stepFinding.severity === 'neutral' ? 'accent' : stepFinding.severity
-	useAnnouncement(finding)
+function FindingNotice(): ReactNode {
+	const stepFinding = useStepFinding()
+	useAnnouncement(stepFinding?.finding)
+	if (!stepFinding) return null
+
+	const { finding, lines, tone } = stepFinding
 	return (
 		<Notice tone={tone} title={finding}>
 			{lines.map((line) => (
@@ -24,11 +26,18 @@ function FindingNotice({ stepFinding }: { stepFinding: StepFinding }): ReactNode
 	)
 }
 
-/** The live result of the open step. It shows only once the run has passed the quota check. */
+/** The live result of the open step. */
 export function StepResult({ section }: { section: string }): ReactNode {
 	const { calculator, entries } = useReportContext()
-	const isCounted = useForm(selectIsCounted)
+	const { stepResultRef } = useFormNavigation()
 	const calculation = calculateSteps(calculator, entries)[section]
-	if (calculation?.status === 'not-computable') return <NotComputableNotice reason={calculation.reason} />
-	return calculation?.status === 'computed' && isCounted ? <FindingNotice stepFinding={calculation} /> : null
+	return (
+		<View ref={stepResultRef} collapsable={false}>
+			{calculation?.status === 'not-computable' ? (
+				<NotComputableNotice reason={calculation.reason} />
+			) : (
+				<FindingNotice />
+			)}
+		</View>
+	)
 }

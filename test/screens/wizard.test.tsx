@@ -57,6 +57,20 @@ describe('steps', () => {
 		expect(getButton('Next')).toBeDisabled()
 	})
 
+	test('the footer repeats the finding of a step with number fields', async () => {
+		await enterSample()
+		await advanceSteps(3)
+		await enterText('Sodium', '140')
+		await enterText('Chloride', '102')
+		expect(getButton('Raised anion gap')).toBeOnTheScreen()
+	})
+
+	test('the footer says that inconsistent values have no result', async () => {
+		await enterSample()
+		await enterText('pH', '7.6')
+		expect(getButton('No result for these values')).toBeOnTheScreen()
+	})
+
 	test('the summary is an ordinary result, which can be shared', async () => {
 		await enterSample()
 		await advanceSteps(3)
@@ -119,6 +133,11 @@ describe('daily limit', () => {
 		await pressButton('Next')
 		expect(getHeading(/You have used 5 of 5/)).toBeOnTheScreen()
 		expect(screen.queryByText(/acidaemia|acidosis/i)).toBeNull()
+	})
+
+	test('no finding is shown before the run has counted', async () => {
+		await enterSample()
+		expect(screen.queryByText('The three values agree')).toBeNull()
 	})
 
 	test('a double tap on Emergency advances one step', async () => {

@@ -21,6 +21,7 @@ const disorders = {
 
 export const text = {
 	name: { en: 'Blood gas interpretation', de: 'Blutgasanalyse', ar: 'تفسير غازات الدم' },
+	shortName: { en: 'Blood gas', de: 'Blutgasanalyse', ar: 'غازات الدم' },
 	aliases: {
 		en: ['ABG', 'arterial blood gas', 'Winters formula'],
 		de: ['BGA', 'Astrup', 'Winters-Formel'],
