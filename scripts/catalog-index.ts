@@ -8,13 +8,17 @@ import { createIndexData, type SearchDocument } from '@/lib/search/index-data'
 
 export const OUTPUT_DIRECTORY = 'content/generated'
 
-function createSummary({ id, text }: Calculator): CalculatorSummary {
+function createSummary({ id, inputs, text }: Calculator): CalculatorSummary {
 	const { name, shortName = name, aliases, keywords, purpose } = text
-	return { id, name, shortName, aliases, keywords, purpose }
+	const numberLabels = Object.entries(inputs)
+		.filter(([, input]) => input.kind === 'number')
+		.map(([key]) => requireValue(text.inputs[key]).label)
+	const measurements = mapLanguages((language) => numberLabels.map((label) => label[language]))
+	return { id, name, shortName, aliases, keywords, purpose, measurements }
 }
 
 export function createSearchDocument(calculator: Calculator): SearchDocument {
-	const { id, name, shortName, aliases, keywords, purpose } = createSummary(calculator)
+	const { id, name, shortName, aliases, keywords, purpose, measurements } = createSummary(calculator)
 	const category = requireValue(findCategory(findCategoryId(id)))
 	return {
 		id,
@@ -22,6 +26,7 @@ export function createSearchDocument(calculator: Calculator): SearchDocument {
 		keywords,
 		purpose: mapLanguages((language) => [purpose[language]]),
 		category: mapLanguages((language) => [category.name[language]]),
+		measurements,
 	}
 }
 

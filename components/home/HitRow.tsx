@@ -18,12 +18,17 @@ interface HitProps {
 	hitIndex: number
 }
 
-/** Appends a match in an alias or keyword, so that the user sees why the row is listed. */
+/** Appends a match in an alias, keyword or measurement, so that the user sees why the row is listed. */
 function describeMatch(summary: CalculatorSummary, terms: readonly string[], language: Language): string {
 	const purpose = summary.purpose[language]
 	const shownPhrases = [summary.name[language], purpose]
 	const match = findMatchingPhrase(
-		[...shownPhrases, ...summary.aliases[language], ...summary.keywords[language]],
+		[
+			...shownPhrases,
+			...summary.aliases[language],
+			...summary.keywords[language],
+			...summary.measurements[language],
+		],
 		terms,
 	)
 	return match && !shownPhrases.includes(match) ? `${purpose} · ${match}` : purpose

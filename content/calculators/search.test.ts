@@ -47,6 +47,19 @@ test.each([
 	expect(findIds(query, language).slice(0, 3)).toContain(expectedId)
 })
 
+test.each([
+	['INR', 'en', 'meld-na'],
+	['Harnstoff', 'de', 'glasgow-blatchford'],
+	['البوتاسيوم', 'ar', 'apache-ii'],
+])('finds a tool by its number input %s', (query, language, expectedId) => {
+	expect(findIds(query, language)).toContain(expectedId)
+})
+
+test('ranks the tool that computes a value above the tools that take it as an input', () => {
+	const ids = findIds('eGFR')
+	expect(ids.indexOf('prevent')).toBeGreaterThan(ids.indexOf('ckd-epi-creatinine'))
+})
+
 test.each(['xyzzy', '', '  ', '([*'])('finds nothing for "%s"', (query) => {
 	expect(findIds(query)).toEqual([])
 })

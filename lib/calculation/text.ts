@@ -80,4 +80,6 @@ export interface CalculatorSummary extends Required<
 	Pick<CalculatorText, 'name' | 'shortName' | 'aliases' | 'keywords' | 'purpose'>
 > {
 	readonly id: string
+	/** The labels of the number inputs. */
+	readonly measurements: Translated<readonly string[]>
 }

@@ -2,7 +2,7 @@ import MiniSearch, { type Options } from 'minisearch'
 import { LANGUAGES, type Language, type Translated } from '@/lib/language/language'
 import { tokenizeText } from './normalize'
 
-export const FIELDS = ['names', 'keywords', 'purpose', 'category'] as const
+export const FIELDS = ['names', 'keywords', 'purpose', 'category', 'measurements'] as const
 
 type Field = (typeof FIELDS)[number]
 

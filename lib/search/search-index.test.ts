@@ -10,6 +10,7 @@ function createDocument([id, { language = 'en', ...fields }]) {
 		keywords: translateField('keywords'),
 		purpose: translateField('purpose'),
 		category: translateField('category'),
+		measurements: translateField('measurements'),
 	}
 }
 

@@ -6,7 +6,7 @@ import { compactText } from './normalize'
 import { getTermWeight, MAX_QUERY_LENGTH, parseQuery } from './query'
 import { Vocabulary } from './vocabulary'
 
-const FIELD_WEIGHTS = { names: 3, keywords: 2, purpose: 1.5, category: 0.7 }
+const FIELD_WEIGHTS = { names: 3, keywords: 2, purpose: 1.5, category: 0.7, measurements: 0.15 }
 const NAME_FIELDS = LANGUAGES.map((language) => formatFieldName('names', language))
 const OTHER_LANGUAGE_WEIGHT = 0.3
 /** Multiplies the score where the whole query equals a name or a keyword. */

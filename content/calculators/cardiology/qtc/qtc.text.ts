@@ -27,6 +27,7 @@ export const text = {
 			'LQTS',
 			'antipsychotics',
 			'syncope',
+			'Framingham correction',
 		],
 		de: [
 			'QT-Verlängerung',
@@ -36,6 +37,7 @@ export const text = {
 			'Herzrhythmusstörung',
 			'Antipsychotika',
 			'Synkope',
+			'Framingham-Korrektur',
 		],
 		ar: [
 			'تطاول QT',

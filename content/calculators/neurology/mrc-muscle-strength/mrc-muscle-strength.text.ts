@@ -24,6 +24,7 @@ export const text = {
 			'Kraftprüfung',
 			'Paresegrad',
 			'Muskelfunktionstest',
+			'ähnlich der Janda-Skala',
 		],
 		ar: ['قوة العضلات', 'ضعف العضلات', 'خزل', 'شلل', 'فحص العضلات اليدوي', 'إصابة عصب'],
 	},

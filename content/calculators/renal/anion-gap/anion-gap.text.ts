@@ -16,6 +16,7 @@ export const text = {
 			'HAGMA',
 			'electrolytes',
 			'acid-base',
+			'Figge correction',
 		],
 		de: [
 			'metabolische Azidose',

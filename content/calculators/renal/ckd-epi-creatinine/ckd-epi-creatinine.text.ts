@@ -23,6 +23,7 @@ export const text = {
 			'kidney failure',
 			'renal impairment',
 			'kidney',
+			'successor of MDRD',
 		],
 		de: [
 			'Niere',
@@ -33,6 +34,7 @@ export const text = {
 			'Nierenschwäche',
 			'Retentionswerte',
 			'CNI',
+			'Nachfolger der MDRD-Formel',
 		],
 		ar: ['وظائف الكلى', 'كلية', 'مرض الكلى المزمن', 'قصور كلوي', 'فشل كلوي', 'الكلى'],
 	},

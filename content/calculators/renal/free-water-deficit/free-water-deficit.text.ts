@@ -17,6 +17,7 @@ export const text = {
 			'total body water',
 			'diabetes insipidus',
 			'fluid deficit',
+			'Adrogué-Madias water fractions',
 		],
 		de: [
 			'Hypernatriämie',

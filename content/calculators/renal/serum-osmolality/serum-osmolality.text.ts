@@ -21,6 +21,7 @@ export const text = {
 			'hyponatraemia',
 			'hyponatremia',
 			'hyperosmolar state',
+			'Smithline-Gardner',
 		],
 		de: [
 			'toxische Alkohole',
