@@ -36,7 +36,7 @@ export function Wizard({ calculator }: { calculator: Calculator }): ReactNode {
 					</Text>
 				</Section>
 				<FieldList calculator={calculator} />
-				<StepResult section={step.section} />
+				<StepResult />
 			</ScrollTarget>
 		</>
 	)

@@ -5,14 +5,18 @@ import type { Tone } from '@/styles/palettes'
 import { useForm, useReportContext } from './use-form'
 import { useWizard } from './use-wizard'
 
-/** Returns the live finding of a wizard's open step, once the run has passed the quota check. */
-export function useStepFinding(): (StepSummary & { tone: Tone }) | undefined {
+type OpenStepResult =
+	{ status: 'not-computable'; reason: string } | (StepSummary & { status: 'computed'; tone: Tone })
+
+/** Returns the live result of a wizard's open step. A finding is returned only once the run has passed the quota check. */
+export function useStepResult(): OpenStepResult | undefined {
 	const context = useReportContext()
 	const { step, isFinished } = useWizard()
 	const isCounted = useForm(selectIsCounted)
 	const calculation = calculateSteps(context.calculator, context.entries)[step.section]
+	if (calculation?.status === 'not-computable') return calculation
 	if (calculation?.status !== 'computed' || !isCounted || isFinished) return undefined
 
 	const tone = calculation.severity === 'neutral' ? 'accent' : calculation.severity
-	return { ...summarizeStep(calculation, context), tone }
+	return { ...summarizeStep(calculation, context), status: 'computed', tone }
 }
