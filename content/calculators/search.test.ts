@@ -57,6 +57,7 @@ test.each([
 
 test('ranks the tool that computes a value above the tools that take it as an input', () => {
 	const ids = findIds('eGFR')
+	expect(ids).toContain('ckd-epi-creatinine')
 	expect(ids.indexOf('prevent')).toBeGreaterThan(ids.indexOf('ckd-epi-creatinine'))
 })
 
