@@ -10,7 +10,7 @@ import { useLanguage } from '@/hooks/use-language'
 import { selectInvalidKeys } from '@/stores/form-selectors'
 import { spacing } from '@/styles/tokens'
 
-/** Its touch target reaches into the footer's padding, which keeps the footer low. */
+/** Its touch target overlaps the footer's padding, which reduces the footer's height. */
 export function StatusLink(props: TouchableProps): ReactNode {
 	return <Touchable style={styles.link} {...props} />
 }
